@@ -1,0 +1,18 @@
+/** Ends a subscription or a timer. */
+export type Stop = () => void;
+
+/** The time that rides are measured by. Records are stamped with real time, not with this. */
+export interface Clock {
+  /** Milliseconds since 1970. */
+  now(): number;
+  /** Calls `tick` each time `ms` of this clock's time has passed. */
+  every(ms: number, tick: () => void): Stop;
+}
+
+export const systemClock: Clock = {
+  now: Date.now,
+  every: (ms, tick) => {
+    const timer = setInterval(tick, ms);
+    return () => clearInterval(timer);
+  },
+};

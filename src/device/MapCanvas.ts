@@ -1,0 +1,3 @@
+export type Position = {lat: number; lon: number};
+
+export type MapCanvasProps = {lines: {positions: Position[]; color: string}[]};
