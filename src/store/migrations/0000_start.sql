@@ -1,0 +1,154 @@
+CREATE TABLE `comments` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updatedAt` integer NOT NULL,
+	`ownerId` text NOT NULL,
+	`horseId` text NOT NULL,
+	`sessionId` text NOT NULL,
+	`authorId` text NOT NULL,
+	`authorName` text NOT NULL,
+	`text` text NOT NULL,
+	`createdAt` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `comments_by_session` ON `comments` (`sessionId`,`createdAt`);--> statement-breakpoint
+CREATE INDEX `comments_by_horse` ON `comments` (`horseId`);--> statement-breakpoint
+CREATE TABLE `goals` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updatedAt` integer NOT NULL,
+	`ownerId` text NOT NULL,
+	`horseId` text NOT NULL,
+	`type` text NOT NULL,
+	`target` real NOT NULL,
+	`period` text NOT NULL,
+	`aspect` text,
+	`discipline` text,
+	`startDay` text NOT NULL,
+	`deadline` text,
+	`archived` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `goals_by_horse` ON `goals` (`horseId`);--> statement-breakpoint
+CREATE TABLE `horses` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updatedAt` integer NOT NULL,
+	`ownerId` text NOT NULL,
+	`name` text NOT NULL,
+	`birthYear` integer,
+	`breed` text,
+	`mainDiscipline` text NOT NULL,
+	`restingHr` integer NOT NULL,
+	`maxHr` integer NOT NULL,
+	`targetHr` integer NOT NULL,
+	`ceilingHr` integer,
+	`paceLimits` text NOT NULL,
+	`zoneLimits` text NOT NULL,
+	`photoRevision` text,
+	`createdAt` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `photos` (
+	`horseId` text PRIMARY KEY NOT NULL,
+	`revision` text NOT NULL,
+	`jpegBase64` text NOT NULL,
+	FOREIGN KEY (`horseId`) REFERENCES `horses`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `plans` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updatedAt` integer NOT NULL,
+	`ownerId` text NOT NULL,
+	`horseId` text NOT NULL,
+	`kind` text NOT NULL,
+	`day` text NOT NULL,
+	`discipline` text,
+	`plannedMin` integer NOT NULL,
+	`note` text NOT NULL,
+	`status` text NOT NULL,
+	`sessionId` text,
+	`seriesId` text
+);
+--> statement-breakpoint
+CREATE INDEX `plans_by_horse` ON `plans` (`horseId`,`day`);--> statement-breakpoint
+CREATE INDEX `plans_by_session` ON `plans` (`sessionId`);--> statement-breakpoint
+CREATE TABLE `profiles` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updatedAt` integer NOT NULL,
+	`units` text NOT NULL,
+	`zoneLimits` text NOT NULL,
+	`displayName` text,
+	`premiumUntil` integer,
+	`premiumSource` text,
+	`horseIds` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `samples` (
+	`sessionId` text PRIMARY KEY NOT NULL,
+	`revision` text NOT NULL,
+	`track` blob NOT NULL,
+	`heart` blob NOT NULL,
+	FOREIGN KEY (`sessionId`) REFERENCES `sessions`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `sessions` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updatedAt` integer NOT NULL,
+	`ownerId` text NOT NULL,
+	`horseId` text NOT NULL,
+	`source` text NOT NULL,
+	`discipline` text NOT NULL,
+	`kind` text,
+	`startAt` integer NOT NULL,
+	`day` text NOT NULL,
+	`utcOffsetMin` integer NOT NULL,
+	`durationSec` integer NOT NULL,
+	`distanceM` real,
+	`avgSpeedKmh` real,
+	`maxSpeedKmh` real,
+	`avgHr` integer,
+	`maxHr` integer,
+	`recoveryHr` integer,
+	`v140Kmh` real,
+	`v200Kmh` real,
+	`effort` integer,
+	`samplesRevision` text,
+	`ratings` text NOT NULL,
+	`recovery` text,
+	`bpmSeconds` text,
+	`notes` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `sessions_by_day` ON `sessions` (`day`,`startAt`,`id`);--> statement-breakpoint
+CREATE INDEX `sessions_by_horse` ON `sessions` (`horseId`,`day`,`startAt`,`id`);--> statement-breakpoint
+CREATE INDEX `sessions_by_discipline` ON `sessions` (`horseId`,`discipline`,`day`,`startAt`,`id`);--> statement-breakpoint
+CREATE TABLE `shares` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updatedAt` integer NOT NULL,
+	`ownerId` text NOT NULL,
+	`horseId` text NOT NULL,
+	`viewerId` text,
+	`status` text NOT NULL,
+	`code` text,
+	`expiresAt` integer,
+	`paused` integer NOT NULL,
+	`accessUntil` integer NOT NULL,
+	`horseName` text NOT NULL,
+	`ownerName` text NOT NULL,
+	`viewerName` text,
+	`createdAt` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `outbox` (
+	`change` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`type` text NOT NULL,
+	`id` text NOT NULL,
+	`horseId` text,
+	`deleted` integer NOT NULL,
+	`refusal` text
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `outbox_by_record` ON `outbox` (`type`,`id`);--> statement-breakpoint
+CREATE TABLE `tombstones` (
+	`type` text NOT NULL,
+	`id` text NOT NULL,
+	PRIMARY KEY(`type`, `id`)
+);

@@ -1,0 +1,111 @@
+import {and, eq, getTableColumns, inArray, sql} from 'drizzle-orm';
+import type {ZodType} from 'zod';
+import {PlainError} from '../training/PlainError';
+import {commentSchema} from '../training/records/comment';
+import type {Draft} from '../training/records/fields';
+import {goalSchema} from '../training/records/goal';
+import {horseSchema} from '../training/records/horse';
+import {planSchema} from '../training/records/plan';
+import {profileSchema} from '../training/records/profile';
+import {sessionSchema} from '../training/records/session';
+import {shareSchema} from '../training/records/share';
+import {RECORD_TABLES} from './schema/records';
+import type {RecordOf, RecordType} from './schema/records';
+import {outbox, tombstones} from './schema/sync';
+import {inSlices} from './slices';
+import type {Db} from './Store';
+
+export const RECORD_SCHEMAS: {[T in RecordType]: ZodType<RecordOf<T>>} = {
+  profile: profileSchema,
+  horse: horseSchema,
+  session: sessionSchema,
+  goal: goalSchema,
+  plan: planSchema,
+  share: shareSchema,
+  comment: commentSchema,
+};
+
+type RecordKey = {id: string; horseId?: string};
+
+const idsOf = (keys: RecordKey[]): string[] => keys.map(({id}) => id);
+
+const queueChanges = async (
+  db: Db,
+  type: RecordType,
+  keys: RecordKey[],
+  deleted: boolean,
+): Promise<void> => {
+  await db
+    .delete(outbox)
+    .where(and(eq(outbox.type, type), inArray(outbox.id, idsOf(keys))));
+  await db
+    .insert(outbox)
+    .values(keys.map(({id, horseId}) => ({type, id, horseId, deleted})));
+};
+
+/** Stores records as they are, with no stamp and nothing to upload. */
+export const putRecords = <T extends RecordType>(
+  db: Db,
+  type: T,
+  records: RecordOf<T>[],
+): Promise<void> => {
+  const table = RECORD_TABLES[type as RecordType];
+  const set = Object.fromEntries(
+    Object.keys(getTableColumns(table))
+      .filter(column => column !== 'id')
+      .map(column => [column, sql`excluded.${sql.identifier(column)}`]),
+  );
+  return inSlices(records, slice =>
+    db.insert(table).values(slice).onConflictDoUpdate({target: table.id, set}),
+  );
+};
+
+/** The rider's own changes: checked, stamped, stored and queued for upload. */
+export const saveRecords = <T extends RecordType>(
+  db: Db,
+  type: T,
+  drafts: (Draft<RecordOf<T>> & RecordKey)[],
+): Promise<void> =>
+  inSlices(drafts, async slice => {
+    const table = RECORD_TABLES[type as RecordType];
+    const ids = idsOf(slice);
+    const gone = and(eq(tombstones.type, type), inArray(tombstones.id, ids));
+    if (await db.select().from(tombstones).where(gone).get()) {
+      throw new PlainError(`This ${type} has been deleted.`);
+    }
+    const stored = await db
+      .select({id: table.id, updatedAt: table.updatedAt})
+      .from(table)
+      .where(inArray(table.id, ids));
+    const stamps = new Map(stored.map(row => [row.id, row.updatedAt]));
+    const records = slice.map(draft => {
+      const updatedAt = Math.max(db.now(), (stamps.get(draft.id) ?? 0) + 1);
+      const checked = RECORD_SCHEMAS[type].safeParse({
+        ownerId: db.userId,
+        ...draft,
+        updatedAt,
+      });
+      if (!checked.success) {
+        throw new PlainError(checked.error.issues[0].message, checked.error);
+      }
+      return checked.data;
+    });
+    await putRecords(db, type, records);
+    await queueChanges(db, type, slice, false);
+  });
+
+/** The rider's own deletes: final, and queued for upload. */
+export const deleteRecords = (
+  db: Db,
+  type: RecordType,
+  keys: RecordKey[],
+): Promise<void> =>
+  inSlices(keys, async slice => {
+    const table = RECORD_TABLES[type];
+    await db.delete(table).where(inArray(table.id, idsOf(slice)));
+    await db
+      .insert(tombstones)
+      .values(slice.map(({id}) => ({type, id})))
+      .onConflictDoNothing();
+    await queueChanges(db, type, slice, true);
+  });

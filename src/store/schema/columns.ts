@@ -1,0 +1,10 @@
+import {customType} from 'drizzle-orm/sqlite-core';
+
+/** Drizzle's own blob column needs Node's Buffer, which phones lack. */
+export const bytes = customType<{
+  data: Uint8Array;
+  driverData: ArrayBuffer | Uint8Array;
+}>({
+  dataType: () => 'blob',
+  fromDriver: value => new Uint8Array(value),
+});
