@@ -1,0 +1,31 @@
+import {FunctionsError, httpsCallable} from 'firebase/functions';
+import type {Functions} from 'firebase/functions';
+import {PlainError} from '../training/PlainError';
+import {inPlainWords} from './failures';
+
+/** Calls a Cloud Function. It settles within 15 s, and fails with a `PlainError`. */
+export type Call = <Result>(name: string, input: object) => Promise<Result>;
+
+/** The function ran and said no. Its message is written for the rider. */
+export class RefusedCallError extends PlainError {}
+
+export const caller =
+  (functions: Functions): Call =>
+  <Result>(name: string, input: object) =>
+    inPlainWords(
+      httpsCallable<object, Result>(
+        functions,
+        name,
+      )(input).then(
+        ({data}) => data,
+        (error: unknown) => {
+          // Our functions add details to each refusal. An outage has the same codes and none.
+          throw error instanceof FunctionsError && error.details
+            ? new RefusedCallError(error.message, error)
+            : new PlainError(
+                'The server could not be reached. Check your signal and try again.',
+                error,
+              );
+        },
+      ),
+    );

@@ -1,0 +1,78 @@
+import {memo} from 'react';
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {colors} from '../theme';
+import {startTimeOf} from '../training/days';
+import type {Day} from '../training/days';
+import {
+  capitalised,
+  showDay,
+  showDistance,
+  showDuration,
+} from '../training/readouts';
+import type {Units} from '../training/records/profile';
+import type {Session} from '../training/records/session';
+import AppText from './AppText';
+import {DISCIPLINE_ICONS} from './disciplineIcons';
+import Row from './Row';
+import UnsyncedTag from './UnsyncedTag';
+
+type Props = {
+  session: Session & {unsynced: boolean};
+  today: Day;
+  units: Units;
+  /** For lists that mix horses. */
+  horseName?: string;
+  onOpen: (sessionId: string) => unknown;
+  /** More tags. */
+  children?: ReactNode;
+};
+
+const SessionRow = ({
+  session,
+  today,
+  units,
+  horseName,
+  onOpen,
+  children,
+}: Props): ReactElement => (
+  <Row
+    icon={DISCIPLINE_ICONS[session.discipline]}
+    title={[capitalised(session.discipline), session.kind]
+      .filter(Boolean)
+      .join(' · ')}
+    detail={[
+      horseName,
+      `${showDay(session.day, today)}, ${startTimeOf(session)}`,
+    ]
+      .filter(Boolean)
+      .join(' · ')}
+    onPress={() => onOpen(session.id)}
+    trailing={
+      <View style={styles.figures}>
+        <AppText
+          variant="strong"
+          color={colors.navy}
+          maxFontSizeMultiplier={1.2}>
+          {showDuration(session.durationSec)}
+        </AppText>
+        {session.distanceM !== null && (
+          <AppText variant="small" maxFontSizeMultiplier={1.2}>
+            {showDistance(session.distanceM, units)}
+          </AppText>
+        )}
+      </View>
+    }>
+    {session.notes !== '' && (
+      <AppText variant="small" numberOfLines={1}>
+        {session.notes}
+      </AppText>
+    )}
+    {session.unsynced && <UnsyncedTag />}
+    {children}
+  </Row>
+);
+
+const styles = StyleSheet.create({figures: {alignItems: 'flex-end', gap: 2}});
+
+export default memo(SessionRow);

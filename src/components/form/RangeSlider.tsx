@@ -1,0 +1,48 @@
+import Slider from '@react-native-community/slider';
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {colors, target} from '../../theme';
+
+type Props = {
+  label: string;
+  min: number;
+  max: number;
+  value: number;
+  /** The value in words, for a screen reader. */
+  valueText: string;
+  onChange: (value: number) => void;
+};
+
+/** A slider over whole numbers, in the app's colours. */
+const RangeSlider = ({
+  label,
+  min,
+  max,
+  value,
+  valueText,
+  onChange,
+}: Props): ReactElement => (
+  <Slider
+    aria-label={label}
+    accessibilityLabel={label}
+    aria-valuemin={min}
+    aria-valuemax={max}
+    aria-valuenow={value}
+    aria-valuetext={valueText}
+    minimumValue={min}
+    maximumValue={max}
+    step={1}
+    tapToSeek
+    value={value}
+    onValueChange={onChange}
+    thumbSize={28}
+    thumbTintColor={colors.navy}
+    minimumTrackTintColor={colors.navy}
+    maximumTrackTintColor={colors.edge}
+    style={styles.slider}
+  />
+);
+
+const styles = StyleSheet.create({slider: {height: target.thumb}});
+
+export default RangeSlider;

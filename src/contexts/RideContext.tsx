@@ -1,0 +1,5 @@
+import type {PropsWithChildren, ReactNode} from 'react';
+
+const RideProvider = ({children}: PropsWithChildren): ReactNode => children;
+
+export {RideProvider};

@@ -1,0 +1,15 @@
+import type {ReactElement} from 'react';
+import HorsePicture from '../../components/HorsePicture';
+import {useLiveQuery} from '../../contexts/useLiveQuery';
+import {getPhoto} from '../../store/horses';
+import type {Horse} from '../../training/records/horse';
+
+type Props = {horse: Pick<Horse, 'id' | 'photoRevision'>; size?: number};
+
+/** A horse's stored photo. */
+const HorsePhoto = ({horse, size = 50}: Props): ReactElement => {
+  const photo = useLiveQuery(getPhoto, horse.id, horse.photoRevision ?? '');
+  return <HorsePicture jpegBase64={photo ?? null} size={size} />;
+};
+
+export default HorsePhoto;
