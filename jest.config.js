@@ -7,8 +7,33 @@ const ES_MODULES = [
   'internmap',
 ];
 
-module.exports = {
+const NEED_EMULATORS = [
+  '/__tests__/rules/.*\\.test\\.ts$',
+  '\\.emulator\\.test\\.ts$',
+];
+
+const inNode = {
+  roots: ['<rootDir>/__tests__'],
   testEnvironment: 'node',
-  testMatch: ['<rootDir>/__tests__/**/*.test.ts'],
+  setupFiles: ['<rootDir>/__tests__/support/jest/environment.ts'],
   transformIgnorePatterns: [`node_modules/(?!(${ES_MODULES.join('|')})/)`],
+};
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...inNode,
+      displayName: 'unit',
+      testRegex: '\\.test\\.ts$',
+      testPathIgnorePatterns: NEED_EMULATORS,
+    },
+    {
+      ...inNode,
+      displayName: 'emulators',
+      testRegex: NEED_EMULATORS,
+      globalSetup: '<rootDir>/__tests__/support/jest/startEmulators.ts',
+      globalTeardown: '<rootDir>/__tests__/support/jest/stopEmulators.ts',
+    },
+  ],
 };

@@ -1,0 +1,4 @@
+import {pointAtEmulators} from '../../../dev/emulators/environment';
+import {TEST_PORTS} from '../../../dev/node/ports';
+
+pointAtEmulators(TEST_PORTS);
