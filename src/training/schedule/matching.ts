@@ -1,0 +1,23 @@
+import {daysBetween} from '../days';
+import type {Plan} from '../records/plan';
+import type {Session} from '../records/session';
+
+export type Ridden = Pick<Session, 'day' | 'discipline' | 'durationSec'>;
+
+const MINUTES_PER_DAY = 1440;
+
+/** Lower is closer. The day outweighs the discipline, which outweighs the duration. */
+const mismatch = (plan: Plan, session: Ridden): number =>
+  2 * Math.abs(daysBetween(plan.day, session.day)) +
+  Number(plan.discipline !== session.discipline) +
+  Math.abs(plan.plannedMin - session.durationSec / 60) / MINUTES_PER_DAY;
+
+/** The plan that a session most likely fulfils. */
+export const closestPlan = (plans: Plan[], session: Ridden): Plan | undefined =>
+  [...plans].sort((a, b) => mismatch(a, session) - mismatch(b, session))[0];
+
+/** The sessions, with the one that most likely fulfils the plan first. */
+export const closestFirst = <T extends Ridden>(
+  sessions: T[],
+  plan: Plan,
+): T[] => [...sessions].sort((a, b) => mismatch(plan, a) - mismatch(plan, b));
