@@ -1,7 +1,9 @@
+import {useContext, useEffect, useRef} from 'react';
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {colors, radius, space} from '../../theme';
 import AppText from '../AppText';
+import {InvalidFields} from './InvalidFields';
 
 export type FieldProps = {label: string; hint?: string; error?: string};
 
@@ -21,30 +23,46 @@ const Field = ({
   boxed,
   aside,
   children,
-}: Props): ReactElement => (
-  <View style={styles.field}>
-    <View style={styles.head}>
-      <AppText variant="label" style={styles.label}>
-        {label}
-      </AppText>
-      {aside}
+}: Props): ReactElement => {
+  const frame = useRef<View>(null);
+  const invalidFields = useContext(InvalidFields);
+  const invalid = error !== undefined;
+
+  useEffect(() => {
+    const view = frame.current;
+    if (invalid && view) {
+      invalidFields?.add(view);
+      return () => {
+        invalidFields?.delete(view);
+      };
+    }
+  }, [invalid, invalidFields]);
+
+  return (
+    <View ref={frame} collapsable={false} style={styles.field}>
+      <View style={styles.head}>
+        <AppText variant="label" style={styles.label}>
+          {label}
+        </AppText>
+        {aside}
+      </View>
+      <View style={boxed && [styles.box, invalid && styles.invalid]}>
+        {children}
+      </View>
+      {invalid ? (
+        <AppText
+          variant="label"
+          color={colors.red}
+          role="alert"
+          aria-live="polite">
+          {error}
+        </AppText>
+      ) : (
+        hint !== undefined && <AppText variant="small">{hint}</AppText>
+      )}
     </View>
-    <View style={boxed && [styles.box, error !== undefined && styles.invalid]}>
-      {children}
-    </View>
-    {error !== undefined ? (
-      <AppText
-        variant="label"
-        color={colors.red}
-        role="alert"
-        aria-live="polite">
-        {error}
-      </AppText>
-    ) : (
-      hint !== undefined && <AppText variant="small">{hint}</AppText>
-    )}
-  </View>
-);
+  );
+};
 
 const styles = StyleSheet.create({
   field: {gap: space.xs},

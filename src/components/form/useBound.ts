@@ -1,0 +1,26 @@
+import {useController} from 'react-hook-form';
+import type {
+  Control,
+  FieldPath,
+  FieldPathValue,
+  FieldValues,
+} from 'react-hook-form';
+
+type Bound<T> = {value: T; onChange: (value: T) => void; error?: string};
+
+/** The props that tie a control other than a text field to one value of a form. */
+export const useBound = <
+  Entry extends FieldValues,
+  Checked,
+  Name extends FieldPath<Entry>,
+>(
+  control: Control<Entry, unknown, Checked>,
+  name: Name,
+): Bound<FieldPathValue<Entry, Name>> => {
+  const {field, fieldState} = useController({control, name});
+  return {
+    value: field.value,
+    onChange: field.onChange,
+    error: fieldState.error?.message,
+  };
+};
