@@ -1,13 +1,42 @@
 import type {ReactElement} from 'react';
+import EmptyState from '../../components/EmptyState';
+import Loading from '../../components/Loading';
 import Screen from '../../components/Screen';
+import {useStable} from '../../contexts/StableContext';
+import {useStore} from '../../contexts/StoreContext';
+import {useLiveQuery} from '../../contexts/useLiveQuery';
 import type {ScreenProps} from '../../routes';
+import {getSession, saveSession} from '../../store/sessions';
+import SessionForm from './SessionForm';
+
+const TITLE = 'Edit session';
 
 const EditSession = ({
   navigation,
-}: ScreenProps<'EditSession'>): ReactElement => (
-  <Screen title="EditSession" onBack={navigation.goBack}>
-    {null}
-  </Screen>
-);
+  route,
+}: ScreenProps<'EditSession'>): ReactElement => {
+  const store = useStore();
+  const {horses} = useStable();
+  const session = useLiveQuery(getSession, route.params.sessionId);
+
+  return session ? (
+    <SessionForm
+      title={TITLE}
+      horseName={horses.find(({id}) => id === session.horseId)?.name}
+      session={session}
+      measured={session.samplesRevision !== null}
+      onSave={edited => store.write(db => saveSession(db, edited))}
+      onSaved={() => navigation.goBack()}
+    />
+  ) : (
+    <Screen title={TITLE} onBack={navigation.goBack}>
+      {session === null ? (
+        <EmptyState icon="delete-outline" title="This session was deleted" />
+      ) : (
+        <Loading />
+      )}
+    </Screen>
+  );
+};
 
 export default EditSession;

@@ -1,11 +1,60 @@
+import {useState} from 'react';
 import type {ReactElement} from 'react';
-import Screen from '../../components/Screen';
+import {v4 as uuid} from 'uuid';
+import Loading from '../../components/Loading';
+import {useChosenHorse} from '../../contexts/StableContext';
+import {useStore} from '../../contexts/StoreContext';
+import {useLiveQuery} from '../../contexts/useLiveQuery';
 import type {ScreenProps} from '../../routes';
+import {getPrecedent} from '../../store/precedent';
+import type {Precedent} from '../../store/precedent';
+import {saveSession} from '../../store/sessions';
+import {blankSession} from '../../training/entries/sessionEntry';
+import type {Horse} from '../../training/records/horse';
+import type {Session} from '../../training/records/session';
+import SessionForm from './SessionForm';
 
-const ManualLog = ({navigation}: ScreenProps<'ManualLog'>): ReactElement => (
-  <Screen title="ManualLog" onBack={navigation.goBack}>
-    {null}
-  </Screen>
-);
+const USUAL_DURATION_SEC = 45 * 60;
+
+const firstDraft = (horse: Horse, {plan, last}: Precedent): Session =>
+  blankSession(
+    {
+      id: uuid(),
+      horseId: horse.id,
+      ownerId: horse.ownerId,
+      discipline: (plan ?? last)?.discipline ?? horse.mainDiscipline,
+      durationSec: plan
+        ? plan.plannedMin * 60
+        : (last?.durationSec ?? USUAL_DURATION_SEC),
+    },
+    Date.now(),
+    plan?.day,
+  );
+
+const ManualLog = ({
+  navigation,
+  route,
+}: ScreenProps<'ManualLog'>): ReactElement => {
+  const store = useStore();
+  const horse = useChosenHorse();
+  const planId = route.params?.planId ?? null;
+  const precedent = useLiveQuery(getPrecedent, horse.id, planId);
+  const [draft, setDraft] = useState<Session>();
+  if (precedent && !draft) {
+    setDraft(firstDraft(horse, precedent));
+  }
+
+  return draft ? (
+    <SessionForm
+      title="Log a session"
+      horseName={horse.name}
+      session={draft}
+      onSave={session => store.write(db => saveSession(db, session))}
+      onSaved={({id}) => navigation.replace('SessionDetail', {sessionId: id})}
+    />
+  ) : (
+    <Loading />
+  );
+};
 
 export default ManualLog;

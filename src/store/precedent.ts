@@ -1,0 +1,33 @@
+import {and, eq} from 'drizzle-orm';
+import type {Plan} from '../training/records/plan';
+import type {Session} from '../training/records/session';
+import {plans, sessions} from './schema/records';
+import {findSessions} from './sessions';
+import type {Db} from './Store';
+
+/** How far back to look for a session that was typed in. */
+const RECENT_SESSIONS = 10;
+
+export type Precedent = {plan: Plan | null; last: Session | null};
+
+/** What a new manual entry starts from: its plan, and the horse's last typed session. */
+export const getPrecedent = async (
+  db: Db,
+  horseId: string,
+  planId: string | null,
+): Promise<Precedent> => {
+  const plan = await db
+    .select()
+    .from(plans)
+    .where(and(eq(plans.id, planId ?? ''), eq(plans.horseId, horseId)))
+    .get();
+  const recent = await findSessions(
+    db,
+    eq(sessions.horseId, horseId),
+    RECENT_SESSIONS,
+  );
+  const typed = recent
+    .filter(({source}) => source === 'manual')
+    .sort((a, b) => b.updatedAt - a.updatedAt);
+  return {plan: plan ?? null, last: typed.at(0) ?? recent.at(0) ?? null};
+};
