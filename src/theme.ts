@@ -25,6 +25,16 @@ export const colors = {
 /** Light to dark, for amounts: days in the month grid, zones. */
 export const shades = ['#AAC6FF', '#7FA5ED', '#5585DC', '#2A64CA', '#0043B8'];
 
+/** Cool to hot, and apart in lightness, on the map and in the pace bars. */
+export const paceColors = {
+  halt: '#333333',
+  walk: '#2A64CA',
+  trot: '#0E9384',
+  canter: '#D97706',
+  gallop: '#9E1B46',
+  unknown: '#8494A0',
+};
+
 /** Ink and ground that pass WCAG AA together. */
 export const tones = {
   navy: {ink: colors.navy, ground: colors.tint},

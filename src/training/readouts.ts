@@ -25,6 +25,16 @@ export const showDuration = (seconds: number): string => {
   return minutes % 60 === 0 ? hours : `${hours} ${minutes % 60} min`;
 };
 
+/** As `showDuration`, but "14 s" for a time under a minute. */
+export const showBriefDuration = (seconds: number): string =>
+  seconds > 0 && seconds < 60 ? `${seconds} s` : showDuration(seconds);
+
+/** "38%". A share that is more than nothing never reads 0%. */
+export const showPercent = (part: number, whole: number): string => {
+  const percent = part > 0 ? Math.round((part / whole) * 100) : 0;
+  return part > 0 && percent === 0 ? '<1%' : `${percent}%`;
+};
+
 /** "0.75 h". */
 export const showHours = (seconds: number): string =>
   `${showNumber(seconds / 3600)} h`;

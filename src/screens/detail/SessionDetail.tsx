@@ -1,13 +1,76 @@
 import type {ReactElement} from 'react';
+import EmptyState from '../../components/EmptyState';
+import IconButton from '../../components/IconButton';
+import Loading from '../../components/Loading';
 import Screen from '../../components/Screen';
+import {useStable} from '../../contexts/StableContext';
+import {useToday} from '../../contexts/TodayContext';
+import {useLiveQuery} from '../../contexts/useLiveQuery';
 import type {ScreenProps} from '../../routes';
+import {getSession} from '../../store/sessions';
+import {startTimeOf} from '../../training/days';
+import {capitalised, showDay} from '../../training/readouts';
+import LapsedBanner from '../horses/LapsedBanner';
+import Impressions from './Impressions';
+import IntensityCard from './IntensityCard';
+import SessionActions from './SessionActions';
+import SummaryCard from './SummaryCard';
+
+const Unavailable = ({paused}: {paused: boolean}): ReactElement =>
+  paused ? (
+    <EmptyState
+      icon="pause-circle-outline"
+      title="Sharing paused"
+      hint="This session comes back when its owner renews Premium."
+    />
+  ) : (
+    <EmptyState
+      icon="notebook-remove-outline"
+      title="This session is no longer here"
+      hint="It was deleted, or its log is no longer shared with you."
+    />
+  );
 
 const SessionDetail = ({
   navigation,
-}: ScreenProps<'SessionDetail'>): ReactElement => (
-  <Screen title="SessionDetail" onBack={navigation.goBack}>
-    {null}
-  </Screen>
-);
+  route,
+}: ScreenProps<'SessionDetail'>): ReactElement => {
+  const {sessionId} = route.params;
+  const {horses, profile} = useStable();
+  const today = useToday();
+  const session = useLiveQuery(getSession, sessionId);
+  const horse = horses.find(({id}) => id === session?.horseId);
+  const paused = horse?.access === 'paused';
+
+  if (!session || !horse || paused) {
+    return (
+      <Screen title="Session" onBack={navigation.goBack}>
+        {session === undefined ? <Loading /> : <Unavailable paused={paused} />}
+      </Screen>
+    );
+  }
+  const shown = {session, horse, units: profile.units};
+  return (
+    <Screen
+      title={capitalised(session.discipline)}
+      subtitle={`${showDay(session.day, today)}, ${startTimeOf(session)}`}
+      onBack={navigation.goBack}
+      actions={
+        horse.access === 'write' && (
+          <IconButton
+            icon="pencil-outline"
+            label="Edit session"
+            onPress={() => navigation.navigate('EditSession', {sessionId})}
+          />
+        )
+      }>
+      <LapsedBanner horse={horse} />
+      <SummaryCard {...shown} />
+      <IntensityCard {...shown} />
+      <Impressions session={session} />
+      <SessionActions {...shown} />
+    </Screen>
+  );
+};
 
 export default SessionDetail;

@@ -1,0 +1,60 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactNode} from 'react';
+import Button from '../../components/Button';
+import Columns from '../../components/Columns';
+import {showNotice} from '../../components/notices';
+import {useConfirm} from '../../contexts/DialogContext';
+import {useStore} from '../../contexts/StoreContext';
+import type {Navigation} from '../../routes';
+import {deleteSessions} from '../../store/sessions';
+import type {Shown} from './Shown';
+
+const SessionActions = ({session, horse}: Omit<Shown, 'units'>): ReactNode => {
+  const navigation = useNavigation<Navigation>();
+  const store = useStore();
+  const confirm = useConfirm();
+  const writable = horse.access === 'write';
+  const recorded = session.samplesRevision !== null;
+
+  const remove = async (): Promise<void> => {
+    const agreed = await confirm({
+      title: 'Delete this session?',
+      message: `Its ${recorded ? 'recording, ' : ''}ratings and comments go with it. This cannot be undone.`,
+      yes: 'Delete',
+      destructive: true,
+    });
+    if (agreed) {
+      await store.write(db => deleteSessions(db, [session]));
+      navigation.goBack();
+      showNotice('Session deleted');
+    }
+  };
+
+  return (
+    <>
+      {recorded && writable && (
+        <Columns>
+          <Button
+            label="Trim"
+            icon="content-cut"
+            look="outlined"
+            onPress={() =>
+              navigation.navigate('TrimSession', {sessionId: session.id})
+            }
+          />
+        </Columns>
+      )}
+      {writable && (
+        <Button
+          label="Delete session"
+          icon="trash-can-outline"
+          look="link"
+          tone="red"
+          onPress={remove}
+        />
+      )}
+    </>
+  );
+};
+
+export default SessionActions;

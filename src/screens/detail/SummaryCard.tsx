@@ -1,0 +1,57 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import AppText from '../../components/AppText';
+import Card from '../../components/Card';
+import {DISCIPLINE_ICONS} from '../../components/disciplineIcons';
+import FigureGrid from '../../components/FigureGrid';
+import IconDisc from '../../components/IconDisc';
+import UnsyncedTag from '../../components/UnsyncedTag';
+import {space} from '../../theme';
+import {capitalised, showDuration} from '../../training/readouts';
+import {listedFigures} from './listedFigures';
+import type {Shown} from './Shown';
+
+const SummaryCard = ({session, horse, units}: Shown): ReactElement => {
+  const {kind, source, discipline} = session;
+  const origin = [
+    kind && capitalised(kind),
+    source === 'manual' ? 'Logged by hand' : 'Recorded',
+    horse.share && `Shared by ${horse.share.ownerName}`,
+  ];
+  return (
+    <Card style={styles.card}>
+      <View style={styles.head}>
+        <IconDisc icon={DISCIPLINE_ICONS[discipline]} />
+        <View style={styles.words}>
+          <AppText variant="strong">{horse.name}</AppText>
+          <View style={styles.origin}>
+            <AppText variant="small">
+              {origin.filter(Boolean).join(' · ')}
+            </AppText>
+            {session.unsynced && <UnsyncedTag />}
+          </View>
+        </View>
+      </View>
+      <FigureGrid
+        figures={[
+          {label: 'Duration', value: showDuration(session.durationSec)},
+          ...listedFigures(session, discipline, units),
+        ]}
+      />
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {gap: space.m},
+  head: {flexDirection: 'row', alignItems: 'center', gap: space.m},
+  words: {flex: 1},
+  origin: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.s,
+  },
+});
+
+export default SummaryCard;
