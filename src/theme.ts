@@ -22,6 +22,14 @@ export const colors = {
   scrim: 'rgba(0, 0, 0, 0.5)',
 };
 
+/** The tile script paints with these too: run it again after changing one. */
+export const mapColors = {
+  land: '#EEF4EA',
+  sea: '#BFE3EE',
+  border: '#A9B8AE',
+  grid: 'rgba(17, 77, 91, 0.1)',
+};
+
 /** Light to dark, for amounts: days in the month grid, zones. */
 export const shades = ['#AAC6FF', '#7FA5ED', '#5585DC', '#2A64CA', '#0043B8'];
 
