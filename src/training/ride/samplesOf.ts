@@ -1,0 +1,86 @@
+import {PlainError} from '../PlainError';
+import type {Reading, Recording} from '../recording';
+import type {HrSample, Pause, Samples, TrackPoint} from '../samples';
+import {addPulse} from './heart';
+import {hasOdometer, odometerTrack} from './odometerTrack';
+import {trackFold} from './trackFold';
+
+/** Samples, and the moment in milliseconds since 1970 that their `t` counts from. */
+export type TimedSamples = {startAt: number; samples: Samples};
+
+const byTime = (readings: Reading[]): Reading[] => {
+  for (let index = 1; index < readings.length; index += 1) {
+    if (readings[index].at < readings[index - 1].at) {
+      return [...readings].sort((a, b) => a.at - b.at);
+    }
+  }
+  return readings;
+};
+
+/** Devices end a lap on one second and begin the next on the following one. */
+const LONGEST_SEAM_MS = 1000;
+
+/** The segments in order of time, joined where they touch or overlap. */
+const stretchesOf = ({segments}: Recording): Reading[][] => {
+  const sorted = segments
+    .filter(readings => readings.length > 0)
+    .map(byTime)
+    .sort((a, b) => a[0].at - b[0].at);
+  const groups: Reading[][][] = [];
+  let endAt = -Infinity;
+  for (const readings of sorted) {
+    if (readings[0].at - endAt > LONGEST_SEAM_MS) {
+      groups.push([]);
+    }
+    groups[groups.length - 1].push(readings);
+    endAt = Math.max(endAt, readings[readings.length - 1].at);
+  }
+  return groups.map(group =>
+    group.length === 1 ? group[0] : byTime(group.flat()),
+  );
+};
+
+const gpsTrack = (stretches: Reading[][], startAt: number): TrackPoint[] => {
+  const fold = trackFold();
+  for (const readings of stretches) {
+    for (let index = 0; index < readings.length; index += 1) {
+      const {at, lat, lon, accuracyM} = readings[index];
+      if (lat !== null && lon !== null) {
+        fold.add({t: (at - startAt) / 1000, lat, lon, accuracyM});
+      }
+    }
+    fold.endStretch();
+  }
+  return fold.track;
+};
+
+/** Filters what a device wrote as the recorder would have, had it been on that ride. */
+export const samplesOf = (recording: Recording): TimedSamples => {
+  const stretches = stretchesOf(recording);
+  if (stretches.length === 0) {
+    throw new PlainError('This recording has no points with a time.');
+  }
+  const startAt = Math.round(stretches[0][0].at);
+  const secondOf = (at: number): number =>
+    Math.abs(Math.round((at - startAt) / 1000));
+
+  const heart: HrSample[] = [];
+  const pauses: Pause[] = [];
+  let finishT = 0;
+  for (const readings of stretches) {
+    const toT = secondOf(readings[0].at);
+    if (toT > finishT) {
+      pauses.push({fromT: finishT, toT});
+    }
+    finishT = secondOf(readings[readings.length - 1].at);
+    for (let index = 0; index < readings.length; index += 1) {
+      const {at, bpm} = readings[index];
+      if (bpm !== null) {
+        addPulse(heart, secondOf(at), bpm);
+      }
+    }
+  }
+  const trackOf = hasOdometer(stretches) ? odometerTrack : gpsTrack;
+  const track = trackOf(stretches, startAt);
+  return {startAt, samples: {finishT, pauses, track, heart}};
+};

@@ -1,0 +1,46 @@
+import type {Samples} from '../samples';
+import {RECOVERY_SEC} from './recovery';
+import {within} from './ridingTime';
+import type {Span} from './ridingTime';
+
+/** A ride neither starts nor ends in a pause, so a cut that falls in one moves to its edge. */
+export const keptSpan = ({finishT, pauses}: Samples, wanted: Span): Span => {
+  let fromT = Math.max(0, wanted.fromT);
+  let toT = Math.min(finishT, wanted.toT);
+  for (const pause of pauses) {
+    fromT = pause.fromT <= fromT && fromT < pause.toT ? pause.toT : fromT;
+    toT = pause.fromT < toT && toT <= pause.toT ? pause.fromT : toT;
+  }
+  return {fromT, toT: Math.max(fromT, toT)};
+};
+
+/**
+ * The ride as if Start and Finish had been pressed at the ends of `keptSpan`.
+ * The 10 minutes of pulse after a new end become its recovery.
+ */
+export const trimmed = (samples: Samples, wanted: Span): Samples => {
+  const span = keptSpan(samples, wanted);
+  const {fromT, toT} = span;
+  const track = within(samples.track, span);
+  const heartEnd = toT === samples.finishT ? Infinity : toT + RECOVERY_SEC;
+  return {
+    finishT: toT - fromT,
+    pauses: samples.pauses
+      .filter(pause => pause.fromT > fromT && pause.toT < toT)
+      .map(pause => ({fromT: pause.fromT - fromT, toT: pause.toT - fromT})),
+    track: track.map(
+      ({t, lat, lon, speedKmh, accuracyM, distanceM}, index) => ({
+        t: t - fromT,
+        lat,
+        lon,
+        speedKmh: index === 0 ? 0 : speedKmh,
+        accuracyM,
+        distanceM: distanceM - track[0].distanceM,
+      }),
+    ),
+    heart: within(samples.heart, {fromT, toT: heartEnd}).map(({t, bpm}) => ({
+      t: t - fromT,
+      bpm,
+    })),
+  };
+};
