@@ -1,0 +1,40 @@
+import {useState} from 'react';
+import type {ReactElement} from 'react';
+import Button from '../../components/Button';
+import Chip from '../../components/Chip';
+import Chips from '../../components/Chips';
+import Dialog from '../../components/Dialog';
+import type {ChoiceProps} from '../../components/options';
+
+/** A chip that shows one filter's value and opens its choices. Null filters nothing. */
+const FilterChip = <T,>(choice: ChoiceProps<T | null>): ReactElement => {
+  const [open, setOpen] = useState(false);
+  const close = (): void => setOpen(false);
+  const picked = choice.options.find(
+    ({value}) => value !== null && value === choice.value,
+  );
+  return (
+    <>
+      <Chip
+        opens
+        label={(picked ?? choice).label}
+        selected={picked !== undefined}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <Dialog title={choice.label} onClose={close}>
+          <Chips
+            {...choice}
+            onChange={value => {
+              close();
+              choice.onChange(value);
+            }}
+          />
+          <Button label="Cancel" look="outlined" onPress={close} />
+        </Dialog>
+      )}
+    </>
+  );
+};
+
+export default FilterChip;

@@ -1,0 +1,51 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import AppText from '../../components/AppText';
+import type {WeekTotal} from '../../store/log';
+import {space} from '../../theme';
+import {weekOf} from '../../training/days';
+import type {Day} from '../../training/days';
+import {
+  showCount,
+  showDayRange,
+  showDistance,
+  showHours,
+} from '../../training/readouts';
+import type {Units} from '../../training/records/profile';
+
+type Props = {week: WeekTotal; today: Day; units: Units};
+
+const WeekHeading = ({week, today, units}: Props): ReactElement => {
+  const days = weekOf(week.monday);
+  return (
+    <View style={styles.heading}>
+      <AppText variant="strong" role="heading">
+        {days.from <= today && today <= days.to
+          ? 'This week'
+          : showDayRange(days, today)}
+      </AppText>
+      <AppText variant="small">
+        {[
+          showCount(week.sessions, 'session'),
+          showHours(week.durationSec),
+          week.distanceM !== null && showDistance(week.distanceM, units),
+        ]
+          .filter(Boolean)
+          .join(' · ')}
+      </AppText>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: space.m,
+    paddingTop: space.s,
+  },
+});
+
+export default WeekHeading;
