@@ -6,7 +6,7 @@ import type {
   FieldValues,
 } from 'react-hook-form';
 
-type Bound<T> = {value: T; onChange: (value: T) => void; error?: string};
+export type Bound<T> = {value: T; onChange: (value: T) => void; error?: string};
 
 /** The props that tie a control other than a text field to one value of a form. */
 export const useBound = <
@@ -21,6 +21,7 @@ export const useBound = <
   return {
     value: field.value,
     onChange: field.onChange,
-    error: fieldState.error?.message,
+    // A list of values has a list of errors, with a hole for each good value.
+    error: [fieldState.error].flat().find(Boolean)?.message,
   };
 };

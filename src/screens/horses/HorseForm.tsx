@@ -49,6 +49,7 @@ const HorseForm = ({
   );
   const {control} = form;
   const mainDiscipline = useBound(control, 'mainDiscipline');
+  const paceLimits = useBound(control, 'paceLimits');
   const [photo, setPhoto] = useState<string | null>();
   const release = useLeaveGuard(form.edited || photo !== undefined);
 
@@ -107,7 +108,7 @@ const HorseForm = ({
       </Columns>
       <DisciplineTiles {...mainDiscipline} />
       <HeartFields control={control} />
-      <PaceFields form={form} units={profile.units} />
+      <PaceFields units={profile.units} {...paceLimits} />
       {deletion}
     </FormScreen>
   );
