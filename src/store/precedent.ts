@@ -1,7 +1,8 @@
-import {and, eq} from 'drizzle-orm';
+import {eq} from 'drizzle-orm';
 import type {Plan} from '../training/records/plan';
 import type {Session} from '../training/records/session';
-import {plans, sessions} from './schema/records';
+import {getPlan} from './plans';
+import {sessions} from './schema/records';
 import {findSessions} from './sessions';
 import type {Db} from './Store';
 
@@ -16,11 +17,7 @@ export const getPrecedent = async (
   horseId: string,
   planId: string | null,
 ): Promise<Precedent> => {
-  const plan = await db
-    .select()
-    .from(plans)
-    .where(and(eq(plans.id, planId ?? ''), eq(plans.horseId, horseId)))
-    .get();
+  const plan = planId === null ? null : await getPlan(db, planId);
   const recent = await findSessions(
     db,
     eq(sessions.horseId, horseId),
@@ -29,5 +26,5 @@ export const getPrecedent = async (
   const typed = recent
     .filter(({source}) => source === 'manual')
     .sort((a, b) => b.updatedAt - a.updatedAt);
-  return {plan: plan ?? null, last: typed.at(0) ?? recent.at(0) ?? null};
+  return {plan, last: typed.at(0) ?? recent.at(0) ?? null};
 };

@@ -12,6 +12,7 @@ import {saveSession} from '../../store/sessions';
 import {blankSession} from '../../training/entries/sessionEntry';
 import type {Horse} from '../../training/records/horse';
 import type {Session} from '../../training/records/session';
+import {usePlanLink} from '../schedule/usePlanLink';
 import SessionForm from './SessionForm';
 
 const USUAL_DURATION_SEC = 45 * 60;
@@ -37,8 +38,9 @@ const ManualLog = ({
 }: ScreenProps<'ManualLog'>): ReactElement => {
   const store = useStore();
   const horse = useChosenHorse();
-  const planId = route.params?.planId ?? null;
-  const precedent = useLiveQuery(getPrecedent, horse.id, planId);
+  const linkToPlan = usePlanLink();
+  const planId = route.params?.planId;
+  const precedent = useLiveQuery(getPrecedent, horse.id, planId ?? null);
   const [draft, setDraft] = useState<Session>();
   if (precedent && !draft) {
     setDraft(firstDraft(horse, precedent));
@@ -50,7 +52,10 @@ const ManualLog = ({
       horseName={horse.name}
       session={draft}
       onSave={session => store.write(db => saveSession(db, session))}
-      onSaved={({id}) => navigation.replace('SessionDetail', {sessionId: id})}
+      onSaved={session => {
+        navigation.replace('SessionDetail', {sessionId: session.id});
+        linkToPlan(session, planId);
+      }}
     />
   ) : (
     <Loading />
