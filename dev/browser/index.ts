@@ -1,0 +1,58 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {browserLocalPersistence} from 'firebase/auth';
+import {AppRegistry} from 'react-native';
+import {name} from '../../app.json';
+import App from '../../src/App';
+import {connectCloud} from '../../src/cloud/Cloud';
+import {observed} from '../../src/tasks/Observed';
+import type {Services} from '../../src/tasks/Services';
+import {portsFrom} from '../emulators/addresses';
+import {emulatedAuth} from '../emulators/client';
+import {applyConditions} from '../standIns/conditions';
+import {rideRig} from '../standIns/rideRig';
+import BrowserGradient from './BrowserGradient';
+import BrowserMap from './BrowserMap';
+import BrowserMomentInput from './BrowserMomentInput';
+import {storeConditions, storedConditions} from './controls';
+import {browserFiles} from './files';
+import {switchableNetwork} from './network';
+import {browserPhone} from './phone';
+import {openBrowserFile} from './sqlFiles';
+
+const conditions = observed(storedConditions());
+const rig = rideRig();
+applyConditions(rig, conditions.get());
+
+window.standIns = {
+  set: changes => {
+    const next = {...conditions.get(), ...changes};
+    storeConditions(next);
+    conditions.set(next);
+    applyConditions(rig, changes);
+  },
+};
+
+const services = {
+  ...rig,
+  phone: browserPhone(switchableNetwork(conditions)),
+  openSqlFile: openBrowserFile,
+  preferences: AsyncStorage,
+  cloud: connectCloud(
+    emulatedAuth({
+      ports: portsFrom(Number(window.location.port)),
+      persistence: browserLocalPersistence,
+    }),
+  ),
+  files: browserFiles,
+  views: {
+    Gradient: BrowserGradient,
+    MomentInput: BrowserMomentInput,
+    MapCanvas: BrowserMap,
+  },
+} as unknown as Services;
+
+AppRegistry.registerComponent(name, () => App);
+AppRegistry.runApplication(name, {
+  initialProps: {services},
+  rootTag: document.getElementById('app'),
+});

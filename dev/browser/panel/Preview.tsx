@@ -1,0 +1,59 @@
+import {useRef, useState} from 'react';
+import type {ReactElement} from 'react';
+import {storedConditions} from '../controls';
+import type {Controls} from '../controls';
+import Choice from './Choice';
+import PhoneEvents from './PhoneEvents';
+import RideControls from './RideControls';
+import Toggle from './Toggle';
+
+const SCREENS = {'390×844': 'Usual, 390×844', '320×568': 'Small, 320×568'};
+
+const Preview = (): ReactElement => {
+  const frame = useRef<HTMLIFrameElement>(null);
+  const [screen, setScreen] = useState<keyof typeof SCREENS>('390×844');
+  const [conditions, setConditions] = useState(storedConditions);
+  const [width, height] = screen.split('×');
+
+  const phone = (): Window | null | undefined => frame.current?.contentWindow;
+  const set: Controls['set'] = changes => {
+    phone()?.standIns?.set(changes);
+    setConditions(storedConditions());
+  };
+
+  return (
+    <>
+      <iframe
+        ref={frame}
+        title="Phone"
+        src="phone.html"
+        width={width}
+        height={height}
+      />
+      <div className="panel">
+        <h1>Canterline preview</h1>
+        <RideControls conditions={conditions} set={set} />
+        <section>
+          <h2>Phone</h2>
+          <Toggle
+            label="Airplane mode"
+            on={conditions.airplaneMode}
+            onChange={airplaneMode => set({airplaneMode})}
+          />
+          <Choice
+            label="Screen"
+            options={SCREENS}
+            value={screen}
+            onChange={setScreen}
+          />
+          <button onClick={() => phone()?.location.reload()}>
+            Kill and restart the app
+          </button>
+        </section>
+        <PhoneEvents />
+      </div>
+    </>
+  );
+};
+
+export default Preview;
