@@ -1,13 +1,21 @@
 import {FunctionsError, httpsCallable} from 'firebase/functions';
 import type {Functions} from 'firebase/functions';
 import {PlainError} from '../training/PlainError';
+import type {Refusal, RefusalReason} from '../training/Refusal';
 import {inPlainWords} from './failures';
 
 /** Calls a Cloud Function. It settles within 15 s, and fails with a `PlainError`. */
 export type Call = <Result>(name: string, input: object) => Promise<Result>;
 
 /** The function ran and said no. Its message is written for the rider. */
-export class RefusedCallError extends PlainError {}
+export class RefusedCallError extends PlainError {
+  reason: RefusalReason;
+
+  constructor({message, reason}: Refusal) {
+    super(message);
+    this.reason = reason;
+  }
+}
 
 export const caller =
   (functions: Functions): Call =>
@@ -21,7 +29,7 @@ export const caller =
         (error: unknown) => {
           // Our functions add details to each refusal. An outage has the same codes and none.
           throw error instanceof FunctionsError && error.details
-            ? new RefusedCallError(error.message, error)
+            ? new RefusedCallError(error.details as Refusal)
             : new PlainError(
                 'The server could not be reached. Check your signal and try again.',
                 error,

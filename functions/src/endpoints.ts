@@ -1,0 +1,71 @@
+import {onDocumentUpdated} from 'firebase-functions/firestore';
+import type {Change, QueryDocumentSnapshot} from 'firebase-functions/firestore';
+import {onSchedule} from 'firebase-functions/scheduler';
+import {z} from 'zod';
+import {callable} from './callable';
+import {database, horses, shares, users} from './documents';
+import {deleteFound} from './pages';
+import {applyPremium, markLapses} from './premium/lapse';
+import {removeAccount} from './removal/account';
+import {removeChildren, removeLog} from './removal/children';
+import {invite, inviteInput} from './sharing/invite';
+import {join, joinInput} from './sharing/join';
+import {copyName} from './sharing/names';
+import {revoke, revokeInput} from './sharing/revoke';
+
+const LONG_RUN = {timeoutSeconds: 540};
+
+const changed = (
+  change: Change<QueryDocumentSnapshot> | undefined,
+  field: string,
+): boolean => change?.before.get(field) !== change?.after.get(field);
+
+export const createInvite = callable(inviteInput, invite);
+export const joinShare = callable(joinInput, join);
+export const revokeShare = callable(revokeInput, revoke);
+export const deleteAccount = callable(z.unknown(), removeAccount, LONG_RUN);
+
+export const dailyLapse = onSchedule(
+  {schedule: 'every day 03:00', retryCount: 3, ...LONG_RUN},
+  async () => {
+    const now = Date.now();
+    await markLapses(database(), now);
+    await deleteFound(shares(database()).where('expiresAt', '<=', now));
+  },
+);
+
+export const sessionUpdated = onDocumentUpdated(
+  {document: 'sessions/{id}', retry: true},
+  async ({data, document}) => {
+    if (data?.after.get('deleted')) {
+      await removeChildren(database().doc(document));
+    }
+  },
+);
+
+/** A deleted horse's tombstone stays. It tells the owner's phones, and the missing share tells viewers. */
+export const horseUpdated = onDocumentUpdated(
+  {document: 'horses/{id}', retry: true, ...LONG_RUN},
+  async ({data, params: {id}}) => {
+    const db = database();
+    if (data?.after.get('deleted')) {
+      // The next horse may have become the free one.
+      await applyPremium(db, data.after.get('ownerId'), Date.now());
+      await removeLog(db, 'horseId', id);
+      await removeChildren(horses(db).doc(id));
+    } else if (changed(data, 'name')) {
+      await copyName(horses(db).doc(id), 'horse', Date.now());
+    }
+  },
+);
+
+export const userUpdated = onDocumentUpdated(
+  {document: 'users/{id}', retry: true},
+  async ({data, params: {id}}) => {
+    if (changed(data, 'displayName')) {
+      const user = users(database()).doc(id);
+      await copyName(user, 'owner', Date.now());
+      await copyName(user, 'viewer', Date.now());
+    }
+  },
+);
