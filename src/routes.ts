@@ -32,7 +32,7 @@ export type Routes = {
     {goalId?: string; aspect?: Aspect; discipline?: Discipline} | undefined;
   PlanForm: {planId: string} | {day: Day};
 
-  Paywall: undefined;
+  Paywall: {toAddHorse: true} | undefined;
   Sharing: {horseId: string};
   JoinLog: undefined;
   Feed: undefined;

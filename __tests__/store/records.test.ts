@@ -39,6 +39,7 @@ test('a session comes back whole, with its samples, marked as not synced', async
     updatedAt: 5000,
     samplesRevision: expect.any(String),
     unsynced: true,
+    unread: null,
   });
   expect(await store.read(db => getPackedSamples(db, stored))).toEqual(PACKED);
   expect(

@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {colors} from '../theme';
 import {startTimeOf} from '../training/days';
 import type {Day} from '../training/days';
+import type {Unread} from '../training/news';
 import {
   capitalised,
   showDay,
@@ -15,10 +16,11 @@ import type {Session} from '../training/records/session';
 import AppText from './AppText';
 import {DISCIPLINE_ICONS} from './disciplineIcons';
 import Row from './Row';
+import UnreadTag from './UnreadTag';
 import UnsyncedTag from './UnsyncedTag';
 
 type Props = {
-  session: Session & {unsynced: boolean};
+  session: Session & {unsynced: boolean; unread: Unread};
   today: Day;
   units: Units;
   /** For lists that mix horses. */
@@ -68,6 +70,8 @@ const SessionRow = ({
         {session.notes}
       </AppText>
     )}
+    {session.unread === 'session' && <UnreadTag />}
+    {session.unread === 'comment' && <UnreadTag label="New comment" />}
     {session.unsynced && <UnsyncedTag />}
     {children}
   </Row>

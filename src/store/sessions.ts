@@ -1,6 +1,7 @@
 import {and, desc, eq, getTableColumns, inArray} from 'drizzle-orm';
 import type {SQL} from 'drizzle-orm';
 import {v4 as uuid} from 'uuid';
+import type {Unread} from '../training/news';
 import type {Draft} from '../training/records/fields';
 import type {Session} from '../training/records/session';
 import type {PackedSamples} from '../training/samples';
@@ -9,9 +10,10 @@ import {comments, plans, samples, sessions} from './schema/records';
 import {outbox} from './schema/sync';
 import {inSlices} from './slices';
 import type {Db} from './Store';
+import {unreadOfSession} from './unread';
 import {isUnsynced} from './unsynced';
 
-export type StoredSession = Session & {unsynced: boolean};
+export type StoredSession = Session & {unsynced: boolean; unread: Unread};
 
 /** The sessions that meet a condition, newest first. */
 export const findSessions = (
@@ -20,7 +22,11 @@ export const findSessions = (
   limit: number = -1,
 ): Promise<StoredSession[]> =>
   db
-    .select({...getTableColumns(sessions), unsynced: isUnsynced(db, 'session')})
+    .select({
+      ...getTableColumns(sessions),
+      unsynced: isUnsynced(db, 'session'),
+      unread: unreadOfSession(db),
+    })
     .from(sessions)
     .where(where)
     .orderBy(desc(sessions.day), desc(sessions.startAt), desc(sessions.id))

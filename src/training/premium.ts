@@ -91,3 +91,11 @@ export const nextLapse = (
       ...shares.map(share => share.accessUntil),
     ].filter(end => end > now),
   );
+
+export const readableHorseIds = (stable: StabledHorse[]): string[] =>
+  stable.filter(horse => horse.access !== 'paused').map(({id}) => id);
+
+export const viewersOf = (shares: Share[], horseId: string): Share[] =>
+  shares.filter(
+    share => share.horseId === horseId && share.status === 'active',
+  );

@@ -1,5 +1,5 @@
 import {format} from 'date-fns';
-import {dateOf, daysBetween} from './days';
+import {dateOf, dayOf, daysBetween} from './days';
 import type {Day, DayRange} from './days';
 import type {Units} from './records/profile';
 import {showNumber} from './typedNumbers';
@@ -81,6 +81,10 @@ const NEAR_DAYS: Record<number, string | undefined> = {
 export const showDay = (day: Day, today: Day): string =>
   NEAR_DAYS[daysBetween(today, day)] ??
   format(dateOf(day), `EEE d MMM${yearUnless(today, day)}`);
+
+/** "Today, 14:05", on this phone's clock. */
+export const showMoment = (at: number, today: Day): string =>
+  `${showDay(dayOf(at), today)}, ${format(at, 'HH:mm')}`;
 
 /** "4 – 10 Jan", "28 Sep – 4 Oct 2026". */
 export const showDayRange = ({from, to}: DayRange, today: Day): string => {

@@ -1,8 +1,17 @@
 import {createHash} from 'node:crypto';
 import {Timestamp} from 'firebase-admin/firestore';
-import {blankProfile, profileChoicesSchema} from '../../../src/training/records/profile';
+import {
+  blankProfile,
+  profileChoicesSchema,
+} from '../../../src/training/records/profile';
 import type {Caller} from '../callable';
-import {collectionOf, premiumEnd, readCaller, SYNCED, users} from '../documents';
+import {
+  collectionOf,
+  premiumEnd,
+  readCaller,
+  SYNCED,
+  users,
+} from '../documents';
 import {refusal} from '../refusal';
 import type {Purchase, Receipt} from './Verifier';
 

@@ -28,7 +28,9 @@ export const removeAccount = async ({
     throw refusal('stale-login');
   }
   // Without a tombstone, a phone whose token is still good would create the account's log again.
-  await users(db).doc(userId).set({deleted: true, horseIds: [], ...SYNCED});
+  await users(db)
+    .doc(userId)
+    .set({deleted: true, horseIds: [], ...SYNCED});
   await deleteFound(shares(db).where('viewerId', '==', userId));
   await removeLog(db, 'ownerId', userId);
   await forEachFound(horses(db).where('ownerId', '==', userId), removeWhole);

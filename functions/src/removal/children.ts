@@ -1,4 +1,8 @@
-import type {DocumentReference, Firestore, Query} from 'firebase-admin/firestore';
+import type {
+  DocumentReference,
+  Firestore,
+  Query,
+} from 'firebase-admin/firestore';
 import {deleteFound, forEachFound} from '../pages';
 
 /** Removes a session's samples, ratings and comments, or a horse's photo. The document stays. */
@@ -6,7 +10,9 @@ export const removeChildren = async (
   parent: DocumentReference,
 ): Promise<void> => {
   const collections = await parent.listCollections();
-  await Promise.all(collections.map(children => deleteFound(children.select())));
+  await Promise.all(
+    collections.map(children => deleteFound(children.select())),
+  );
 };
 
 /** Children go first, so that a run that fails midway leaves nothing that the next cannot find. */

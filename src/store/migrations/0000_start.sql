@@ -1,3 +1,8 @@
+CREATE TABLE `readMarks` (
+	`id` text PRIMARY KEY NOT NULL,
+	`readAt` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `comments` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updatedAt` integer NOT NULL,
@@ -11,7 +16,7 @@ CREATE TABLE `comments` (
 );
 --> statement-breakpoint
 CREATE INDEX `comments_by_session` ON `comments` (`sessionId`,`createdAt`);--> statement-breakpoint
-CREATE INDEX `comments_by_horse` ON `comments` (`horseId`);--> statement-breakpoint
+CREATE INDEX `comments_by_horse` ON `comments` (`horseId`,`createdAt`);--> statement-breakpoint
 CREATE TABLE `goals` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updatedAt` integer NOT NULL,

@@ -166,7 +166,7 @@ export const comments = sqliteTable(
   },
   table => [
     index('comments_by_session').on(table.sessionId, table.createdAt),
-    index('comments_by_horse').on(table.horseId),
+    index('comments_by_horse').on(table.horseId, table.createdAt),
   ],
 );
 
