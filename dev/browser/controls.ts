@@ -1,13 +1,10 @@
 import {USUAL_CONDITIONS} from '../standIns/conditions';
 import type {Conditions} from '../standIns/conditions';
-
-/** How the panel and the browser tests reach into the phone's page. */
-export type Controls = {
-  set(changes: Partial<Conditions>): void;
-};
+import type {Controls} from '../standIns/standIns';
 
 declare global {
   interface Window {
+    /** How the panel and the browser tests reach into the phone's page. */
     standIns?: Controls;
   }
 }

@@ -8,8 +8,7 @@ import {observed} from '../../src/tasks/Observed';
 import type {Services} from '../../src/tasks/Services';
 import {portsFrom} from '../emulators/addresses';
 import {emulatedAuth} from '../emulators/client';
-import {applyConditions} from '../standIns/conditions';
-import {rideRig} from '../standIns/rideRig';
+import {standInsUnder} from '../standIns/standIns';
 import BrowserGradient from './BrowserGradient';
 import BrowserMap from './BrowserMap';
 import BrowserMomentInput from './BrowserMomentInput';
@@ -20,20 +19,20 @@ import {browserPhone} from './phone';
 import {openBrowserFile} from './sqlFiles';
 
 const conditions = observed(storedConditions());
-const rig = rideRig();
-applyConditions(rig, conditions.get());
+const {controls, ...standIns} = standInsUnder(conditions.get());
 
 window.standIns = {
+  ...controls,
   set: changes => {
     const next = {...conditions.get(), ...changes};
     storeConditions(next);
     conditions.set(next);
-    applyConditions(rig, changes);
+    controls.set(changes);
   },
 };
 
-const services = {
-  ...rig,
+const services: Services = {
+  ...standIns,
   phone: browserPhone(switchableNetwork(conditions)),
   openSqlFile: openBrowserFile,
   preferences: AsyncStorage,
@@ -49,7 +48,7 @@ const services = {
     MomentInput: BrowserMomentInput,
     MapCanvas: BrowserMap,
   },
-} as unknown as Services;
+};
 
 AppRegistry.registerComponent(name, () => App);
 AppRegistry.runApplication(name, {

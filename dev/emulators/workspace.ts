@@ -1,5 +1,4 @@
 import {build} from 'esbuild';
-import {existsSync} from 'node:fs';
 import {copyFile, mkdir, readFile, rm, writeFile} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {dirname, join} from 'node:path';
@@ -37,9 +36,8 @@ const configFor = (ports: Ports): object => {
 export const bundleFunctions = async (folder: string): Promise<boolean> => {
   const outfile = join(folder, 'functions/lib/index.js');
   const before = await readFile(outfile, 'utf8').catch(() => null);
-  const entry = join(ROOT, 'dev/functions/index.ts');
   await build({
-    ...(existsSync(entry) ? {entryPoints: [entry]} : {stdin: {contents: ''}}),
+    entryPoints: [join(ROOT, 'dev/functions/index.ts')],
     outfile,
     bundle: true,
     platform: 'node',

@@ -1,8 +1,9 @@
 import type {BluetoothState} from '../../src/device/HeartRateSensor';
 import type {LocationAccess} from '../../src/device/Location';
 import type {Recording} from '../../src/training/recording';
-import {ROUTES} from '../routes/routes';
-import type {PulseSource, RideRig} from './rideRig';
+import type {ROUTES} from '../routes/routes';
+import type {BillingOutcome} from './billing';
+import type {PulseSource} from './rideRig';
 import type {StrapCondition} from './sensor';
 
 /** The world around the phone, as the dev panel sets it. */
@@ -16,6 +17,9 @@ export type Conditions = {
   pulse: PulseSource;
   strap: StrapCondition;
   bluetooth: BluetoothState;
+  billing: BillingOutcome;
+  /** False on a device that cannot buy, as on Android. */
+  storeSells: boolean;
   airplaneMode: boolean;
 };
 
@@ -27,28 +31,7 @@ export const USUAL_CONDITIONS: Conditions = {
   pulse: 'steady',
   strap: 'working',
   bluetooth: 'ready',
+  billing: 'succeed',
+  storeSells: true,
   airplaneMode: false,
-};
-
-/** Passes each change to its stand-in. Airplane mode is left to the entry point. */
-export const applyConditions = (
-  rig: RideRig,
-  changes: Partial<Conditions>,
-): void => {
-  const pass = <T>(value: T | undefined, set: (value: T) => void): void => {
-    if (value !== undefined) {
-      set(value);
-    }
-  };
-  pass(changes.route, route =>
-    rig.location.setRoute(
-      typeof route === 'string' ? ROUTES[route].make() : route,
-    ),
-  );
-  pass(changes.speed, rig.setSpeed);
-  pass(changes.location, rig.location.setAccess);
-  pass(changes.locationAnswer, rig.location.setAnswer);
-  pass(changes.pulse, rig.setPulseSource);
-  pass(changes.strap, rig.sensor.setStrap);
-  pass(changes.bluetooth, rig.sensor.setBluetooth);
 };

@@ -92,6 +92,14 @@ export class TestPhone {
     );
   }
 
+  renewPremium() {
+    return this.page.evaluate(() => window.standIns.renewPremium());
+  }
+
+  expirePremium() {
+    return this.page.evaluate(() => window.standIns.expirePremium());
+  }
+
   /** axe finds no violation, and each control is large enough for a thumb. */
   expectAccessible() {
     return expectAccessible(this.page);

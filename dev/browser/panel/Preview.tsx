@@ -1,7 +1,8 @@
 import {useRef, useState} from 'react';
 import type {ReactElement} from 'react';
+import type {Controls} from '../../standIns/standIns';
 import {storedConditions} from '../controls';
-import type {Controls} from '../controls';
+import BillingControls from './BillingControls';
 import Choice from './Choice';
 import PhoneEvents from './PhoneEvents';
 import RideControls from './RideControls';
@@ -50,6 +51,12 @@ const Preview = (): ReactElement => {
             Kill and restart the app
           </button>
         </section>
+        <BillingControls
+          conditions={conditions}
+          set={set}
+          renewPremium={() => phone()?.standIns?.renewPremium()}
+          expirePremium={() => phone()?.standIns?.expirePremium()}
+        />
         <PhoneEvents />
       </div>
     </>

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import type {Conditions} from '../../standIns/conditions';
-import type {Controls} from '../controls';
+import type {Controls} from '../../standIns/standIns';
 import Choice from './Choice';
 import RouteChoice from './RouteChoice';
 
