@@ -1,4 +1,5 @@
 const ES_MODULES = [
+  '@exodus',
   '@op-engineering',
   'p-timeout',
   'pbf',

@@ -1,3 +1,20 @@
+CREATE TABLE `importedSessions` (
+	`sessionId` text PRIMARY KEY NOT NULL,
+	`importId` text NOT NULL,
+	FOREIGN KEY (`sessionId`) REFERENCES `sessions`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`importId`) REFERENCES `imports`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `importedSessions_by_import` ON `importedSessions` (`importId`);--> statement-breakpoint
+CREATE TABLE `imports` (
+	`id` text PRIMARY KEY NOT NULL,
+	`horseId` text NOT NULL,
+	`importedAt` integer NOT NULL,
+	`firstFileName` text NOT NULL,
+	`fileCount` integer NOT NULL,
+	FOREIGN KEY (`horseId`) REFERENCES `horses`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `readMarks` (
 	`id` text PRIMARY KEY NOT NULL,
 	`readAt` integer NOT NULL

@@ -1,0 +1,41 @@
+import type {SessionStart} from '../training/days';
+import type {Discipline} from '../training/disciplines';
+import {PlainError} from '../training/PlainError';
+import type {Figures, Session} from '../training/records/session';
+import type {PackedSamples} from '../training/samples';
+
+export type Remarks = Pick<Session, 'kind' | 'effort' | 'ratings' | 'notes'>;
+
+/** A session as a file has it, before it belongs to a horse. */
+export type FoundSession = {
+  start: SessionStart;
+  /** False for a row that gives only a date. */
+  timed: boolean;
+  figures: Figures;
+  /** Null where the rider's choice applies. */
+  discipline: Discipline | null;
+  remarks: Remarks;
+  samples: PackedSamples | null;
+};
+
+export type Findings = {
+  sessions: FoundSession[];
+  /** What had to be left out, and why: "Row 4: ...". */
+  problems: string[];
+};
+
+/** Reads one part of a file. A part that is refused becomes a problem, and stops no other. */
+export const addFinding = (
+  findings: Findings,
+  label: string,
+  read: () => FoundSession,
+): void => {
+  try {
+    findings.sessions.push(read());
+  } catch (error) {
+    if (!(error instanceof PlainError)) {
+      throw error;
+    }
+    findings.problems.push(label + error.message);
+  }
+};

@@ -1,0 +1,53 @@
+import {legacyHookDecode} from '@exodus/bytes/encoding-lite.js';
+import {PlainError} from '../../training/PlainError';
+import type {Recording} from '../../training/recording';
+import {MIN_DURATION_SEC} from '../../training/records/session';
+import {contentOf} from '../fileContent';
+import type {FileContent} from '../fileContent';
+import {unwatched} from '../Progress';
+import type {Progress} from '../Progress';
+import {readFit} from './readFit';
+import {readGpx} from './readGpx';
+import {readTcx} from './readTcx';
+import {ridesOf} from './ridesOf';
+import type {FileRide, Take} from './Take';
+
+const takesIn = (
+  {kind, bytes}: FileContent,
+  progress: Progress,
+): Promise<Take[]> => {
+  switch (kind) {
+    case 'fit':
+      return readFit(bytes);
+    case 'gpx':
+      return readGpx(legacyHookDecode(bytes), progress);
+    case 'tcx':
+      return readTcx(legacyHookDecode(bytes), progress);
+    case 'csv':
+      throw new PlainError('This is not a GPX, TCX or FIT file.');
+  }
+};
+
+const isScrap = ({recording}: FileRide): boolean =>
+  recording.segments.reduce(
+    (ms, segment) => ms + segment[segment.length - 1].at - segment[0].at,
+    0,
+  ) <
+  MIN_DURATION_SEC * 1000;
+
+/** At least one ride. False starts and stray points beside a real ride are left out. */
+export const readRides = async (
+  content: FileContent,
+  progress: Progress,
+): Promise<FileRide[]> => {
+  const all = (await takesIn(content, progress)).flatMap(ridesOf);
+  if (all.length === 0) {
+    throw new PlainError('This file is empty: it has no points with times.');
+  }
+  const rides = all.filter(ride => !isScrap(ride));
+  return rides.length > 0 ? rides : [all[0]];
+};
+
+/** The first ride in a GPX, TCX or FIT file. */
+export const readRecording = async (file: Uint8Array): Promise<Recording> =>
+  (await readRides(await contentOf(file, unwatched), unwatched))[0].recording;

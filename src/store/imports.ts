@@ -1,0 +1,95 @@
+import {
+  and,
+  between,
+  count,
+  desc,
+  eq,
+  getTableColumns,
+  isNotNull,
+  sql,
+} from 'drizzle-orm';
+import type {DayRange} from '../training/days';
+import type {LoggedSession} from '../training/sameSession';
+import {importedSessions, imports} from './schema/imports';
+import {sessions} from './schema/records';
+import {deleteSessions} from './sessions';
+import {inSlices} from './slices';
+import type {Db} from './Store';
+
+export type PastImport = typeof imports.$inferSelect & {sessionCount: number};
+
+/** `importId` is null for a session that was not imported on this phone. */
+export type KnownSession = LoggedSession & {
+  id: string;
+  importId: string | null;
+};
+
+const LISTED_IMPORTS = 20;
+
+export const getKnownSessions = (
+  db: Db,
+  horseId: string,
+  {from, to}: DayRange,
+): Promise<KnownSession[]> =>
+  db
+    .select({
+      id: sessions.id,
+      startAt: sessions.startAt,
+      day: sessions.day,
+      durationSec: sessions.durationSec,
+      distanceM: sessions.distanceM,
+      discipline: sessions.discipline,
+      recorded: isNotNull(sessions.samplesRevision).mapWith(Boolean),
+      importId: importedSessions.importId,
+    })
+    .from(sessions)
+    .leftJoin(importedSessions, eq(importedSessions.sessionId, sessions.id))
+    .where(and(eq(sessions.horseId, horseId), between(sessions.day, from, to)));
+
+/** Notes that one file of an import made these sessions. */
+export const noteImportedFile = async (
+  db: Db,
+  {importId, horseId}: {importId: string; horseId: string},
+  fileName: string,
+  sessionIds: string[],
+): Promise<void> => {
+  await db
+    .insert(imports)
+    .values({
+      id: importId,
+      horseId,
+      importedAt: db.now(),
+      firstFileName: fileName,
+      fileCount: 1,
+    })
+    .onConflictDoUpdate({
+      target: imports.id,
+      set: {fileCount: sql`${imports.fileCount} + 1`},
+    });
+  await inSlices(sessionIds, slice =>
+    db
+      .insert(importedSessions)
+      .values(slice.map(sessionId => ({sessionId, importId}))),
+  );
+};
+
+/** The latest imports that still have sessions, newest first. */
+export const getPastImports = (db: Db): Promise<PastImport[]> =>
+  db
+    .select({...getTableColumns(imports), sessionCount: count()})
+    .from(imports)
+    .innerJoin(importedSessions, eq(importedSessions.importId, imports.id))
+    .groupBy(imports.id)
+    .orderBy(desc(imports.importedAt))
+    .limit(LISTED_IMPORTS);
+
+/** Deletes the sessions that an import added, and no others. */
+export const undoImport = async (db: Db, importId: string): Promise<void> => {
+  const added = await db
+    .select({id: sessions.id, horseId: sessions.horseId})
+    .from(importedSessions)
+    .innerJoin(sessions, eq(sessions.id, importedSessions.sessionId))
+    .where(eq(importedSessions.importId, importId));
+  await deleteSessions(db, added);
+  await db.delete(imports).where(eq(imports.id, importId));
+};

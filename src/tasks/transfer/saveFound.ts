@@ -1,0 +1,135 @@
+import {v4 as uuid} from 'uuid';
+import type {FoundSession} from '../../formats/FoundSession';
+import type {Progress} from '../../formats/Progress';
+import {getKnownSessions, noteImportedFile} from '../../store/imports';
+import type {KnownSession} from '../../store/imports';
+import {saveRecords} from '../../store/records';
+import {getSession, saveSession} from '../../store/sessions';
+import {inSlices} from '../../store/slices';
+import type {Db} from '../../store/Store';
+import {shiftDay} from '../../training/days';
+import type {Discipline} from '../../training/disciplines';
+import type {Draft} from '../../training/records/fields';
+import type {Session} from '../../training/records/session';
+import {twinFinder} from '../../training/sameSession';
+import type {LoggedSession, Newcomer} from '../../training/sameSession';
+
+/** `discipline` is for the sessions whose file names none. */
+export type Destination = {horseId: string; discipline: Discipline};
+
+/** `sessionId` is the session that a file of one session became, or repeats. */
+export type Tally = {added: number; repeated: number; sessionId?: string};
+
+const asNewcomer = (found: FoundSession): Newcomer => ({
+  startAt: found.start.startAt,
+  day: found.start.day,
+  durationSec: found.figures.durationSec,
+  distanceM: found.figures.distanceM,
+  discipline: found.discipline,
+  recorded: found.samples !== null,
+  timed: found.timed,
+});
+
+const loggedAround = async (
+  db: Db,
+  horseId: string,
+  found: FoundSession[],
+): Promise<KnownSession[]> => {
+  const days = found.map(({start}) => start.day).sort();
+  return days.length === 0
+    ? []
+    : getKnownSessions(db, horseId, {
+        from: shiftDay(days[0], -2),
+        to: shiftDay(days[days.length - 1], 2),
+      });
+};
+
+/** What saving these files in turn would do. Writes nothing. */
+export const tallyFound = async (
+  db: Db,
+  horseId: string,
+  files: FoundSession[][],
+): Promise<Tally[]> => {
+  let earlier: LoggedSession[] = [];
+  const tallies: Tally[] = [];
+  for (const found of files) {
+    const twinOf = twinFinder(
+      earlier.concat(await loggedAround(db, horseId, found)),
+    );
+    const fresh = found.map(asNewcomer).filter(newcomer => !twinOf(newcomer));
+    earlier = earlier.concat(fresh);
+    tallies.push({added: fresh.length, repeated: found.length - fresh.length});
+  }
+  return tallies;
+};
+
+const draftOf = (found: FoundSession, to: Destination): Draft<Session> => ({
+  id: uuid(),
+  horseId: to.horseId,
+  source: found.samples ? 'gps' : 'manual',
+  discipline: found.discipline ?? to.discipline,
+  samplesRevision: null,
+  ...found.start,
+  ...found.figures,
+  ...found.remarks,
+});
+
+/** A ride and its row in one import make one session: the ride's figures, the row's words. */
+const describeRide = async (
+  db: Db,
+  sessionId: string,
+  {discipline, remarks}: FoundSession,
+): Promise<void> => {
+  const ride = await getSession(db, sessionId);
+  if (ride) {
+    await saveSession(db, {
+      ...ride,
+      ...remarks,
+      discipline: discipline ?? ride.discipline,
+    });
+  }
+};
+
+/** Adds the sessions of one file that the horse's log lacks. */
+export const saveFound = async (
+  db: Db,
+  to: Destination & {importId: string},
+  fileName: string,
+  found: FoundSession[],
+  progress: Progress,
+): Promise<Tally> => {
+  const twinOf = twinFinder(await loggedAround(db, to.horseId, found));
+  const added: string[] = [];
+  const repeated: string[] = [];
+  await inSlices(found, async slice => {
+    await progress((added.length + repeated.length) / found.length);
+    const typed: Draft<Session>[] = [];
+    for (const session of slice) {
+      const twin = twinOf(asNewcomer(session));
+      if (twin) {
+        repeated.push(twin.id);
+        if (
+          twin.importId === to.importId &&
+          twin.recorded &&
+          !session.samples
+        ) {
+          await describeRide(db, twin.id, session);
+        }
+        continue;
+      }
+      const draft = draftOf(session, to);
+      added.push(draft.id);
+      if (session.samples) {
+        await saveSession(db, draft, session.samples);
+      } else {
+        typed.push(draft);
+      }
+    }
+    await saveRecords(db, 'session', typed);
+  });
+  if (added.length > 0) {
+    await noteImportedFile(db, to, fileName, added);
+  }
+  const sessionId = found.length === 1 ? (added[0] ?? repeated[0]) : undefined;
+  return {added: added.length, repeated: repeated.length, sessionId};
+};
