@@ -3,7 +3,6 @@ import {interrupted, runCommand} from '../node/command';
 import {TEST_PORTS} from '../node/ports';
 
 runCommand(async () => {
-  console.log('Starting the emulators for tests…');
   const stopEmulators = await startEmulators(TEST_PORTS);
   console.log(`Tests now reuse them. Their log: ${logFileOf(TEST_PORTS)}`);
   await interrupted();

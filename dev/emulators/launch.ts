@@ -37,6 +37,7 @@ export const startEmulators = async (
   for (const port of Object.values(ports)) {
     await requireFreePort(port);
   }
+  console.log('Starting the Firebase emulators…');
   const folder = folderOf(ports);
   const env = await prepareWorkspace(folder, ports);
   const log = openSync(logFileOf(ports), 'w');

@@ -4,6 +4,7 @@ import type {Controls} from '../../standIns/standIns';
 import {storedConditions} from '../controls';
 import BillingControls from './BillingControls';
 import Choice from './Choice';
+import Logins from './Logins';
 import PhoneEvents from './PhoneEvents';
 import RideControls from './RideControls';
 import Toggle from './Toggle';
@@ -33,6 +34,7 @@ const Preview = (): ReactElement => {
       />
       <div className="panel">
         <h1>Canterline preview</h1>
+        <Logins />
         <RideControls conditions={conditions} set={set} />
         <section>
           <h2>Phone</h2>
