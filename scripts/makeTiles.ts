@@ -1,6 +1,7 @@
 import {writeFile} from 'node:fs/promises';
 import {join} from 'node:path';
 import {parseArgs} from 'node:util';
+import {runCommand} from '../dev/node/command';
 import {PlainError} from '../src/training/PlainError';
 import {bundleTiles, removeTiles, tilesFolder} from './tiles/bundleTiles';
 import {regionTiles} from './tiles/region';
@@ -42,7 +43,4 @@ const main = async (): Promise<void> => {
   }
 };
 
-main().catch((error: unknown) => {
-  console.error(error instanceof PlainError ? error.message : error);
-  process.exitCode = 1;
-});
+runCommand(main);

@@ -57,7 +57,12 @@ async function* drawTiles(): AsyncGenerator<Tile> {
       const column = await drawColumn(shapes, level, x);
       for (let y = 0; y < 2 ** level; y++) {
         const image = await sharp(column)
-          .extract({left: 0, top: y * TILE_SIZE, width: TILE_SIZE, height: TILE_SIZE})
+          .extract({
+            left: 0,
+            top: y * TILE_SIZE,
+            width: TILE_SIZE,
+            height: TILE_SIZE,
+          })
           .png({colours: 16, dither: 0, compressionLevel: 9})
           .toBuffer();
         yield {level, x, y, image};
