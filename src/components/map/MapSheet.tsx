@@ -89,7 +89,7 @@ const MapSheet = ({
       accessible
       role="img"
       aria-label={mapSummary(outline, units, finished)}
-      style={StyleSheet.absoluteFill}>
+      style={[StyleSheet.absoluteFill, !onMove && styles.still]}>
       <MapCanvas
         camera={camera}
         size={size}
@@ -110,5 +110,7 @@ const MapSheet = ({
     </View>
   );
 };
+
+const styles = StyleSheet.create({still: {pointerEvents: 'box-only'}});
 
 export default MapSheet;
