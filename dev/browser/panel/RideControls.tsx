@@ -37,7 +37,7 @@ const RideControls = ({conditions, set}: Props): ReactElement => (
   <>
     <section>
       <h2>GPS</h2>
-      <RouteChoice route={conditions.route} onChange={route => set({route})} />
+      <RouteChoice route={conditions.route} set={set} />
       <Choice
         label="Replay speed"
         options={SPEEDS}
