@@ -2,9 +2,9 @@ import {FirebaseError} from 'firebase/app';
 import pTimeout from 'p-timeout';
 import {PlainError} from '../training/PlainError';
 
-const PATIENCE_MS = 15_000;
+export const PATIENCE_MS = 15_000;
 
-const NO_CONNECTION = 'No connection. Check your signal and try again.';
+export const NO_CONNECTION = 'No connection. Check your signal and try again.';
 const WRONG_LOGIN = 'The email or password is wrong.';
 
 const WORDS: Record<string, string | undefined> = {

@@ -1,6 +1,6 @@
 import {blankProfile} from '../training/records/profile';
 import type {Profile, ProfileChoices} from '../training/records/profile';
-import {saveRecords} from './records';
+import {putRecords, saveRecords} from './records';
 import {profiles} from './schema/records';
 import type {Db} from './Store';
 
@@ -10,5 +10,9 @@ export const getProfile = async (db: Db): Promise<Profile> =>
 export const saveProfile = async (
   db: Db,
   choices: Partial<ProfileChoices>,
-): Promise<void> =>
-  saveRecords(db, 'profile', [{...(await getProfile(db)), ...choices}]);
+): Promise<void> => {
+  const profile = await getProfile(db);
+  // With the defaults stored first, only the choices count as changed and are uploaded.
+  await putRecords(db, 'profile', [profile]);
+  await saveRecords(db, 'profile', [{...profile, ...choices}]);
+};

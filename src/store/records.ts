@@ -9,9 +9,11 @@ import {planSchema} from '../training/records/plan';
 import {profileSchema} from '../training/records/profile';
 import {sessionSchema} from '../training/records/session';
 import {shareSchema} from '../training/records/share';
+import {idsOf, queueDeletes, queueEdits} from './queue';
+import type {RecordKey} from './queue';
 import {RECORD_TABLES} from './schema/records';
 import type {RecordOf, RecordType} from './schema/records';
-import {outbox, tombstones} from './schema/sync';
+import {tombstones} from './schema/sync';
 import {inSlices} from './slices';
 import type {Db} from './Store';
 
@@ -25,22 +27,15 @@ export const RECORD_SCHEMAS: {[T in RecordType]: ZodType<RecordOf<T>>} = {
   comment: commentSchema,
 };
 
-type RecordKey = {id: string; horseId?: string};
-
-const idsOf = (keys: RecordKey[]): string[] => keys.map(({id}) => id);
-
-const queueChanges = async (
+/** The stored records among `ids`, which must be few enough for one statement. */
+export const getRecords = async <T extends RecordType>(
   db: Db,
-  type: RecordType,
-  keys: RecordKey[],
-  deleted: boolean,
-): Promise<void> => {
-  await db
-    .delete(outbox)
-    .where(and(eq(outbox.type, type), inArray(outbox.id, idsOf(keys))));
-  await db
-    .insert(outbox)
-    .values(keys.map(({id, horseId}) => ({type, id, horseId, deleted})));
+  type: T,
+  ids: string[],
+): Promise<Map<string, RecordOf<T>>> => {
+  const table = RECORD_TABLES[type as RecordType];
+  const rows = await db.select().from(table).where(inArray(table.id, ids));
+  return new Map(rows.map(row => [row.id, row as RecordOf<T>]));
 };
 
 /** Stores records as they are, with no stamp and nothing to upload. */
@@ -67,19 +62,18 @@ export const saveRecords = <T extends RecordType>(
   drafts: (Draft<RecordOf<T>> & RecordKey)[],
 ): Promise<void> =>
   inSlices(drafts, async slice => {
-    const table = RECORD_TABLES[type as RecordType];
     const ids = idsOf(slice);
     const gone = and(eq(tombstones.type, type), inArray(tombstones.id, ids));
     if (await db.select().from(tombstones).where(gone).get()) {
       throw new PlainError(`This ${type} has been deleted.`);
     }
-    const stored = await db
-      .select({id: table.id, updatedAt: table.updatedAt})
-      .from(table)
-      .where(inArray(table.id, ids));
-    const stamps = new Map(stored.map(row => [row.id, row.updatedAt]));
+    const stored = await getRecords(db, type, ids);
+    const now = db.now();
     const records = slice.map(draft => {
-      const updatedAt = Math.max(db.now(), (stamps.get(draft.id) ?? 0) + 1);
+      const updatedAt = Math.max(
+        now,
+        (stored.get(draft.id)?.updatedAt ?? 0) + 1,
+      );
       const checked = RECORD_SCHEMAS[type].safeParse({
         ownerId: db.userId,
         ...draft,
@@ -91,7 +85,7 @@ export const saveRecords = <T extends RecordType>(
       return checked.data;
     });
     await putRecords(db, type, records);
-    await queueChanges(db, type, slice, false);
+    await queueEdits(db, type, records, stored, now);
   });
 
 /** The rider's own deletes: final, and queued for upload. */
@@ -107,5 +101,5 @@ export const deleteRecords = (
       .insert(tombstones)
       .values(slice.map(({id}) => ({type, id})))
       .onConflictDoNothing();
-    await queueChanges(db, type, slice, true);
+    await queueDeletes(db, type, slice);
   });

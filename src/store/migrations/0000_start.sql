@@ -159,16 +159,42 @@ CREATE TABLE `shares` (
 	`createdAt` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `contact` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`offsetMs` integer NOT NULL,
+	`measuredAt` integer NOT NULL,
+	`pulledAt` integer
+);
+--> statement-breakpoint
+CREATE TABLE `cursors` (
+	`feed` text PRIMARY KEY NOT NULL,
+	`horseId` text,
+	`syncedAt` integer NOT NULL,
+	`path` text,
+	`doubtFrom` integer,
+	`backfill` text
+);
+--> statement-breakpoint
 CREATE TABLE `outbox` (
 	`change` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`type` text NOT NULL,
 	`id` text NOT NULL,
 	`horseId` text,
 	`deleted` integer NOT NULL,
+	`changedAt` integer,
+	`baseAt` integer DEFAULT 0 NOT NULL,
+	`fields` text,
 	`refusal` text
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `outbox_by_record` ON `outbox` (`type`,`id`);--> statement-breakpoint
+CREATE INDEX `outbox_by_turn` ON `outbox` (`refusal`,`type`);--> statement-breakpoint
+CREATE INDEX `outbox_by_time` ON `outbox` (`changedAt`);--> statement-breakpoint
+CREATE TABLE `skipped` (
+	`path` text PRIMARY KEY NOT NULL,
+	`type` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `tombstones` (
 	`type` text NOT NULL,
 	`id` text NOT NULL,

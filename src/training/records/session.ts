@@ -43,7 +43,7 @@ const recoverySchema = z.object({
 export type Recovery = z.infer<typeof recoverySchema>;
 
 /** What samples give, kept with the session so that lists and Insights read no samples. */
-const figuresSchema = z.object({
+export const figuresSchema = z.object({
   durationSec: z
     .int(DURATION_RANGE)
     .min(MIN_DURATION_SEC, DURATION_RANGE)

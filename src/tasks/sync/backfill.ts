@@ -1,0 +1,38 @@
+import {getCursors} from '../../store/cursors';
+import {unlessShareEnded} from './feeds';
+import type {Feed} from './feeds';
+import type {Link} from './Link';
+import {pullOlderSessions} from './pullChanges';
+import {sideBySide} from './sideBySide';
+
+/** How many sessions of these feeds' first pulls there are, and how many are still to come. */
+export const backfillOf = async (
+  {store}: Link,
+  feeds: Feed[],
+): Promise<{total: number; left: number}> => {
+  const cursors = await store.read(getCursors);
+  const open = feeds.flatMap(({key}) => cursors.get(key)?.backfill ?? []);
+  return {
+    total: open.reduce((sum, {total}) => sum + total, 0),
+    left: open.reduce((sum, {total, done}) => sum + total - done, 0),
+  };
+};
+
+/** Pulls one more page of each log that is still arriving, and tells whether there was one. */
+export const backfill = async (link: Link, feeds: Feed[]): Promise<boolean> => {
+  const cursors = await link.store.read(getCursors);
+  let advanced = false;
+  await sideBySide(feeds, async feed => {
+    const {key, source} = feed;
+    const cursor = cursors.get(key);
+    if (cursor?.backfill && 'latest' in source) {
+      try {
+        await pullOlderSessions(link, source.latest, cursor, cursor.backfill);
+        advanced = true;
+      } catch (error) {
+        unlessShareEnded(feed, error);
+      }
+    }
+  });
+  return advanced;
+};

@@ -1,0 +1,81 @@
+import {getContact, getServerNow, updateContact} from '../../store/contact';
+import {getStableRecords} from '../../store/horses';
+import {reopenOrphanedPlans} from '../../store/looseEnds';
+import {stampChanges} from '../../store/stamps';
+import type {Db} from '../../store/Store';
+import {measureClock} from './account';
+import {backfill, backfillOf} from './backfill';
+import {fetchPhotos} from './downloads';
+import {accountFeeds, logFeeds, othersFeeds} from './feeds';
+import type {Feed} from './feeds';
+import type {Link} from './Link';
+import type {Puller} from './puller';
+import {matchHorsesToShares} from './pullShares';
+import {createPush} from './push';
+import {reviewRefusals} from './refusals';
+import type {SyncStatus} from './status';
+import {copyZoneLimits} from './zoneCopies';
+
+/** A short turn at each job of a sync, so that none starves another. Tells whether more is left. */
+export type Lap = () => Promise<boolean>;
+
+export const getOthersFeeds = async (db: Db): Promise<Feed[]> =>
+  othersFeeds(
+    db.userId,
+    (await getStableRecords(db)).shares,
+    await getServerNow(db),
+  );
+
+export const createLap = (
+  link: Link,
+  puller: Puller,
+  show: (status: Partial<SyncStatus>) => void,
+): Lap => {
+  const {store} = link;
+  const push = createPush(link, puller);
+  const ownLog = logFeeds(store.userId);
+  let clockChecked = false;
+  let downloading = 0;
+
+  const showDownload = async (feeds: Feed[]): Promise<void> => {
+    const {total, left} = await backfillOf(link, feeds);
+    // A log that has arrived stays in the total until the others have too.
+    downloading = left > 0 ? Math.max(downloading, total) : 0;
+    const download = {done: downloading - left, total: downloading};
+    show({horsesKnown: true, download: left > 0 ? download : null});
+  };
+
+  return async () => {
+    if (!clockChecked) {
+      const offsetMs = await measureClock(link);
+      await store.write(db => stampChanges(db, offsetMs));
+      clockChecked = true;
+    }
+    await puller.pullDue(accountFeeds(store.userId));
+    show({state: 'syncing', failure: null});
+    const others = await store.write(async db => {
+      await matchHorsesToShares(db);
+      await reviewRefusals(db);
+      return getOthersFeeds(db);
+    });
+
+    // Backfill brings no deletes, so nothing goes up until the cursors that will are in place.
+    const {pulledAt} = await store.read(getContact);
+    const pushed = pulledAt !== null && (await push());
+    const feeds = [...ownLog, ...others];
+    await puller.pullDue(pushed ? others : feeds);
+
+    await showDownload(feeds);
+    const arrived = await backfill(link, feeds);
+    if (pushed) {
+      return true;
+    }
+    const reopened = await store.write(async db => {
+      await updateContact(db, {pulledAt: db.now()});
+      return reopenOrphanedPlans(db);
+    });
+    await copyZoneLimits(link);
+    await fetchPhotos(link);
+    return pulledAt === null || arrived || reopened;
+  };
+};

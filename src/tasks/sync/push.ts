@@ -1,0 +1,95 @@
+import {unlessDenied} from '../../cloud/Server';
+import {confirmChanges, isStillReady, refuseChange} from '../../store/outbox';
+import {hasUnstampedChanges, stampChanges} from '../../store/stamps';
+import {PlainError} from '../../training/PlainError';
+import {measureClock} from './account';
+import {accountFeeds, profileFeed} from './feeds';
+import type {Link} from './Link';
+import type {Puller} from './puller';
+import {receive} from './receive';
+import {knownRefusal, REFUSAL_NOTICES} from './refusals';
+import {inBatches, readWave} from './waves';
+import type {Parcel} from './waves';
+
+/** Uploads the next changes, and tells whether there were any. */
+export type Push = () => Promise<boolean>;
+
+export const createPush = (link: Link, puller: Puller): Push => {
+  const {store, server, report} = link;
+  const refusedOnce = new Set<number>();
+
+  const nextWave = async (): Promise<Parcel[]> => {
+    const stamped = await store.read(async db =>
+      (await hasUnstampedChanges(db)) ? null : readWave(db),
+    );
+    if (stamped) {
+      return stamped;
+    }
+    const offsetMs = await measureClock(link);
+    return store.write(async db => {
+      await stampChanges(db, offsetMs);
+      return readWave(db);
+    });
+  };
+
+  /** The rules give no reason, so the account and the record are read back to find one. */
+  const explain = async ({change, path}: Parcel): Promise<void> => {
+    const feeds = accountFeeds(store.userId);
+    puller.doubt(feeds);
+    await puller.pullDue(feeds);
+    const found = await server.get(path).catch(unlessDenied);
+    await receive(link, change.type, found ? [found] : []);
+
+    const refusal = await store.write(async db => {
+      if (change.deleted && found === null) {
+        await confirmChanges(db, [change]);
+      }
+      if (!(await isStillReady(db, change))) {
+        return null;
+      }
+      // What was just read may have mended the record, so it gets a second try.
+      const reason =
+        (await knownRefusal(db, change.type, change.horseId ?? change.id)) ??
+        (refusedOnce.delete(change.change) ? 'denied' : null);
+      if (reason) {
+        await refuseChange(db, change, reason);
+      } else {
+        refusedOnce.add(change.change);
+      }
+      return reason;
+    });
+    if (refusal) {
+      report(new PlainError(REFUSAL_NOTICES[refusal]));
+    }
+  };
+
+  const send = async (batch: Parcel[]): Promise<void> => {
+    try {
+      await server.commit(batch.map(({upload}) => upload));
+    } catch (error) {
+      unlessDenied(error);
+      return batch.length === 1 ? explain(batch[0]) : sendSingly(batch);
+    }
+    const sent = batch.map(({change}) => change);
+    await store.write(db => confirmChanges(db, sent));
+  };
+
+  const sendSingly = async (batch: Parcel[]): Promise<void> => {
+    for (const parcel of batch) {
+      if (await store.read(db => isStillReady(db, parcel.change))) {
+        await send([parcel]);
+      }
+    }
+  };
+
+  return async () => {
+    const wave = await nextWave();
+    for (const batch of inBatches(wave)) {
+      await send(batch);
+    }
+    if (wave[0]?.change.type === 'horse') {
+      puller.doubt([profileFeed(store.userId)]);
+    }
+    return wave.length > 0;
+  };
+};
