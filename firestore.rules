@@ -20,7 +20,7 @@ service cloud.firestore {
 
     function whole(value, least, most) { return value is int && value >= least && value <= most; }
     function wholeOrNull(value, least, most) { return value == null || whole(value, least, most); }
-    function amountOrNull(value) { return value == null || (value >= 0 && value < 1e308); }
+    function amountOrNull(value) { return value == null || (value >= 0 && value <= 9007199254740991); }
     function pulse(value) { return value is int && value >= 20 && value <= 260; }
     function pulseOrNull(value) { return value == null || pulse(value); }
     function isId(value) { return value.matches('[^/]{1,128}'); }
