@@ -43,6 +43,15 @@ export const paceColors = {
   unknown: '#8494A0',
 };
 
+/** The lines and shaded bands of a ride's chart. */
+export const chartColors = {
+  heart: colors.red,
+  speed: colors.navy,
+  speedArea: shades[0],
+  pause: '#D3DBDF',
+  recovery: '#C9E8CD',
+};
+
 /** Ink and ground that pass WCAG AA together. */
 export const tones = {
   navy: {ink: colors.navy, ground: colors.tint},

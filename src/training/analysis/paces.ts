@@ -1,16 +1,17 @@
 import {HALT_BELOW_KMH} from '../records/horse';
 import type {PaceLimits} from '../records/horse';
+import type {Span} from '../ride/ridingTime';
 import type {Samples} from '../samples';
+import {legsOf, TRACK_GAP_SEC} from './legs';
+import {distanceBy, loopsOf} from './spans';
 import {steadyBands} from './steadyBands';
-import {distanceBy, legsOf, loopsOf, TRACK_GAP_SEC} from './stretches';
-import type {Stretch} from './stretches';
 
 export const PACES = ['halt', 'walk', 'trot', 'canter', 'gallop'] as const;
 
 /** `unknown` is riding time without fixes. */
 export type Pace = (typeof PACES)[number] | 'unknown';
 
-export type PaceRun = Stretch & {pace: Pace; distanceM: number};
+export type PaceRun = Span & {pace: Pace; distanceM: number};
 
 export type PaceTotals = Record<Pace, {seconds: number; distanceM: number}>;
 

@@ -1,7 +1,9 @@
 import {HALT_BELOW_KMH} from '../records/horse';
+import {indexAt} from '../ride/ridingTime';
 import type {Samples, TrackPoint} from '../samples';
-import {indexFrom, legsOf, loopsOf, meanPulse} from './stretches';
-import type {Leg} from './stretches';
+import {legsOf} from './legs';
+import type {Leg} from './legs';
+import {loopsOf, meanPulseIn} from './spans';
 
 const MIN_STEADY_SEC = 120;
 const PULSE_LAG_SEC = 60;
@@ -65,15 +67,18 @@ export type SteadyStretch = {speedKmh: number; bpm: number};
 /** The speed and pulse of each steady stretch, after the pulse has caught up with the speed. */
 export const steadyStretchesOf = (samples: Samples): SteadyStretch[] => {
   const {track, heart} = samples;
+  if (heart.length === 0) {
+    return [];
+  }
   return loopsOf(samples)
     .flatMap(loop => legsOf(track, loop))
     .flatMap(leg => evenParts(track, leg))
     .filter(({first, last}) => track[last].t - track[first].t >= MIN_STEADY_SEC)
     .flatMap(({first, last}) => {
-      const from = track[indexFrom(track, track[first].t + PULSE_LAG_SEC)];
+      const from = track[indexAt(track, track[first].t + PULSE_LAG_SEC)];
       const to = track[last];
       const speedKmh = speedBetween(from, to);
-      const bpm = meanPulse(heart, [{fromT: from.t, toT: to.t}]);
+      const bpm = meanPulseIn(samples, {fromT: from.t, toT: to.t});
       return bpm !== null && speedKmh >= HALT_BELOW_KMH
         ? [{speedKmh, bpm}]
         : [];

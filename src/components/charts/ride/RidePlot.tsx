@@ -1,0 +1,55 @@
+import {useMemo} from 'react';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {chartSummary} from '../../../training/analysis/chartSummary';
+import type {Moment} from '../../../training/analysis/moment';
+import type {Traces} from '../../../training/analysis/traces';
+import type {Units} from '../../../training/records/profile';
+import type {Span} from '../../../training/ride/ridingTime';
+import CursorMark from './CursorMark';
+import RideDrawing from './RideDrawing';
+import {rideScales} from './rideScales';
+import ScrubArea from './ScrubArea';
+import SpanMark from './SpanMark';
+
+export type PlotProps = {
+  units: Units;
+  cursor?: Moment | null;
+  /** Framed, with the rest veiled. */
+  marked?: Span | null;
+  onTouch?: (t: number) => void;
+  /** A sideways drag, from where it began to where it is. */
+  onDrag?: (fromT: number, toT: number) => void;
+};
+
+type Props = PlotProps & {traces: Traces; width: number};
+
+const RidePlot = ({
+  traces,
+  units,
+  width,
+  cursor,
+  marked,
+  onTouch,
+  onDrag,
+}: Props): ReactElement => {
+  const scales = useMemo(
+    () => rideScales(traces, units, width),
+    [traces, units, width],
+  );
+  const summary = useMemo(() => chartSummary(traces, units), [traces, units]);
+  const secondAt = (x: number): number => Math.round(scales.x.invert(x));
+  return (
+    <View accessible role="img" aria-label={summary}>
+      <RideDrawing traces={traces} scales={scales} width={width} />
+      {marked && <SpanMark span={marked} x={scales.x} />}
+      {cursor && <CursorMark moment={cursor} scales={scales} />}
+      <ScrubArea
+        onTouch={x => onTouch?.(secondAt(x))}
+        onDrag={(fromX, toX) => onDrag?.(secondAt(fromX), secondAt(toX))}
+      />
+    </View>
+  );
+};
+
+export default RidePlot;
