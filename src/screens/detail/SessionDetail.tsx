@@ -1,4 +1,6 @@
+import {useRef} from 'react';
 import type {ReactElement} from 'react';
+import type {ScrollView} from 'react-native';
 import EmptyState from '../../components/EmptyState';
 import IconButton from '../../components/IconButton';
 import Loading from '../../components/Loading';
@@ -13,6 +15,7 @@ import {capitalised, showDay} from '../../training/readouts';
 import LapsedBanner from '../horses/LapsedBanner';
 import Impressions from './Impressions';
 import IntensityCard from './IntensityCard';
+import RecordedParts from './RecordedParts';
 import SessionActions from './SessionActions';
 import SummaryCard from './SummaryCard';
 
@@ -37,6 +40,7 @@ const SessionDetail = ({
 }: ScreenProps<'SessionDetail'>): ReactElement => {
   const {sessionId} = route.params;
   const {horses, profile} = useStable();
+  const page = useRef<ScrollView>(null);
   const today = useToday();
   const session = useLiveQuery(getSession, sessionId);
   const horse = horses.find(({id}) => id === session?.horseId);
@@ -55,6 +59,7 @@ const SessionDetail = ({
       title={capitalised(session.discipline)}
       subtitle={`${showDay(session.day, today)}, ${startTimeOf(session)}`}
       onBack={navigation.goBack}
+      scrollRef={page}
       actions={
         horse.access === 'write' && (
           <IconButton
@@ -66,6 +71,7 @@ const SessionDetail = ({
       }>
       <LapsedBanner horse={horse} />
       <SummaryCard {...shown} />
+      <RecordedParts {...shown} scrollTo={y => page.current?.scrollTo({y})} />
       <IntensityCard {...shown} />
       <Impressions session={session} />
       <SessionActions {...shown} />

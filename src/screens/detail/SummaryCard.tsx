@@ -7,9 +7,16 @@ import FigureGrid from '../../components/FigureGrid';
 import IconDisc from '../../components/IconDisc';
 import UnsyncedTag from '../../components/UnsyncedTag';
 import {space} from '../../theme';
-import {capitalised, showDuration} from '../../training/readouts';
+import {capitalised, showPercent} from '../../training/readouts';
+import type {Figures} from '../../training/records/session';
+import {measuredSeconds} from '../../training/zones';
 import {listedFigures} from './listedFigures';
 import type {Shown} from './Shown';
+
+const heartShare = ({bpmSeconds, durationSec}: Figures): string =>
+  bpmSeconds
+    ? `Heart rate for ${showPercent(measuredSeconds(bpmSeconds), durationSec)} of the ride`
+    : 'No heart rate was recorded';
 
 const SummaryCard = ({session, horse, units}: Shown): ReactElement => {
   const {kind, source, discipline} = session;
@@ -33,11 +40,13 @@ const SummaryCard = ({session, horse, units}: Shown): ReactElement => {
         </View>
       </View>
       <FigureGrid
-        figures={[
-          {label: 'Duration', value: showDuration(session.durationSec)},
-          ...listedFigures(session, discipline, units),
-        ]}
+        figures={listedFigures(session, 'session', discipline, units)}
       />
+      {source === 'gps' && (
+        <AppText variant="caption" centred>
+          {heartShare(session)}
+        </AppText>
+      )}
     </Card>
   );
 };

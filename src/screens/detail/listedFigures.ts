@@ -1,8 +1,15 @@
 import type {Figure} from '../../components/FigureGrid';
 import type {Discipline} from '../../training/disciplines';
-import {showDistance, showPulse, showSpeed} from '../../training/readouts';
+import {
+  showDistance,
+  showDuration,
+  showPulse,
+  showSpeed,
+  showStopwatch,
+} from '../../training/readouts';
 import type {Units} from '../../training/records/profile';
 import type {Figures} from '../../training/records/session';
+import {fromMetres} from '../../training/units';
 
 /** Courses in these disciplines are timed in metres a minute. */
 export const usesMetresAMinute = (discipline: Discipline): boolean =>
@@ -11,19 +18,32 @@ export const usesMetresAMinute = (discipline: Discipline): boolean =>
 export const showMetresAMinute = (kmh: number): string =>
   `${Math.round((kmh * 1000) / 60)} m/min`;
 
+export const showFineDistance = (metres: number, units: Units): string =>
+  `${fromMetres(metres, units).toFixed(2)} ${units}`;
+
+/** A stretch can be short, so it reads to the second and the hundredth. */
+const GRAIN = {
+  session: {time: showDuration, distance: showDistance},
+  stretch: {time: showStopwatch, distance: showFineDistance},
+};
+
 const ifKnown = (
   label: string,
   value: number | null,
   show: (known: number) => string,
 ): Figure[] => (value === null ? [] : [{label, value: show(value)}]);
 
-/** The known distance, speeds and pulses of a session or a stretch. */
+/** The known figures of a session or a stretch. */
 export const listedFigures = (
-  {distanceM, avgSpeedKmh, maxSpeedKmh, avgHr, maxHr}: Figures,
+  {durationSec, distanceM, avgSpeedKmh, maxSpeedKmh, avgHr, maxHr}: Figures,
+  of: keyof typeof GRAIN,
   discipline: Discipline,
   units: Units,
 ): Figure[] => [
-  ...ifKnown('Distance', distanceM, metres => showDistance(metres, units)),
+  {label: 'Duration', value: GRAIN[of].time(durationSec)},
+  ...ifKnown('Distance', distanceM, metres =>
+    GRAIN[of].distance(metres, units),
+  ),
   ...ifKnown('Average speed', avgSpeedKmh, kmh => showSpeed(kmh, units)),
   ...ifKnown('Top speed', maxSpeedKmh, kmh => showSpeed(kmh, units)),
   ...ifKnown('Average pulse', avgHr, showPulse),

@@ -1,5 +1,5 @@
 import type {TrackPoint} from '../samples';
-import type {Leg} from './stretches';
+import type {Leg} from './legs';
 
 /** A second counts fully against a band when its speed is this far outside it. */
 const CLEARLY_OUTSIDE_KMH = 1.5;
