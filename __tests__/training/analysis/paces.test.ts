@@ -3,7 +3,7 @@ import {sum} from 'simple-statistics';
 import {paceRunsOf, paceTotals} from '../../../src/training/analysis/paces';
 import {PACE_PRESETS} from '../../../src/training/records/horse';
 import {figuresOf} from '../../../src/training/ride/figuresOf';
-import {anyRide, exactRide, noisyRide, SEEDED} from './rides';
+import {anyRide, exactRide, noisyRide, SEEDED} from '../../support/exactRides';
 
 const runsOf = (ride, limits = PACE_PRESETS.horse) =>
   paceRunsOf(ride, limits).map(({pace, fromT, toT}) => [pace, fromT, toT]);

@@ -6,7 +6,7 @@ import {
 import {steadyStretchesOf} from '../../../src/training/analysis/steadyStretches';
 import {figuresOf} from '../../../src/training/ride/figuresOf';
 import {samplesOf} from '../../../src/training/ride/samplesOf';
-import {exactRide} from './rides';
+import {exactRide} from '../../support/exactRides';
 
 /** A horse whose pulse is 40 + 5 × km/h: its V140 is 20 km/h and its V200 32. */
 const step = (kmh, seconds = 240) => ({kmh, seconds, bpm: 40 + 5 * kmh});

@@ -5,7 +5,7 @@ import {
   loopSplitsOf,
 } from '../../../src/training/analysis/splits';
 import {figuresOf} from '../../../src/training/ride/figuresOf';
-import {anyRide, exactRide, SEEDED} from './rides';
+import {anyRide, exactRide, SEEDED} from '../../support/exactRides';
 
 const RIDE = exactRide([
   {kmh: 6, seconds: 600, bpm: 70},

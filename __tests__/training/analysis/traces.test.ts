@@ -5,7 +5,7 @@ import {wholeSpanOf} from '../../../src/training/analysis/spans';
 import {spanBetween, stretchOf} from '../../../src/training/analysis/stretch';
 import {tracesOf, valuesOf} from '../../../src/training/analysis/traces';
 import {figuresOf} from '../../../src/training/ride/figuresOf';
-import {anyRide, exactRide, SEEDED} from './rides';
+import {anyRide, exactRide, SEEDED} from '../../support/exactRides';
 
 const whole = ride => tracesOf(ride, wholeSpanOf(ride));
 

@@ -13,6 +13,7 @@ import {getSession} from '../../store/sessions';
 import {startTimeOf} from '../../training/days';
 import {capitalised, showDay} from '../../training/readouts';
 import LapsedBanner from '../horses/LapsedBanner';
+import SessionComments from '../sharing/SessionComments';
 import Impressions from './Impressions';
 import IntensityCard from './IntensityCard';
 import RecordedParts from './RecordedParts';
@@ -74,6 +75,7 @@ const SessionDetail = ({
       <RecordedParts {...shown} scrollTo={y => page.current?.scrollTo({y})} />
       <IntensityCard {...shown} />
       <Impressions session={session} />
+      <SessionComments session={session} />
       <SessionActions {...shown} />
     </Screen>
   );

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
-import {simulateRoute} from '../../../dev/routes/simulateRoute';
-import {samplesOf} from '../../../src/training/ride/samplesOf';
+import {simulateRoute} from '../../dev/routes/simulateRoute';
+import {samplesOf} from '../../src/training/ride/samplesOf';
+import {METRES_PER_DEGREE} from '../../src/training/ride/steps';
 
 export const SEEDED = {seed: 140, numRuns: 60};
 
@@ -12,7 +13,14 @@ export const exactRide = legs => {
   const ride = {finishT: 0, pauses: [], track: [], heart: []};
   let distanceM = 0;
   const fix = (t, speedKmh) =>
-    ride.track.push({t, lat: 50, lon: 0, accuracyM: 4, speedKmh, distanceM});
+    ride.track.push({
+      t,
+      lat: 50 + distanceM / METRES_PER_DEGREE,
+      lon: 5,
+      accuracyM: 4,
+      speedKmh,
+      distanceM,
+    });
   let starting = true;
   for (const {kmh = 0, seconds, bpm, paused, lost} of legs) {
     const fromT = ride.finishT;
