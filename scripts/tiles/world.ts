@@ -1,9 +1,13 @@
 import {readFileSync} from 'node:fs';
-import {geoMercator, geoPath} from 'd3-geo';
+import {geoArea, geoMercator, geoPath} from 'd3-geo';
 import type {GeoPermissibleObjects} from 'd3-geo';
 import sharp from 'sharp';
 import {feature, mesh} from 'topojson-client';
-import type {GeometryCollection, Topology} from 'topojson-specification';
+import type {
+  GeometryCollection,
+  MultiPolygon,
+  Topology,
+} from 'topojson-specification';
 import {mapColors} from '../../src/theme';
 import type {Tile, TileSet} from './TileSet';
 
@@ -14,12 +18,18 @@ type Shapes = Record<'land' | 'borders', GeoPermissibleObjects>;
 const TILE_SIZE = 1024;
 const MAX_LEVEL = 4;
 const BLEED = 8;
+const HEMISPHERE = 2 * Math.PI;
 
 const readShapes = (): Shapes => {
   const file = require.resolve('world-atlas/countries-10m.json');
   const atlas: Atlas = JSON.parse(readFileSync(file, 'utf8'));
+  const land = atlas.objects.land.geometries[0] as MultiPolygon;
+  // A few islets are wound the wrong way round, and would each cover the whole globe.
+  const coordinates = feature(atlas, land).geometry.coordinates.filter(
+    rings => geoArea({type: 'Polygon', coordinates: rings}) < HEMISPHERE,
+  );
   return {
-    land: feature(atlas, atlas.objects.land),
+    land: {type: 'MultiPolygon', coordinates},
     borders: mesh(atlas, atlas.objects.countries, (a, b) => a !== b),
   };
 };
