@@ -1,0 +1,3 @@
+<resources>
+    <color name="navy">#133E87</color>
+</resources>
