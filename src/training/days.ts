@@ -1,6 +1,7 @@
 import {
   addDays,
   differenceInCalendarDays,
+  endOfMonth,
   lightFormat,
   parseISO,
   startOfISOWeek,
@@ -31,6 +32,22 @@ export const weekOf = (day: Day): DayRange => {
   const from = dayOf(startOfISOWeek(dateOf(day)));
   return {from, to: shiftDay(from, 6)};
 };
+
+/** The calendar month that holds a day. */
+export const monthOf = (day: Day): DayRange => ({
+  from: `${day.slice(0, 7)}-01`,
+  to: dayOf(endOfMonth(dateOf(day))),
+});
+
+export const daysIn = ({from, to}: DayRange): Day[] => {
+  const first = dateOf(from);
+  return Array.from({length: daysBetween(from, to) + 1}, (_, index) =>
+    dayOf(addDays(first, index)),
+  );
+};
+
+export const isWithin = (day: Day, {from, to}: DayRange): boolean =>
+  day >= from && day <= to;
 
 export type SessionStart = Pick<Session, 'startAt' | 'day' | 'utcOffsetMin'>;
 

@@ -20,8 +20,9 @@ export const usePlanLink = (): PlanLink => {
   const confirm = useConfirm();
 
   const offer = async (session: Saved): Promise<string | null> => {
+    const itsDay = {from: session.day, to: session.day};
     const plan = closestPlan(
-      await store.read(db => getOpenPlans(db, session.horseId, session.day)),
+      await store.read(db => getOpenPlans(db, session.horseId, itsDay)),
       session,
     );
     const agreed =

@@ -141,6 +141,7 @@ CREATE TABLE `sessions` (
 --> statement-breakpoint
 CREATE INDEX `sessions_by_day` ON `sessions` (`day`,`startAt`,`id`);--> statement-breakpoint
 CREATE INDEX `sessions_by_horse` ON `sessions` (`horseId`,`day`,`startAt`,`id`);--> statement-breakpoint
+CREATE INDEX `sessions_for_totals` ON `sessions` (`horseId`,`day`,`discipline`,`durationSec`,`distanceM`);--> statement-breakpoint
 CREATE INDEX `sessions_by_discipline` ON `sessions` (`horseId`,`discipline`,`day`,`startAt`,`id`);--> statement-breakpoint
 CREATE TABLE `shares` (
 	`id` text PRIMARY KEY NOT NULL,

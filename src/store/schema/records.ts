@@ -86,6 +86,14 @@ export const sessions = sqliteTable(
       table.startAt,
       table.id,
     ),
+    // Holds all that totals add up, so that years of them read no session.
+    index('sessions_for_totals').on(
+      table.horseId,
+      table.day,
+      table.discipline,
+      table.durationSec,
+      table.distanceM,
+    ),
     index('sessions_by_discipline').on(
       table.horseId,
       table.discipline,

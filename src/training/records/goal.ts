@@ -42,6 +42,10 @@ export const goalSchema = z
     goal => goal.type !== 'sessionsPerWeek' || Number.isInteger(goal.target),
     {path: ['target'], error: 'Enter a whole number of sessions.'},
   )
+  .refine(goal => goal.type !== 'hoursPerWeek' || goal.target <= 168, {
+    path: ['target'],
+    error: 'A week has only 168 hours.',
+  })
   .refine(
     goal =>
       goal.type !== 'aspectScore' || (goal.target >= 1 && goal.target <= 5),
@@ -54,6 +58,10 @@ export const goalSchema = z
         : type === 'aspectScore' && aspectsOf(discipline).includes(aspect),
     {path: ['aspect'], error: 'Choose an aspect of this discipline.'},
   )
+  .refine(goal => goal.startDay >= '2000-01-01', {
+    path: ['startDay'],
+    error: 'Choose a start in the year 2000 or later.',
+  })
   .refine(goal => goal.deadline === null || goal.deadline >= goal.startDay, {
     path: ['deadline'],
     error: 'The deadline cannot be before the start.',

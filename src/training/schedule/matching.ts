@@ -1,10 +1,18 @@
-import {daysBetween} from '../days';
+import {daysBetween, shiftDay} from '../days';
+import type {DayRange} from '../days';
 import type {Plan} from '../records/plan';
 import type {Session} from '../records/session';
 
 export type Ridden = Pick<Session, 'day' | 'discipline' | 'durationSec'>;
 
 const MINUTES_PER_DAY = 1440;
+const LINK_WITHIN_DAYS = 6;
+
+/** The days whose sessions are offered for a plan. */
+export const linkWindow = ({day}: Plan): DayRange => ({
+  from: shiftDay(day, -LINK_WITHIN_DAYS),
+  to: shiftDay(day, LINK_WITHIN_DAYS),
+});
 
 /** Lower is closer. The day outweighs the discipline, which outweighs the duration. */
 const mismatch = (plan: Plan, session: Ridden): number =>

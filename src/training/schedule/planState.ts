@@ -1,6 +1,9 @@
-import type {Day} from '../days';
+import {shiftDay} from '../days';
+import type {Day, DayRange} from '../days';
 import type {Plan} from '../records/plan';
 import type {Session} from '../records/session';
+
+const OVERDUE_DAYS = 28;
 
 /** A plan with the session that fulfils it, if the horse's log still holds one. */
 export type LinkedPlan = Plan & {
@@ -23,3 +26,21 @@ export const planState = (plan: LinkedPlan, today: Day): PlanState => {
   }
   return plan.day < today ? 'overdue' : 'planned';
 };
+
+/** The earlier days whose open plans are still brought up. */
+export const overdueWindow = (today: Day): DayRange => ({
+  from: shiftDay(today, -OVERDUE_DAYS),
+  to: shiftDay(today, -1),
+});
+
+/** The training time in some plans. Skipped ones are no longer planned. */
+export const plannedSeconds = (plans: Plan[]): number =>
+  plans.reduce(
+    (sum, plan) =>
+      plan.status === 'skipped' ? sum : sum + plan.plannedMin * 60,
+    0,
+  );
+
+/** Whether it is open training whose day has come. */
+export const isDue = (plan: LinkedPlan, today: Day): boolean =>
+  plan.day <= today && ['planned', 'overdue'].includes(planState(plan, today));
