@@ -15,7 +15,8 @@ export type Routes = {
 
   HorseHome: undefined;
   Log: undefined;
-  Schedule: {day: Day} | undefined;
+  /** The week of a day, or `only` that day of it. */
+  Schedule: {day: Day; only?: boolean} | undefined;
   Goals: undefined;
   Insights: undefined;
 
@@ -29,7 +30,9 @@ export type Routes = {
   TrimSession: {sessionId: string};
 
   GoalForm:
-    {goalId?: string; aspect?: Aspect; discipline?: Discipline} | undefined;
+    | {goalId: string}
+    | {aspect: Aspect; discipline: Discipline | null; target: number}
+    | undefined;
   PlanForm: {planId: string} | {day: Day};
 
   Paywall: {toAddHorse: true} | undefined;

@@ -1,30 +1,47 @@
 import type {ReactElement} from 'react';
-import EmptyState from '../../components/EmptyState';
+import Loading from '../../components/Loading';
 import Screen from '../../components/Screen';
 import {useChosenHorse} from '../../contexts/StableContext';
+import {useToday} from '../../contexts/TodayContext';
 import {useLiveQuery} from '../../contexts/useLiveQuery';
-import {getLastTrainingDay} from '../../store/totals';
+import {getOverview} from '../../store/overview';
+import type {StabledHorse} from '../../training/premium';
+import {capitalised} from '../../training/readouts';
 import TabActions from '../frame/TabActions';
 import HorsePhoto from '../horses/HorsePhoto';
 import LapsedBanner from '../horses/LapsedBanner';
 import StartButtons from '../session/StartButtons';
 import HorseLinks from './HorseLinks';
+import MonthGrid from './MonthGrid';
+import OverviewSections from './OverviewSections';
+
+const subtitleOf = ({share, mainDiscipline, breed}: StabledHorse): string =>
+  share
+    ? `Shared by ${share.ownerName}`
+    : (breed ?? capitalised(mainDiscipline));
 
 const HorseHome = (): ReactElement => {
   const horse = useChosenHorse();
-  const lastDay = useLiveQuery(getLastTrainingDay, horse.id);
+  const today = useToday();
+  const overview = useLiveQuery(getOverview, horse.id, today);
+  const writable = horse.access === 'write';
   return (
     <Screen
       title={horse.name}
-      subtitle={horse.share ? `Shared by ${horse.share.ownerName}` : undefined}
+      subtitle={subtitleOf(horse)}
       leading={<HorsePhoto horse={horse} />}
       actions={<TabActions />}>
       <LapsedBanner horse={horse} />
-      {horse.access === 'write' && <StartButtons />}
-      {lastDay === null && (
-        <EmptyState icon="horseshoe" title="No sessions yet" />
+      {writable && <StartButtons />}
+      {overview ? (
+        <>
+          <OverviewSections overview={overview} writable={writable} />
+          {overview.lastDay && <MonthGrid horseId={horse.id} today={today} />}
+          {!horse.share && <HorseLinks horse={horse} />}
+        </>
+      ) : (
+        <Loading />
       )}
-      {!horse.share && <HorseLinks horse={horse} />}
     </Screen>
   );
 };

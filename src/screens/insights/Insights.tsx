@@ -1,11 +1,69 @@
+import {useState} from 'react';
 import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import AppText from '../../components/AppText';
+import Loading from '../../components/Loading';
+import {optionsOf} from '../../components/options';
 import Screen from '../../components/Screen';
+import {useChosenHorse} from '../../contexts/StableContext';
+import {useToday} from '../../contexts/TodayContext';
+import {useLiveQuery} from '../../contexts/useLiveQuery';
 import type {ScreenProps} from '../../routes';
+import {getRanking} from '../../store/insights';
+import {space} from '../../theme';
+import {DISCIPLINES} from '../../training/disciplines';
+import type {Discipline} from '../../training/disciplines';
+import TabActions from '../frame/TabActions';
+import FilterChip from '../log/FilterChip';
+import FitnessCards from './fitness/FitnessCards';
+import LockedPreview from './LockedPreview';
+import RankedAspects from './RankedAspects';
+import WorkloadCards from './workload/WorkloadCards';
 
-const Insights = ({navigation}: ScreenProps<'Insights'>): ReactElement => (
-  <Screen title="Insights" onBack={navigation.goBack}>
-    {null}
-  </Screen>
-);
+const FILTERS = [
+  {value: null, label: 'All disciplines'},
+  ...optionsOf(DISCIPLINES),
+];
+
+const Insights = ({navigation}: ScreenProps<'Insights'>): ReactElement => {
+  const horse = useChosenHorse();
+  const [discipline, setDiscipline] = useState<Discipline | null>(null);
+  const ranking = useLiveQuery(getRanking, horse.id, discipline, useToday());
+  return (
+    <Screen title="Insights" subtitle={horse.name} actions={<TabActions />}>
+      <View style={styles.scope}>
+        <AppText variant="small" style={styles.words}>
+          Ratings in the last 8 weeks
+        </AppText>
+        <FilterChip
+          label="Discipline"
+          options={FILTERS}
+          value={discipline}
+          onChange={setDiscipline}
+        />
+      </View>
+      {ranking ? (
+        <RankedAspects ranking={ranking} discipline={discipline} />
+      ) : (
+        <Loading />
+      )}
+      {horse.premium ? (
+        <>
+          <WorkloadCards horse={horse} />
+          <FitnessCards horse={horse} />
+        </>
+      ) : (
+        ranking && (
+          <LockedPreview onUnlock={() => navigation.navigate('Paywall')} />
+        )
+      )}
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  scope: {flexDirection: 'row', alignItems: 'center', gap: space.s},
+  words: {flex: 1},
+});
 
 export default Insights;

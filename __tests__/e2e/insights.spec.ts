@@ -1,0 +1,128 @@
+import {logSession, openOnThursday, openTab} from './support/planning';
+import {expect, test} from './support/test';
+
+const TOO_FEW = 'Rate a few more sessions to see insights';
+const WORKED = {
+  sessions: [
+    {day: '2026-09-15'},
+    {
+      day: '2026-09-08',
+      durationSec: 1200,
+      bpmSeconds: {lowestBpm: 131, seconds: [600, 600]},
+    },
+    {day: '2026-09-09', durationSec: 4200, effort: 4},
+  ],
+};
+
+const group = (page, name) => page.getByRole('group', {name});
+
+test('acceptance 9: three jumping sessions make take-off a development point and approach a strength', async ({
+  phone,
+  page,
+}) => {
+  await openOnThursday(phone);
+  for (let logged = 0; logged < 3; logged += 1) {
+    await openTab(page, 'Insights');
+    await expect(page.getByText(TOO_FEW)).toBeVisible();
+    await openTab(page, 'Horse');
+    await logSession(phone, {
+      discipline: 'Jumping',
+      ratings: {'Take-off': 2, Approach: 5},
+    });
+    await phone.tap('Back');
+  }
+  await page.getByRole('button', {name: 'Top strength Approach'}).click();
+  await expect(group(page, 'Strengths')).toContainText(
+    'Approach5.0 / 5 · 3 ratings',
+  );
+  await expect(group(page, 'Development points')).toContainText(
+    /Take-off2.0 \/ 5 · 3 ratings.*Steady/,
+  );
+  await expect(group(page, 'Strengths')).not.toContainText('Take-off');
+  await expect(group(page, 'Development points')).not.toContainText('Approach');
+  await phone.expectAccessible();
+  await phone.screenshot('insights');
+
+  await phone.tap('Set a goal');
+  await phone.expectAccessible();
+  await phone.screenshot('goal-form-score');
+  await phone.tap('Save');
+  await expect(
+    page.getByRole('button', {name: /^Take-off at 2.5/}),
+  ).toContainText('2.0 / 2.5');
+  await openTab(page, 'Insights');
+  await expect(page.getByRole('button', {name: 'Edit goal'})).toBeVisible();
+});
+
+test('equal aspects read "Evenly rated", and a filter can leave one or none', async ({
+  phone,
+  page,
+}) => {
+  const sessions = [1, 2, 3].flatMap(() => [
+    {ratings: {rhythm: 4, contact: 3}},
+    {discipline: 'jumping', ratings: {rhythm: 2}},
+  ]);
+  await openOnThursday(phone, {sessions});
+  await openTab(page, 'Insights');
+  await expect(group(page, 'Evenly rated')).toContainText(
+    'Rhythm3.0 / 5 · 6 ratings',
+  );
+  await phone.screenshot('insights-even');
+
+  await phone.tap('Discipline');
+  await page.getByRole('radio', {name: 'Jumping'}).click();
+  await expect(page.getByText('2.0 / 5 · 3 ratings')).toBeVisible();
+  await expect(
+    group(page, /Evenly rated|Strengths|Development points/),
+  ).toHaveCount(0);
+
+  await phone.tap('Jumping');
+  await page.getByRole('radio', {name: 'Hacking'}).click();
+  await expect(page.getByText(TOO_FEW)).toBeVisible();
+});
+
+test('Premium charts 12 weeks of hours, the zones, and each intensity scale by itself', async ({
+  phone,
+  page,
+}) => {
+  await openOnThursday(phone, WORKED, {premium: true});
+  await openTab(page, 'Insights');
+  await expect(group(page, 'Weekly total')).toContainText('0.75 h');
+  await expect(
+    page.getByLabel(`oldest first: ${'0 h, '.repeat(10)}1.5 h, 0.75 h.`),
+  ).toBeVisible();
+  await expect(group(page, 'Z2, 132–153 bpm: 10 min')).toBeVisible();
+  await expect(group(page, 'No heart rate: 1 h 55 min')).toBeVisible();
+  await expect(group(page, 'Effort score: 135')).toBeVisible();
+  await phone.expectAccessible();
+
+  const back = page.getByRole('button', {name: 'Previous week'});
+  await back.first().click();
+  await expect(group(page, 'Weekly total')).toContainText('1.5 h');
+  await back.last().click();
+  await expect(group(page, 'Effort score: 140')).toBeVisible();
+  await page.getByRole('radio', {name: 'By heart rate'}).click();
+  await expect(group(page, 'Heart rate score: 30')).toBeVisible();
+  await expect(group(page, 'Sessions on this scale: 1 of 2')).toBeVisible();
+  await phone.screenshot('insights-intensity');
+});
+
+test("a free rider's locked preview holds none of the figures, and leads to the Paywall", async ({
+  phone,
+  page,
+}) => {
+  await openOnThursday(phone, WORKED);
+  await expect(page.getByRole('img', {name: '0.75 h this week'})).toBeVisible();
+  await openTab(page, 'Insights');
+  await expect(page.getByText('Hours, zones and intensity')).toBeVisible();
+  await expect(
+    page.getByText(/\d h|bpm|score/).filter({visible: true}),
+  ).toHaveCount(0);
+  await expect(page.getByLabel(/oldest first|Weekly total|bpm/)).toHaveCount(0);
+  await phone.expectAccessible();
+  await phone.screenshot('insights-empty');
+  await phone.tap('Unlock with Premium');
+  await expect(
+    page.getByRole('heading', {name: /Premium|Paywall/}).first(),
+  ).toBeVisible();
+});

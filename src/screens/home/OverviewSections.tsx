@@ -1,0 +1,56 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import EmptyState from '../../components/EmptyState';
+import {useStable} from '../../contexts/StableContext';
+import type {Navigation} from '../../routes';
+import type {Overview} from '../../store/overview';
+import {openTab} from '../frame/moves';
+import GoalRings from './GoalRings';
+import NextPlans from './NextPlans';
+import TopAspects from './TopAspects';
+import WeekSessions from './WeekSessions';
+import WeekSummary from './WeekSummary';
+
+type Props = {overview: Overview; writable: boolean};
+
+const OverviewSections = ({overview, writable}: Props): ReactElement => {
+  const navigation = useNavigation<Navigation>();
+  const {units} = useStable().profile;
+  const {lastDay, totals, target} = overview;
+  return (
+    <>
+      {lastDay ? (
+        <WeekSummary totals={totals} target={target} units={units} />
+      ) : (
+        <EmptyState
+          icon="horseshoe"
+          title="No sessions yet"
+          hint={
+            writable
+              ? 'Start a ride, or log one that you have done.'
+              : 'Sessions show here as the rider logs them.'
+          }
+        />
+      )}
+      <NextPlans
+        plans={overview.nextPlans}
+        overdue={overview.overduePlans}
+        writable={writable}
+      />
+      {lastDay && (
+        <WeekSessions
+          sessions={overview.sessions}
+          lastDay={lastDay}
+          onOpenLog={() => openTab(navigation, 'Log')}
+        />
+      )}
+      <GoalRings goals={overview.goals} units={units} writable={writable} />
+      <TopAspects
+        ranking={overview.ranking}
+        onPress={() => openTab(navigation, 'Insights')}
+      />
+    </>
+  );
+};
+
+export default OverviewSections;

@@ -1,0 +1,67 @@
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import type {IconName} from '../../components/Icon';
+import Medallion from '../../components/Medallion';
+import Meter from '../../components/Meter';
+import Row from '../../components/Row';
+import Tag from '../../components/Tag';
+import {space, tones} from '../../theme';
+import type {Tone} from '../../theme';
+import {showMean} from '../../training/insights/aspects';
+import type {AspectSummary, Trend} from '../../training/insights/aspects';
+import {capitalised} from '../../training/readouts';
+import {SIDE_LOOKS} from './sideLooks';
+import type {Side} from './sideLooks';
+
+const TREND_LOOKS: Record<Trend, {icon: IconName; tone: Tone}> = {
+  improving: {icon: 'trending-up', tone: 'green'},
+  steady: {icon: 'trending-neutral', tone: 'navy'},
+  slipping: {icon: 'trending-down', tone: 'amber'},
+};
+
+type Props = {
+  summary: AspectSummary;
+  side?: Side;
+  /** Beside the trend. */
+  action?: ReactNode;
+};
+
+const AspectRow = ({summary, side, action}: Props): ReactElement => {
+  const look = side && SIDE_LOOKS[side];
+  return (
+    <Row
+      leading={look && <Medallion {...look} />}
+      title={capitalised(summary.aspect)}
+      detail={showMean(summary)}>
+      <View style={styles.figures}>
+        <Meter
+          label={`Mean rating of ${summary.aspect}`}
+          share={summary.mean / 5}
+          color={look && tones[look.tone].ink}
+        />
+        <View style={styles.foot}>
+          <View>
+            <Tag
+              label={capitalised(summary.trend)}
+              {...TREND_LOOKS[summary.trend]}
+            />
+          </View>
+          {action}
+        </View>
+      </View>
+    </Row>
+  );
+};
+
+const styles = StyleSheet.create({
+  figures: {gap: space.s, marginTop: space.xs},
+  foot: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.s,
+  },
+});
+
+export default AspectRow;
