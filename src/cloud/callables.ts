@@ -4,8 +4,12 @@ import {PlainError} from '../training/PlainError';
 import type {Refusal, RefusalReason} from '../training/Refusal';
 import {inPlainWords} from './failures';
 
-/** Calls a Cloud Function. It settles within 15 s, and fails with a `PlainError`. */
-export type Call = <Result>(name: string, input: object) => Promise<Result>;
+/** Calls a Cloud Function. It settles within `patienceMs`, 15 s as a rule, and fails with a `PlainError`. */
+export type Call = <Result>(
+  name: string,
+  input: object,
+  patienceMs?: number,
+) => Promise<Result>;
 
 /** The function ran and said no. Its message is written for the rider. */
 export class RefusedCallError extends PlainError {
@@ -19,12 +23,11 @@ export class RefusedCallError extends PlainError {
 
 export const caller =
   (functions: Functions): Call =>
-  <Result>(name: string, input: object) =>
+  <Result>(name: string, input: object, patienceMs?: number) =>
     inPlainWords(
-      httpsCallable<object, Result>(
-        functions,
-        name,
-      )(input).then(
+      httpsCallable<object, Result>(functions, name, {timeout: patienceMs})(
+        input,
+      ).then(
         ({data}) => data,
         (error: unknown) => {
           // Our functions add details to each refusal. An outage has the same codes and none.
@@ -36,4 +39,5 @@ export const caller =
               );
         },
       ),
+      patienceMs,
     );

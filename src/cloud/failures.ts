@@ -29,9 +29,12 @@ export class SlowServerError extends PlainError {
 }
 
 /** Gives a Firebase call a time limit, since a stalled connection hangs it, and words for its failure. */
-export const inPlainWords = <T>(call: Promise<T>): Promise<T> =>
+export const inPlainWords = <T>(
+  call: Promise<T>,
+  milliseconds: number = PATIENCE_MS,
+): Promise<T> =>
   pTimeout(call, {
-    milliseconds: PATIENCE_MS,
+    milliseconds,
     message: new SlowServerError(),
   }).catch((error: unknown) => {
     throw error instanceof FirebaseError

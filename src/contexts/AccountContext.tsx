@@ -4,6 +4,7 @@ import {useErrorBoundary} from 'react-error-boundary';
 import type {Account} from '../cloud/auth';
 import Loading from '../components/Loading';
 import {requiredContext} from '../components/requiredContext';
+import {PlainError} from '../training/PlainError';
 import {useServices} from './ServicesContext';
 
 const STORED_ACCOUNT = 'signedIn';
@@ -14,6 +15,8 @@ type AccountValue = {
   signIn: (email: string, password: string) => Promise<void>;
   signUp: (email: string, password: string) => Promise<void>;
   sendReset: (email: string) => Promise<void>;
+  /** Renews the open account's sign-in, also when Firebase has lost it. */
+  confirmPassword: (password: string) => Promise<void>;
   signOut: () => Promise<void>;
 };
 
@@ -45,6 +48,18 @@ const AccountProvider = ({children}: PropsWithChildren): ReactElement => {
       signUp: (email, password) =>
         cloud.auth.signUp(email, password).then(enter),
       sendReset: cloud.auth.sendReset,
+      confirmPassword: async password => {
+        const {userId} = await cloud.auth.signIn(
+          account?.email ?? '',
+          password,
+        );
+        if (userId !== account?.userId) {
+          await cloud.auth.signOut();
+          throw new PlainError(
+            'This email now belongs to a new account. Sign out to use that one.',
+          );
+        }
+      },
       signOut: async () => {
         await preferences.removeItem(STORED_ACCOUNT);
         setAccount(null);

@@ -1,11 +1,88 @@
+import {lightFormat} from 'date-fns';
 import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import AppText from '../../components/AppText';
+import Banner from '../../components/Banner';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import IconDisc from '../../components/IconDisc';
 import Screen from '../../components/Screen';
+import {useSync, useSyncStatus} from '../../contexts/SyncContext';
+import {useToday} from '../../contexts/TodayContext';
+import {useLiveQuery} from '../../contexts/useLiveQuery';
 import type {ScreenProps} from '../../routes';
+import {getContact} from '../../store/contact';
+import {countUnsynced} from '../../store/outbox';
+import type {UnsyncedCounts} from '../../store/outbox';
+import {getRefusedWork} from '../../store/refused';
+import {getSkipped} from '../../store/skipped';
+import {space} from '../../theme';
+import {dayOf} from '../../training/days';
+import {showCount, showDay} from '../../training/readouts';
+import DownloadProgress from './DownloadProgress';
+import LostAccount from './LostAccount';
+import RefusedCard from './RefusedCard';
+import {headlineOf} from './syncWords';
 
-const SyncStatus = ({navigation}: ScreenProps<'SyncStatus'>): ReactElement => (
-  <Screen title="SyncStatus" onBack={navigation.goBack}>
-    {null}
-  </Screen>
-);
+const Summary = ({unsynced}: {unsynced: UnsyncedCounts}): ReactElement => {
+  const status = useSyncStatus();
+  const today = useToday();
+  const pulledAt = useLiveQuery(getContact)?.pulledAt;
+  const {title, icon, tone} = headlineOf(status, unsynced);
+  return (
+    <Card style={styles.summary}>
+      <IconDisc icon={icon} tone={tone} size={72} />
+      <AppText variant="heading" role="heading" centred>
+        {title}
+      </AppText>
+      {status.state === 'offline' && (
+        <AppText centred>
+          {status.failure} All that you save is kept on this phone and syncs by
+          itself.
+        </AppText>
+      )}
+      {pulledAt ? (
+        <AppText variant="small" centred>
+          Last synced: {showDay(dayOf(pulledAt), today)},{' '}
+          {lightFormat(pulledAt, 'HH:mm')}
+        </AppText>
+      ) : null}
+    </Card>
+  );
+};
+
+const SyncStatus = ({navigation}: ScreenProps<'SyncStatus'>): ReactElement => {
+  const sync = useSync();
+  const {state} = useSyncStatus();
+  const unsynced = useLiveQuery(countUnsynced);
+  const refused = useLiveQuery(getRefusedWork) ?? [];
+  const skipped = useLiveQuery(getSkipped) ?? [];
+  const lost = state === 'signedOut' || state === 'deleted';
+  return (
+    <Screen
+      title="Sync"
+      onBack={navigation.goBack}
+      footer={
+        !lost && <Button label="Sync now" icon="sync" onPress={sync.syncNow} />
+      }>
+      {unsynced && <Summary unsynced={unsynced} />}
+      {lost && <LostAccount deleted={state === 'deleted'} />}
+      <DownloadProgress />
+      {refused.map(work => (
+        <RefusedCard key={work.refusal + work.subjectId} work={work} />
+      ))}
+      {skipped.length > 0 && (
+        <Banner
+          message={`${showCount(skipped.length, 'record')} on the server could not be read. Updating Canterline may help.`}
+          action={{label: 'Read again', onPress: sync.rereadSkipped}}
+        />
+      )}
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  summary: {alignItems: 'center', paddingVertical: space.gutter},
+});
 
 export default SyncStatus;

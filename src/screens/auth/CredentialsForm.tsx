@@ -8,27 +8,31 @@ import BoundTextField from '../../components/form/BoundTextField';
 import CheckField from '../../components/form/CheckField';
 import {useEntryForm} from '../../components/form/useEntryForm';
 import {usePress} from '../../components/usePress';
+import type {Tone} from '../../theme';
 import {MIN_PASSWORD_LENGTH} from '../../training/entries/credentials';
 import type {Credentials} from '../../training/entries/credentials';
 import {plainMessage} from '../../training/PlainError';
 
 type Props = {
   schema: ZodType<Credentials, Credentials>;
+  /** The account's email, when only its password is wanted. */
+  email?: string;
   /** Which password it asks for, if any. */
   asks?: 'current-password' | 'new-password';
   action: string;
+  tone?: Tone;
   onSend: (credentials: Credentials) => Promise<void>;
 };
 
-const EMPTY: Credentials = {email: '', password: ''};
-
 const CredentialsForm = ({
   schema,
+  email = '',
   asks,
   action,
+  tone,
   onSend,
 }: Props): ReactElement => {
-  const form = useEntryForm(EMPTY, schema);
+  const form = useEntryForm({email, password: ''}, schema);
   const [failure, setFailure] = useState<unknown>(null);
   const [revealed, setRevealed] = useState(false);
   const {press: send, busy} = usePress(
@@ -40,17 +44,19 @@ const CredentialsForm = ({
 
   return (
     <>
-      <BoundTextField
-        control={form.control}
-        name="email"
-        label="Email"
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint={asks ? 'next' : 'send'}
-        onSubmitEditing={asks ? () => form.setFocus('password') : send}
-      />
+      {!email && (
+        <BoundTextField
+          control={form.control}
+          name="email"
+          label="Email"
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint={asks ? 'next' : 'send'}
+          onSubmitEditing={asks ? () => form.setFocus('password') : send}
+        />
+      )}
       {asks && (
         <>
           <BoundTextField
@@ -81,6 +87,7 @@ const CredentialsForm = ({
       )}
       <Button
         label={failure instanceof SlowServerError ? 'Try again' : action}
+        tone={tone}
         busy={busy}
         onPress={send}
       />

@@ -8,6 +8,7 @@ import Failure from '../../components/Failure';
 import TabBar from '../../components/TabBar';
 import {TAB_ROUTES} from '../../routes';
 import type {Navigation, RouteName} from '../../routes';
+import SyncBar from '../account/SyncBar';
 import RideBar from '../ride/RideBar';
 import HorseGate from './HorseGate';
 import {openTab, startOver} from './moves';
@@ -48,6 +49,7 @@ const ScreenFrame = ({
           children
         )}
       </ErrorBoundary>
+      {(tab || name === 'Horses') && <SyncBar />}
       <RideBar route={name} />
       {tab && (
         <TabBar current={tab} onSelect={next => openTab(navigation, next)} />
