@@ -11,6 +11,7 @@ import {useStore} from '../../contexts/StoreContext';
 import type {ScreenProps} from '../../routes';
 import {saveProfile} from '../../store/profile';
 import type {Units} from '../../training/records/profile';
+import AccountRows from '../account/AccountRows';
 
 const UNITS: Option<Units>[] = [
   {value: 'km', label: 'Kilometres'},
@@ -55,6 +56,9 @@ const Settings = ({navigation}: ScreenProps<'Settings'>): ReactElement => {
           detail="A horse's log, or everything"
           onPress={() => navigation.navigate('ExportData')}
         />
+      </Section>
+      <Section title="Account">
+        <AccountRows />
       </Section>
     </Screen>
   );
