@@ -5,7 +5,7 @@ import {LOGINS} from '../logins';
 import {putAccount, shareDocument} from '../server/accounts';
 import type {SeededAccount} from '../server/accounts';
 import type {Admin} from '../server/admin';
-import {commentDocument, putDocuments} from '../server/documents';
+import {documentOf, putDocuments} from '../server/documents';
 import {commentsOn} from './comments';
 import {logOf, OWN_HORSES, PUPILS_HORSES} from './horses';
 import type {DemoHorse} from './horses';
@@ -65,6 +65,6 @@ export const seedDemo = async (admin: Admin, now: number): Promise<void> => {
     ),
     ...[rider, ...pupils.slice(0, 2)]
       .flatMap(owner => commentsOn(owner.logs[0], [instructor, owner], now))
-      .map(commentDocument),
+      .map(comment => documentOf('comment', comment)),
   ]);
 };

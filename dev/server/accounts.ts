@@ -1,11 +1,13 @@
 import {FieldValue, Timestamp} from 'firebase-admin/firestore';
+import {pathOf} from '../../src/cloud/documents';
+import type {Part} from '../../src/cloud/documents';
 import type {Horse} from '../../src/training/records/horse';
 import type {Profile} from '../../src/training/records/profile';
 import {shareSchema} from '../../src/training/records/share';
 import {TEST_PASSWORD} from '../logins';
 import type {Admin} from './admin';
-import {documentIn, logDocuments, putDocuments} from './documents';
-import type {HorseLog, ServerDocument} from './documents';
+import {documentOf, logDocuments, putDocuments} from './documents';
+import type {HorseLog} from './documents';
 
 export type SeededAccount = Omit<Profile, 'horseIds'> & {
   email: string;
@@ -17,8 +19,8 @@ const userDocument = ({
   logs,
   premiumUntil,
   ...profile
-}: SeededAccount): ServerDocument => ({
-  path: `users/${id}`,
+}: SeededAccount): Part => ({
+  path: pathOf('profile', {id}),
   fields: {
     ...profile,
     horseIds: logs.map(({horse}) => horse.id),
@@ -50,9 +52,9 @@ export const shareDocument = (
   owner: SeededAccount,
   viewer: SeededAccount,
   joinedAt: number,
-): ServerDocument =>
-  documentIn(
-    'shares',
+): Part =>
+  documentOf(
+    'share',
     shareSchema.parse({
       id: `${horse.id}_${viewer.id}`,
       horseId: horse.id,

@@ -1,3 +1,4 @@
+/* eslint-env node */
 const {mergeConfig} = require('@react-native/metro-config');
 const tsx = require('tsx/cjs/api');
 const base = require('../../metro.config');
