@@ -2,6 +2,7 @@ import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
 import Backdrop from './components/Backdrop';
+import {useRecorder} from './contexts/RideContext';
 import {useStable} from './contexts/StableContext';
 import type {RouteName, Routes} from './routes';
 import ScreenFrame from './screens/frame/ScreenFrame';
@@ -59,12 +60,15 @@ export const SignedOutPages = (): ReactElement => (
   </NavigationContainer>
 );
 
+/** An unsaved ride is the first thing that a reopened app shows. */
+const useFirstRoutes = (): {name: RouteName}[] => {
+  const home = {name: useStable().chosen ? 'HorseHome' : 'Horses'} as const;
+  return useRecorder().ride.get() ? [home, {name: 'RecordRide'}] : [home];
+};
+
 export const SignedInPages = (): ReactElement => (
-  <NavigationContainer>
-    <Pages.Navigator
-      initialRouteName={useStable().chosen ? 'HorseHome' : 'Horses'}
-      screenOptions={OPTIONS}
-      screenLayout={inFrame}>
+  <NavigationContainer initialState={{routes: useFirstRoutes()}}>
+    <Pages.Navigator screenOptions={OPTIONS} screenLayout={inFrame}>
       <Pages.Screen name="Horses" component={Horses} />
       <Pages.Screen name="HorseForm" component={HorseForm} />
       <Pages.Screen name="HorseHome" component={HorseHome} />

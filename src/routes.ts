@@ -20,7 +20,8 @@ export type Routes = {
   Goals: undefined;
   Insights: undefined;
 
-  RecordRide: undefined;
+  /** `resume` undoes Finish, once Review has agreed to be left. */
+  RecordRide: {resume: true} | undefined;
   SensorPairing: {horseId: string};
   SessionReview: undefined;
   /** With a plan, the form starts from it and the saved session fulfils it. */

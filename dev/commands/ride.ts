@@ -1,12 +1,14 @@
 import {readFile, stat} from 'node:fs/promises';
 import {basename, resolve} from 'node:path';
 import type {PickedFile} from '../../src/device/Files';
+import {readRecording} from '../../src/formats/rides/readRides';
 import {saveHorse} from '../../src/store/horses';
 import {openStore} from '../../src/store/openStore';
 import {PlainError} from '../../src/training/PlainError';
 import {blankHorse} from '../../src/training/records/horse';
 import {memorySqlFile} from '../node/sqlFiles';
 import {importFile} from '../ride/importFile';
+import {rideLive} from '../ride/live';
 import {summariesIn} from '../ride/summaries';
 
 const HORSE = {...blankHorse('horse', Date.now()), name: 'Horse'};
@@ -18,11 +20,14 @@ const pick = async (path: string): Promise<PickedFile> => {
   return {name: basename(path), size, read: () => readFile(path)};
 };
 
-const answerFor = async (path: string): Promise<object> => {
+const answerFor = async (path: string, live: boolean): Promise<object> => {
   const store = await openStore(memorySqlFile, 'rider');
   try {
     await store.write(db => saveHorse(db, HORSE));
-    await importFile(await pick(path), store, HORSE.id);
+    const file = await pick(path);
+    await (live
+      ? rideLive(await readRecording(await file.read()), store, HORSE.id)
+      : importFile(file, store, HORSE.id));
     return {sessions: await store.read(db => summariesIn(db, HORSE))};
   } catch (error) {
     if (!(error instanceof PlainError)) {
@@ -36,15 +41,17 @@ const answerFor = async (path: string): Promise<object> => {
 };
 
 const main = async (words: string[]): Promise<void> => {
-  const paths = words;
+  const paths = words.filter(word => word !== '--live');
   if (paths.length === 0 || paths.some(path => path.startsWith('--'))) {
-    console.error('Usage: npm run -s ride -- FILE...');
+    console.error('Usage: npm run -s ride -- [--live] FILE...');
     process.exitCode = 2;
     return;
   }
   for (const path of paths) {
     const full = resolve(process.env.INIT_CWD ?? '', path);
-    console.log(JSON.stringify(await answerFor(full)));
+    console.log(
+      JSON.stringify(await answerFor(full, words.includes('--live'))),
+    );
   }
 };
 

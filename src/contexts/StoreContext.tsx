@@ -3,8 +3,8 @@ import type {PropsWithChildren, ReactElement} from 'react';
 import {useErrorBoundary} from 'react-error-boundary';
 import Loading from '../components/Loading';
 import {requiredContext} from '../components/requiredContext';
-import {openStore} from '../store/openStore';
 import type {Store} from '../store/Store';
+import {leaseStore} from '../tasks/storeLeases';
 import {useServices} from './ServicesContext';
 
 const [StoreContext, useStore] = requiredContext<Store>('StoreProvider');
@@ -18,14 +18,9 @@ const StoreProvider = ({
   const [store, setStore] = useState<Store>();
 
   useEffect(() => {
-    const opening = openStore(openSqlFile, userId);
+    const {opening, release} = leaseStore(openSqlFile, userId);
     opening.then(setStore, showBoundary);
-    return () => {
-      opening.then(
-        opened => opened.close(),
-        () => undefined,
-      );
-    };
+    return release;
   }, [openSqlFile, userId, showBoundary]);
 
   return store?.userId === userId ? (

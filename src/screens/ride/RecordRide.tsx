@@ -1,11 +1,22 @@
+import {useLayoutEffect} from 'react';
 import type {ReactElement} from 'react';
-import Screen from '../../components/Screen';
+import {useRide} from '../../contexts/RideContext';
 import type {ScreenProps} from '../../routes';
+import HorseGate from '../frame/HorseGate';
+import RideInProgress from './record/RideInProgress';
+import RideSetup from './record/RideSetup';
 
-const RecordRide = ({navigation}: ScreenProps<'RecordRide'>): ReactElement => (
-  <Screen title="RecordRide" onBack={navigation.goBack}>
-    {null}
-  </Screen>
-);
+const RecordRide = ({route}: ScreenProps<'RecordRide'>): ReactElement => {
+  const ride = useRide();
+  const toResume = route.params?.resume ? ride : null;
+  useLayoutEffect(() => toResume?.resume(), [toResume]);
+  return ride ? (
+    <RideInProgress ride={ride} />
+  ) : (
+    <HorseGate>
+      <RideSetup />
+    </HorseGate>
+  );
+};
 
 export default RecordRide;

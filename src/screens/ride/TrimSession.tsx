@@ -1,13 +1,17 @@
 import type {ReactElement} from 'react';
-import Screen from '../../components/Screen';
+import {useRide} from '../../contexts/RideContext';
 import type {ScreenProps} from '../../routes';
+import TrimSaved from './trim/TrimSaved';
+import TrimUnsaved from './trim/TrimUnsaved';
 
-const TrimSession = ({
-  navigation,
-}: ScreenProps<'TrimSession'>): ReactElement => (
-  <Screen title="TrimSession" onBack={navigation.goBack}>
-    {null}
-  </Screen>
-);
+const TrimSession = ({route}: ScreenProps<'TrimSession'>): ReactElement => {
+  const {sessionId} = route.params;
+  const ride = useRide();
+  return ride?.state.get().id === sessionId ? (
+    <TrimUnsaved ride={ride} />
+  ) : (
+    <TrimSaved sessionId={sessionId} />
+  );
+};
 
 export default TrimSession;

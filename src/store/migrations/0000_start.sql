@@ -160,6 +160,31 @@ CREATE TABLE `shares` (
 	`createdAt` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `unsavedFixes` (
+	`t` real NOT NULL,
+	`lat` real NOT NULL,
+	`lon` real NOT NULL,
+	`accuracyM` real
+);
+--> statement-breakpoint
+CREATE TABLE `unsavedPulses` (
+	`t` integer PRIMARY KEY NOT NULL,
+	`bpm` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `unsavedRide` (
+	`id` text PRIMARY KEY NOT NULL,
+	`horseId` text NOT NULL,
+	`indoor` integer NOT NULL,
+	`startAt` integer NOT NULL,
+	`utcOffsetMin` integer NOT NULL,
+	`phase` text NOT NULL,
+	`pauses` text NOT NULL,
+	`stoppedT` integer NOT NULL,
+	`trim` text,
+	`aliveT` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `contact` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`offsetMs` integer NOT NULL,

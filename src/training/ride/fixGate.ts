@@ -1,14 +1,16 @@
 import {FASTEST_KMH, SHORTEST_STEP_SEC, stepBetween} from './steps';
 import type {Step, TimedFix} from './steps';
 
-export const WORST_ACCURACY_M = 30;
+const WORST_ACCURACY_M = 30;
 
 /** How many fixes must agree with each other to start a line. */
 const AGREEING_FIXES = 3;
 /** What a horse can gain in a second. A real burst beyond it passes one fix later. */
 const ACCELERATION_KMH = 9;
-/** A receiver with no news repeats itself. For longer than this, the horse is standing. */
-const LONGEST_REPEAT_SEC = 8;
+/** How long to wait for better when a fix brings no news. */
+const PATIENCE_SEC = 8;
+/** A fix this many times vaguer than the last, and worse than satellites give, is likely from Wi-Fi or a mast. */
+const VAGUER = {times: 2, overM: 10};
 
 export type TrustedFixes = {
   /** A line starts here, with no known way from the last fix. */
@@ -24,6 +26,13 @@ export const isUsable = ({lat, lon, accuracyM}: Omit<TimedFix, 't'>): boolean =>
   (lat !== 0 || lon !== 0) &&
   (accuracyM === null || (accuracyM >= 0 && accuracyM <= WORST_ACCURACY_M));
 
+/** A receiver with nothing new repeats itself, or falls back on a worse source. */
+const bringsNoNews = (fix: TimedFix, last: TimedFix): boolean =>
+  (fix.lat === last.lat && fix.lon === last.lon) ||
+  (fix.accuracyM !== null &&
+    fix.accuracyM > VAGUER.overM &&
+    fix.accuracyM > (last.accuracyM ?? Infinity) * VAGUER.times);
+
 /**
  * Passes on the fixes of one unpaused stretch that a horse could have made.
  * Refused fixes form a rival line, which takes over once enough of them agree.
@@ -35,12 +44,10 @@ export const fixGate = (trusted: TrustedFixes): ((fix: TimedFix) => void) => {
   let rivalEnd: TimedFix | null = null;
   let rivalSteps: Step[] = [];
 
-  const isNews = (fix: TimedFix): boolean =>
+  const isDue = (fix: TimedFix): boolean =>
     seen === null ||
-    fix.t - seen.t >=
-      (fix.lat === seen.lat && fix.lon === seen.lon
-        ? LONGEST_REPEAT_SEC
-        : SHORTEST_STEP_SEC);
+    fix.t - seen.t >= PATIENCE_SEC ||
+    (fix.t - seen.t >= SHORTEST_STEP_SEC && !bringsNoNews(fix, seen));
 
   // As time passes any jump looks slow enough, so a much calmer rival is believed first.
   const carriesOn = (step: Step, rival: Step | null): boolean =>
@@ -56,7 +63,7 @@ export const fixGate = (trusted: TrustedFixes): ((fix: TimedFix) => void) => {
   };
 
   return fix => {
-    if (!isNews(fix) || !isUsable(fix)) {
+    if (!isDue(fix) || !isUsable(fix)) {
       return;
     }
     seen = fix;

@@ -1,15 +1,19 @@
 import {HALT_BELOW_KMH} from '../records/horse';
-import {stepBetween} from './steps';
+import {bendBetween, stepBetween} from './steps';
 import type {Step} from './steps';
 
 /** Steps must lead onward for this long to show that the horse is moving. */
 const PROOF_SEC = 5;
-/** To end a halt they must also leave the fix's circle of error, taken to be within these bounds. */
-const CLEAR_M = {least: 8, most: 15};
+/** To end a halt they must also leave the fix's circle of error, which is never taken to be smaller. */
+const LEAST_ERROR_M = 8;
 /** A step that nothing has proved by then was drift. */
 const LONGEST_DOUBT_SEC = 20;
 /** From this length on, a step is a gap in the signal or a sparse recording, and speaks for itself. */
 const SPARSE_SEC = 9;
+/** The sharpest turn that still leads onward: at a corner, and on a circle that keeps bending one way. */
+const SHARPEST_BEND = {corner: Math.PI / 2, circle: (Math.PI * 3) / 4};
+/** How much one bend of a circle may differ from the next. */
+const EVEN_BEND = Math.PI / 6;
 
 export type HaltFilter = {
   add(step: Step): void;
@@ -17,8 +21,8 @@ export type HaltFilter = {
   settle(): void;
 };
 
-const clearanceFor = ({to}: Step): number =>
-  Math.min(CLEAR_M.most, Math.max(CLEAR_M.least, to.accuracyM ?? 0));
+const clearsError = ({metres, to}: Step): boolean =>
+  metres >= LEAST_ERROR_M && metres >= (to.accuracyM ?? 0);
 
 /**
  * Tells riding from the drift of a standing receiver, and reports each step
@@ -31,35 +35,34 @@ export const haltFilter = (
 ): HaltFilter => {
   let doubted: Step[] = [];
   let previous: Step | null = null;
+  let previousBend = 0;
   let moving = false;
   let onwardSec = 0;
 
   const noteDirection = (step: Step): boolean => {
     const brisk = step.kmh >= HALT_BELOW_KMH;
+    const bend = previous ? bendBetween(previous, step) : 0;
+    const even = Math.abs(bend - previousBend) <= EVEN_BEND;
     const onward =
       brisk &&
-      (previous === null ||
-        step.east * previous.east + step.north * previous.north >= 0);
+      Math.abs(bend) <= (even ? SHARPEST_BEND.circle : SHARPEST_BEND.corner);
     onwardSec = (onward ? onwardSec : 0) + (brisk ? step.seconds : 0);
     previous = step;
+    previousBend = bend;
     return onward;
   };
 
   const isProved = (step: Step, onward: boolean): boolean =>
-    (step.seconds >= SPARSE_SEC && step.metres >= clearanceFor(step)) ||
+    (step.seconds >= SPARSE_SEC && clearsError(step)) ||
     (onward &&
       onwardSec >= PROOF_SEC &&
       (moving ||
         onwardSec >= LONGEST_DOUBT_SEC ||
-        stepBetween(doubted[0].from, step.to).metres >= clearanceFor(step)));
+        clearsError(stepBetween(doubted[0].from, step.to))));
 
   const release = (): void => {
     for (const step of doubted) {
-      report(
-        step,
-        moving &&
-          (step.kmh >= HALT_BELOW_KMH || step.metres >= clearanceFor(step)),
-      );
+      report(step, moving && (step.kmh >= HALT_BELOW_KMH || clearsError(step)));
     }
     doubted = [];
   };

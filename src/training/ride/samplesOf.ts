@@ -2,7 +2,7 @@ import {PlainError} from '../PlainError';
 import type {Reading, Recording} from '../recording';
 import type {HrSample, Pause, Samples, TrackPoint} from '../samples';
 import {addPulse} from './heart';
-import {hasOdometer, odometerTrack} from './odometerTrack';
+import {addByOdometer, odometerCovers, odometerRuns} from './odometer';
 import {trackFold} from './trackFold';
 
 /** Samples, and the moment in milliseconds since 1970 that their `t` counts from. */
@@ -40,18 +40,19 @@ const stretchesOf = ({segments}: Recording): Reading[][] => {
   );
 };
 
-const gpsTrack = (stretches: Reading[][], startAt: number): TrackPoint[] => {
-  const fold = trackFold();
-  for (const readings of stretches) {
-    for (let index = 0; index < readings.length; index += 1) {
-      const {at, lat, lon, accuracyM} = readings[index];
-      if (lat !== null && lon !== null) {
-        fold.add({t: (at - startAt) / 1000, lat, lon, accuracyM});
-      }
+const addByGps = (
+  track: TrackPoint[],
+  readings: Reading[],
+  startAt: number,
+): void => {
+  const fold = trackFold(track);
+  for (let index = 0; index < readings.length; index += 1) {
+    const {at, lat, lon, accuracyM} = readings[index];
+    if (lat !== null && lon !== null) {
+      fold.add({t: (at - startAt) / 1000, lat, lon, accuracyM});
     }
-    fold.endStretch();
   }
-  return fold.track;
+  fold.endStretch();
 };
 
 /** Filters what a device wrote as the recorder would have, had it been on that ride. */
@@ -64,6 +65,8 @@ export const samplesOf = (recording: Recording): TimedSamples => {
   const secondOf = (at: number): number =>
     Math.abs(Math.round((at - startAt) / 1000));
 
+  const counts = odometerRuns(stretches);
+  const track: TrackPoint[] = [];
   const heart: HrSample[] = [];
   const pauses: Pause[] = [];
   let finishT = 0;
@@ -79,8 +82,8 @@ export const samplesOf = (recording: Recording): TimedSamples => {
         addPulse(heart, secondOf(at), bpm);
       }
     }
+    const add = counts && odometerCovers(readings) ? addByOdometer : addByGps;
+    add(track, readings, startAt);
   }
-  const trackOf = hasOdometer(stretches) ? odometerTrack : gpsTrack;
-  const track = trackOf(stretches, startAt);
   return {startAt, samples: {finishT, pauses, track, heart}};
 };

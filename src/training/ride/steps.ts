@@ -42,3 +42,10 @@ export const stepBetween = (from: TimedFix, to: TimedFix): Step => {
   const kmh = (metres / seconds) * 3.6;
   return {from, to, east, north, metres, seconds, kmh};
 };
+
+/** The turn from one step into the next, in radians. Left is positive. */
+export const bendBetween = (first: Step, second: Step): number =>
+  Math.atan2(
+    first.east * second.north - first.north * second.east,
+    first.east * second.east + first.north * second.north,
+  );

@@ -1,35 +1,38 @@
+import {atStoredPrecision} from '../samples';
 import type {TrackPoint} from '../samples';
+import {arcFactors} from './arcs';
 import {fixGate} from './fixGate';
 import type {TrustedFixes} from './fixGate';
 import {haltFilter} from './haltFilter';
 import type {TimedFix} from './steps';
 
 export type TrackFold = {
-  /** The points so far. It only ever grows at its end, and no point in it changes. */
-  track: TrackPoint[];
   add(fix: TimedFix): void;
   /** Ends a stretch, at Pause or Finish. Nothing is counted from here to the next fix. */
   endStretch(): void;
 };
 
-/** Turns raw fixes into a track, one at a time and at a constant cost. */
-export const trackFold = (): TrackFold => {
-  const track: TrackPoint[] = [];
-  let distanceM = 0;
-  let lastT = -1;
+/** Filters raw fixes onto the end of a track, one at a time and at a constant cost. */
+export const trackFold = (track: TrackPoint[]): TrackFold => {
+  const arcOf = arcFactors();
+  let distanceM = track.at(-1)?.distanceM ?? 0;
+  let lastT = track.at(-1)?.t ?? -1;
 
   const put = (fix: TimedFix, speedKmh: number): void => {
     const t = Math.round(fix.t);
     if (t > lastT) {
       lastT = t;
       const {lat, lon, accuracyM} = fix;
-      track.push({t, lat, lon, speedKmh, accuracyM, distanceM});
+      track.push(
+        atStoredPrecision({t, lat, lon, speedKmh, accuracyM, distanceM}),
+      );
     }
   };
 
   const halts = haltFilter((step, ridden) => {
-    distanceM += ridden ? step.metres : 0;
-    put(step.to, ridden ? step.kmh : 0);
+    const factor = ridden ? arcOf(step) : 0;
+    distanceM += step.metres * factor;
+    put(step.to, step.kmh * factor);
   });
   const trusted: TrustedFixes = {
     anchor: fix => {
@@ -41,7 +44,6 @@ export const trackFold = (): TrackFold => {
   let gate = fixGate(trusted);
 
   return {
-    track,
     add: fix => gate(fix),
     endStretch: () => {
       halts.settle();

@@ -44,3 +44,34 @@ export const trimmed = (samples: Samples, wanted: Span): Samples => {
     })),
   };
 };
+
+/** A part of a ride in seconds of riding time, which leaves the pauses out. */
+export type Cut = {fromSec: number; toSec: number};
+
+export const spanOfCut = (samples: Samples, {fromSec, toSec}: Cut): Span => {
+  const secondAfter = (ridden: number): number =>
+    samples.pauses.reduce(
+      (t, {fromT, toT}) => (fromT < t ? t + toT - fromT : t),
+      ridden,
+    );
+  return keptSpan(samples, {
+    fromT: secondAfter(fromSec),
+    toT: secondAfter(toSec),
+  });
+};
+
+export const cutOfSpan = ({pauses}: Samples, span: Span): Cut => {
+  const riddenAt = (t: number): number =>
+    pauses.reduce(
+      (left, {fromT, toT}) => left - Math.max(0, Math.min(t, toT) - fromT),
+      t,
+    );
+  return {fromSec: riddenAt(span.fromT), toSec: riddenAt(span.toT)};
+};
+
+/** From the first step to the last, without the standing before and after. Null if the horse never moved. */
+export const movingSpan = ({track}: Samples): Span | null => {
+  const first = track.findIndex(point => point.distanceM > 0);
+  const last = track.find(point => point.distanceM === track.at(-1)?.distanceM);
+  return first > 0 && last ? {fromT: track[first - 1].t, toT: last.t} : null;
+};

@@ -1,0 +1,197 @@
+import fc from 'fast-check';
+import {circleOf} from '../../../dev/routes/paths';
+import {simulateRoute} from '../../../dev/routes/simulateRoute';
+import {figuresOf} from '../../../src/training/ride/figuresOf';
+import {samplesOf} from '../../../src/training/ride/samplesOf';
+import {METRES_PER_DEGREE} from '../../../src/training/ride/steps';
+
+const straight = metres => ({x: metres, y: 0});
+const readingsOf = (legs, options) =>
+  simulateRoute(
+    legs.map(([kmh, seconds]) => ({kmh, seconds})),
+    {path: straight, ...options},
+  ).segments[0];
+const measure = (...segments) => figuresOf(samplesOf({segments}).samples);
+
+/** 1,500 m in 10 minutes. */
+const TROT = readingsOf([[9, 600]]);
+const north =
+  metres =>
+  ({lat}) => ({lat: lat + metres / METRES_PER_DEGREE});
+const changed = (from, to, change) =>
+  TROT.map((reading, second) =>
+    second >= from && second <= to
+      ? {...reading, ...change(reading, second)}
+      : reading,
+  );
+
+const expectNear = (value, wanted, percent) =>
+  expect(Math.abs(value - wanted)).toBeLessThanOrEqual(
+    (wanted * percent) / 100,
+  );
+
+test.each([
+  ['nothing wrong', TROT],
+  ['a first fix 500 m off', changed(0, 0, north(500))],
+  ['the first 20 s 500 m off', changed(0, 20, north(500))],
+  ['a start at 0,0', changed(0, 5, () => ({lat: 0, lon: 0}))],
+  ['a minute at 0,0', changed(300, 360, () => ({lat: 0, lon: 0}))],
+  ['fixes off the globe', changed(300, 310, () => ({lat: NaN, lon: 400}))],
+  ['a jump of 300 m and back', changed(300, 301, north(300))],
+  ['a jump under 70 km/h and back', changed(300, 301, north(35))],
+  ['a lasting shift of 35 m', changed(300, 600, north(35))],
+  ['a lasting shift of 2 km', changed(300, 600, north(2000))],
+  [
+    '30 s at an accuracy of 31 m',
+    changed(300, 330, fix => ({...north(80)(fix), accuracyM: 31})),
+  ],
+  [
+    'Wi-Fi fixes among the satellites’',
+    changed(
+      10,
+      590,
+      (fix, second) => second % 10 === 0 && {...north(18)(fix), accuracyM: 20},
+    ),
+  ],
+  [
+    'three minutes without signal',
+    changed(200, 380, () => ({lat: null, lon: null})),
+  ],
+  [
+    'a receiver that repeats each fix for 5 s',
+    changed(0, 600, (fix, second) => ({
+      ...TROT[second - (second % 5)],
+      at: fix.at,
+    })),
+  ],
+  ['a fix every 15 s', TROT.filter((_, second) => second % 15 === 0)],
+  [
+    'a way over the date line',
+    changed(0, 600, ({lon}) => ({lon: ((lon + 361.67) % 360) - 180})),
+  ],
+])('1,500 m at 9 km/h is measured through %s', (_, readings) => {
+  const {distanceM, maxSpeedKmh, durationSec} = measure(readings);
+  expect(durationSec).toBe(600);
+  expectNear(distanceM, 1500, 1.2);
+  expectNear(maxSpeedKmh, 10, 12);
+});
+
+test('a point is kept every 2 s, at an accuracy of up to 30 m', () => {
+  const {track} = samplesOf({
+    segments: [changed(0, 600, () => ({accuracyM: 30}))],
+  }).samples;
+  expect(track.map(({t}) => t)).toEqual(
+    Array.from({length: 301}, (_, index) => index * 2),
+  );
+});
+
+test.each([1.2, 3, 5])(
+  '40 minutes of standing with an error of %d m add nothing',
+  errorM => {
+    expect(measure(readingsOf([[0, 2400]], {errorM}))).toMatchObject({
+      durationSec: 2400,
+      distanceM: 0,
+      maxSpeedKmh: 0,
+    });
+  },
+);
+
+test('the first strides out of each halt count', () => {
+  const legs = Array(40)
+    .fill([
+      [6, 12],
+      [0, 30],
+    ])
+    .flat();
+  expectNear(measure(readingsOf(legs)).distanceM, 800, 3);
+});
+
+test.each([
+  [20, 6],
+  [20, 12],
+  [20, 21],
+  [10, 5],
+  [10, 11],
+  [10, 16],
+])('a %i m circle at %i km/h keeps its length', (diameter, kmh) => {
+  const readings = readingsOf([[kmh, 360]], {path: circleOf(diameter)});
+  expectNear(measure(readings).distanceM, kmh * 100, 2.5);
+});
+
+test('a 14 s gallop from the walk keeps its speed', () => {
+  const {maxSpeedKmh} = measure(
+    readingsOf([
+      [6, 100],
+      [50, 14],
+      [6, 100],
+    ]),
+  );
+  expectNear(maxSpeedKmh, 50, 2);
+});
+
+test('a drive at over 70 km/h adds no distance', () => {
+  const drive = changed(300, 600, (fix, second) =>
+    north(25 * (Math.min(second, 400) - 300))(fix),
+  );
+  expectNear(measure(drive).distanceM, 1250, 2);
+});
+
+test('nothing is counted across a pause', () => {
+  const figures = measure(TROT.slice(0, 201), TROT.slice(400));
+  expect(figures.durationSec).toBe(400);
+  expectNear(figures.distanceM, 1000, 1);
+  expectNear(figures.avgSpeedKmh, 9, 1);
+});
+
+test('with no usable fix, time and heart rate are kept and the distance is null', () => {
+  expect(
+    measure(changed(0, 600, () => ({accuracyM: 65, bpm: 90}))),
+  ).toMatchObject({
+    durationSec: 600,
+    distanceM: null,
+    avgSpeedKmh: null,
+    maxSpeedKmh: null,
+    avgHr: 90,
+  });
+});
+
+test('any readings give samples in order, with a distance that never falls', () => {
+  const maybe = value => fc.option(value, {freq: 4});
+  const reading = fc.record({
+    at: fc.integer({min: 0, max: 90_000}),
+    lat: maybe(fc.integer({min: 0, max: 30}).map(step => 50 + step / 1e5)),
+    lon: fc.integer({min: 0, max: 30}).map(step => 4 + step / 1e5),
+    accuracyM: maybe(fc.integer({min: -1, max: 40})),
+    bpm: maybe(fc.integer({min: 0, max: 300})),
+    distanceM: maybe(fc.integer({min: 0, max: 200})),
+  });
+  const segments = fc.array(
+    fc.array(reading, {minLength: 1, maxLength: 40, size: 'max'}),
+    {minLength: 1, maxLength: 3},
+  );
+  const ordered = fc.property(segments, fc.boolean(), (drawn, counted) => {
+    const {track, heart, finishT} = samplesOf({
+      segments: drawn.map((readings, index) =>
+        readings.map(one => ({
+          ...one,
+          at: one.at + index * 88_000,
+          distanceM: counted ? one.distanceM : null,
+        })),
+      ),
+    }).samples;
+    for (const list of [track, heart]) {
+      expect(
+        list.every(({t}, i) => t > (list[i - 1]?.t ?? -1) && t <= finishT),
+      ).toBe(true);
+    }
+    expect(
+      track.every(
+        (point, i) => point.distanceM >= (track[i - 1]?.distanceM ?? 0),
+      ),
+    ).toBe(true);
+    expect(track.every(({speedKmh}) => speedKmh >= 0 && speedKmh <= 70)).toBe(
+      true,
+    );
+  });
+  fc.assert(ordered, {seed: 7, numRuns: 300});
+});

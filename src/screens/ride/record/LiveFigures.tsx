@@ -1,0 +1,78 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import Card from '../../../components/Card';
+import type {Live} from '../../../tasks/recorder/OpenRide';
+import {colors, space} from '../../../theme';
+import {showStopwatch} from '../../../training/readouts';
+import type {Units} from '../../../training/records/profile';
+import {fromKmh, fromMetres, SPEED_UNIT} from '../../../training/units';
+import LiveFigure from './LiveFigure';
+import {saddleSizes} from './saddleSizes';
+
+type Props = {
+  live: Live;
+  units: Units;
+  indoor: boolean;
+  /** Adds the pulse and speed of this moment to the totals. */
+  moving: boolean;
+  pulseUnit: string;
+};
+
+const LiveFigures = ({
+  live,
+  units,
+  indoor,
+  moving,
+  pulseUnit,
+}: Props): ReactElement => {
+  const fontSize = saddleSizes(useWindowDimensions()).figure;
+  const distance = fromMetres(live.distanceM, units);
+  const wide = live.durationSec < 3600 ? 1 : 1.5;
+  return (
+    <Card style={styles.card}>
+      <View style={styles.line}>
+        <LiveFigure
+          label="Time"
+          value={showStopwatch(live.durationSec)}
+          {...{fontSize, flex: wide}}
+        />
+        {!indoor && (
+          <LiveFigure
+            label="Distance"
+            value={distance.toFixed(distance < 99.99 ? 2 : 1)}
+            unit={units}
+            {...{fontSize, flex: 1}}
+          />
+        )}
+      </View>
+      {moving && (
+        <View style={styles.line}>
+          <LiveFigure
+            label="Heart rate"
+            value={live.bpm}
+            unit={pulseUnit}
+            color={live.overCeiling ? colors.red : colors.navy}
+            {...{fontSize, flex: wide}}
+          />
+          <LiveFigure
+            label="Speed"
+            value={
+              live.speedKmh === null
+                ? null
+                : fromKmh(live.speedKmh, units).toFixed(1)
+            }
+            unit={SPEED_UNIT[units]}
+            {...{fontSize, flex: 1}}
+          />
+        </View>
+      )}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {paddingHorizontal: 0, paddingVertical: space.s},
+  line: {flexDirection: 'row'},
+});
+
+export default LiveFigures;

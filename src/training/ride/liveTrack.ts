@@ -1,0 +1,81 @@
+import type {Pause, TrackPoint} from '../samples';
+import {shownSpeedAt} from './speed';
+import {SHORTEST_STEP_SEC} from './steps';
+import type {TimedFix} from './steps';
+import {trackFold} from './trackFold';
+
+/** With no usable fix for this long, the position and speed are unknown. */
+const SIGNAL_LOST_SEC = 20;
+/** Steps that the filter has doubted for this long are most likely a halt. */
+const HALTED_SEC = 7;
+
+export type TrackReadout = {
+  /** The same array for the whole ride. It grows at its end. */
+  track: TrackPoint[];
+  distanceM: number;
+  /** Both are null without a signal. */
+  here: TimedFix | null;
+  speedKmh: number | null;
+  /** There was a signal, and it has gone. */
+  signalLost: boolean;
+};
+
+export type LiveTrack = {
+  /** Tells whether the fix became part of the ride. `ridingSince` is null in a pause. */
+  add(fix: TimedFix, ridingSince: number | null): boolean;
+  endStretch(): void;
+  readAt(t: number): TrackReadout;
+};
+
+/** The track of a ride in progress, taken up from the fixes that it already has. */
+export const liveTrack = (earlier: TimedFix[], pauses: Pause[]): LiveTrack => {
+  const track: TrackPoint[] = [];
+  const fold = trackFold(track);
+  const {endStretch} = fold;
+  let passed = 0;
+  for (const fix of earlier) {
+    for (
+      ;
+      Math.round(fix.t) >= (pauses[passed]?.toT ?? Infinity);
+      passed += 1
+    ) {
+      endStretch();
+    }
+    fold.add(fix);
+  }
+  endStretch();
+
+  let takenT = earlier.at(-1)?.t ?? -Infinity;
+  let newest: TimedFix | null = null;
+
+  const speedAt = ({t}: TimedFix): number =>
+    t - (track.at(-1)?.t ?? -Infinity) > HALTED_SEC
+      ? 0
+      : shownSpeedAt(track, track.length - 1);
+
+  return {
+    add: (fix, ridingSince) => {
+      newest = fix;
+      const due =
+        Math.round(fix.t) >= (ridingSince ?? Infinity) &&
+        fix.t >= 0 &&
+        fix.t - takenT >= SHORTEST_STEP_SEC;
+      if (due) {
+        takenT = fix.t;
+        fold.add(fix);
+      }
+      return due;
+    },
+    endStretch,
+    readAt: t => {
+      const here = newest && t - newest.t <= SIGNAL_LOST_SEC ? newest : null;
+      return {
+        track,
+        distanceM: track.at(-1)?.distanceM ?? 0,
+        here,
+        speedKmh: here && speedAt(here),
+        signalLost: here !== newest,
+      };
+    },
+  };
+};

@@ -1,0 +1,104 @@
+import type {Reading} from '../recording';
+import {atStoredPrecision} from '../samples';
+import type {TrackPoint} from '../samples';
+import {fixGate} from './fixGate';
+import {FASTEST_KMH, SHORTEST_STEP_SEC} from './steps';
+import type {TimedFix} from './steps';
+
+/** With more positions than this in a row and no distance, the device had stopped counting. */
+const MOST_UNCOUNTED = 15;
+/** A counter that falls by more has started again. */
+const DEEPEST_DIP_M = 50;
+
+/** Whether a device's running distance ever rises. Some write 0 throughout. */
+export const odometerRuns = (stretches: Reading[][]): boolean => {
+  let lowest = Infinity;
+  return stretches.some(readings =>
+    readings.some(({distanceM}) => {
+      lowest = distanceM !== null && distanceM < lowest ? distanceM : lowest;
+      return distanceM !== null && distanceM > lowest;
+    }),
+  );
+};
+
+export const odometerCovers = (readings: Reading[]): boolean => {
+  let uncounted = 0;
+  return readings.every(({distanceM, lat}) => {
+    uncounted = distanceM === null ? uncounted + Number(lat !== null) : 0;
+    return uncounted <= MOST_UNCOUNTED;
+  });
+};
+
+/** The metres gained at each reading of a counter that may stall, catch up, dip or start again. */
+const counterGains = (): ((metres: number, t: number) => number) => {
+  let counted = Infinity;
+  let countedT = 0;
+  return (metres, t) => {
+    const gain = metres - counted;
+    if (gain <= 0 && gain > -DEEPEST_DIP_M) {
+      return 0;
+    }
+    const possible = (FASTEST_KMH / 3.6) * (t - countedT);
+    counted = metres;
+    countedT = t;
+    return gain > 0 && gain <= possible ? gain : 0;
+  };
+};
+
+/** Adds an unpaused stretch by the device's own distances. A point has a position where the GPS filter trusts it. */
+export const addByOdometer = (
+  track: TrackPoint[],
+  readings: Reading[],
+  startAt: number,
+): void => {
+  const points: TrackPoint[] = [];
+  const place = ({t, lat, lon, accuracyM}: TimedFix): void => {
+    let index = points.length - 1;
+    while (points[index].t > Math.round(t)) {
+      index -= 1;
+    }
+    const point = points[index];
+    point.lat = lat;
+    point.lon = lon;
+    point.accuracyM = accuracyM;
+  };
+  const gate = fixGate({anchor: place, step: step => place(step.to)});
+  const gainAt = counterGains();
+  let last = track.at(-1);
+  let lastExactT = -Infinity;
+  let placed: Reading | null = null;
+  let end = readings.length - 1;
+  while (end > 0 && readings[end].distanceM === null) {
+    end -= 1;
+  }
+
+  for (let index = 0; index <= end; index += 1) {
+    const reading = readings[index];
+    const t = (reading.at - startAt) / 1000;
+    const seconds = t - lastExactT;
+    placed = reading.lat === null ? placed : reading;
+    const due =
+      seconds >= SHORTEST_STEP_SEC ||
+      (index === end && Math.round(t) > Math.round(lastExactT));
+    if (reading.distanceM === null || !due) {
+      continue;
+    }
+    const metres = gainAt(reading.distanceM, t);
+    const kmh = (metres / seconds) * 3.6;
+    last = {
+      t: Math.round(t),
+      lat: null,
+      lon: null,
+      speedKmh: kmh <= FASTEST_KMH ? kmh : 0,
+      accuracyM: null,
+      distanceM: (last?.distanceM ?? 0) + metres,
+    };
+    points.push(last);
+    lastExactT = t;
+    if (placed && placed.lat !== null && placed.lon !== null) {
+      gate({t, lat: placed.lat, lon: placed.lon, accuracyM: placed.accuracyM});
+    }
+    placed = null;
+  }
+  points.forEach(point => track.push(atStoredPrecision(point)));
+};
