@@ -1,0 +1,5 @@
+import {purchaseFunction} from './premium/purchaseFunction';
+import {configuredVerifier} from './stores/configuredVerifier';
+
+export * from './endpoints';
+export const verifyPurchase = purchaseFunction(configuredVerifier);
