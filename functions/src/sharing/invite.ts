@@ -6,7 +6,7 @@ import {
   CODE_ALPHABET,
   CODE_LENGTH,
   INVITE_DAYS,
-  isOpenInvite,
+  openInvitesOf,
 } from '../../../src/training/invites';
 import type {Invite} from '../../../src/training/invites';
 import {name} from '../../../src/training/records/fields';
@@ -58,9 +58,7 @@ export const invite = (
     const {docs} = await transaction.get(
       shares(db).where('horseId', '==', horseId),
     );
-    const open = docs
-      .map(share => ({...share.data(), id: share.id}))
-      .flatMap(share => (isOpenInvite(share, now) ? [share] : []));
+    const open = openInvitesOf(docs.map(share => ({...share.data(), id: share.id})), horseId, now);
     const repeated = open.find(({id}) => id === inviteId);
     if (repeated) {
       return {code: repeated.code, expiresAt: repeated.expiresAt};

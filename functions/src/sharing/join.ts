@@ -113,5 +113,5 @@ export const join = async (
   if (!share) {
     throw refusal('unknown-code');
   }
-  return {horseId: share.horseId, horseName: share.horseName};
+  return {horseName: share.horseName};
 };

@@ -1,11 +1,46 @@
 import type {ReactElement} from 'react';
+import Banner from '../../components/Banner';
+import Button from '../../components/Button';
+import HeroCard from '../../components/HeroCard';
 import Screen from '../../components/Screen';
+import {useStable} from '../../contexts/StableContext';
 import type {ScreenProps} from '../../routes';
+import Benefits from './Benefits';
+import BuyButton from './BuyButton';
+import {showSubscription} from './showSubscription';
+import Terms from './Terms';
+import {useCheckout} from './useCheckout';
 
-const Paywall = ({navigation}: ScreenProps<'Paywall'>): ReactElement => (
-  <Screen title="Paywall" onBack={navigation.goBack}>
-    {null}
-  </Screen>
-);
+const Paywall = ({navigation, route}: ScreenProps<'Paywall'>): ReactElement => {
+  const {profile, premium} = useStable();
+  const {buy, restore, unconfirmed, banner} = useCheckout();
+  const toAddHorse = route.params?.toAddHorse;
+  const status = showSubscription(profile.premiumUntil, premium);
+
+  const footer = (
+    <>
+      {banner && <Banner {...banner} />}
+      {!premium && !unconfirmed && (
+        <BuyButton label={profile.premiumUntil ? 'Renew Premium' : 'Buy Premium'} onPress={buy} />
+      )}
+      {premium && toAddHorse && (
+        <Button label="Add horse" icon="plus" tone="teal" onPress={() => navigation.replace('HorseForm')} />
+      )}
+      <Button label="Restore purchase" look="link" tone="teal" onPress={restore} />
+    </>
+  );
+
+  return (
+    <Screen title="Premium" onBack={navigation.goBack} footer={footer}>
+      <HeroCard
+        icon="crown-outline"
+        title={toAddHorse && !premium ? 'Another horse needs Premium' : 'Canterline Premium'}
+        message={status}
+      />
+      <Benefits />
+      <Terms />
+    </Screen>
+  );
+};
 
 export default Paywall;

@@ -1,11 +1,25 @@
+import {useEffect} from 'react';
 import type {ReactElement} from 'react';
-import Screen from '../../components/Screen';
+import Loading from '../../components/Loading';
+import {useStable} from '../../contexts/StableContext';
 import type {ScreenProps} from '../../routes';
+import {startOver} from '../frame/moves';
+import OwnerSharing from './OwnerSharing';
+import ViewerSharing from './ViewerSharing';
 
-const Sharing = ({navigation}: ScreenProps<'Sharing'>): ReactElement => (
-  <Screen title="Sharing" onBack={navigation.goBack}>
-    {null}
-  </Screen>
-);
+const Sharing = ({navigation, route}: ScreenProps<'Sharing'>): ReactElement => {
+  const horse = useStable().horses.find(({id}) => id === route.params.horseId);
+
+  useEffect(() => {
+    if (!horse) {
+      startOver(navigation, 'Horses');
+    }
+  }, [horse, navigation]);
+
+  if (!horse) {
+    return <Loading />;
+  }
+  return horse.share ? <ViewerSharing share={horse.share} /> : <OwnerSharing horse={horse} />;
+};
 
 export default Sharing;

@@ -1,0 +1,55 @@
+import {useCallback, useEffect, useState} from 'react';
+import type {ReactElement} from 'react';
+import AppText from '../../components/AppText';
+import Banner from '../../components/Banner';
+import Button from '../../components/Button';
+import Loading from '../../components/Loading';
+import {useSubscription} from '../../contexts/BillingContext';
+import type {BillingStatus} from '../../device/Billing';
+import {colors} from '../../theme';
+
+type Props = {label: string; onPress: () => Promise<void>};
+
+/** The store's price over the button that pays it, or why there is none. */
+const BuyButton = (button: Props): ReactElement => {
+  const {getOffer} = useSubscription();
+  const [offer, setOffer] = useState<BillingStatus['offer'] | 'failed'>();
+  const load = useCallback(
+    (): Promise<void> => getOffer().then(setOffer, () => setOffer('failed')),
+    [getOffer],
+  );
+  useEffect(() => {
+    load();
+  }, [load]);
+
+  switch (offer) {
+    case undefined:
+      return <Loading />;
+    case 'failed':
+      return (
+        <Banner
+          message="The store's price could not be loaded."
+          action={{label: 'Try again', onPress: load}}
+        />
+      );
+    case null:
+      return (
+        <Banner
+          tone="teal"
+          icon="information-outline"
+          message="Buying Premium is not offered on this device. Premium bought on an iPhone with this account applies here too."
+        />
+      );
+    default:
+      return (
+        <>
+          <AppText variant="heading" color={colors.teal} centred>
+            {offer.price} / {offer.period}
+          </AppText>
+          <Button tone="teal" {...button} />
+        </>
+      );
+  }
+};
+
+export default BuyButton;
