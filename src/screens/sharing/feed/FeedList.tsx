@@ -1,0 +1,34 @@
+import {FlashList} from '@shopify/flash-list';
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import Loading from '../../../components/Loading';
+import {space} from '../../../theme';
+
+type Props<T> = {
+  items: T[] | undefined;
+  drawItem: (item: T) => ReactElement;
+  empty: ReactElement;
+};
+
+const FeedList = <T extends {id: string}>({
+  items,
+  drawItem,
+  empty,
+}: Props<T>): ReactElement =>
+  items ? (
+    <FlashList
+      data={items}
+      keyExtractor={({id}) => id}
+      renderItem={({item}) => <View style={styles.item}>{drawItem(item)}</View>}
+      ListEmptyComponent={<View style={styles.item}>{empty}</View>}
+      maintainVisibleContentPosition={{disabled: true}}
+    />
+  ) : (
+    <Loading />
+  );
+
+const styles = StyleSheet.create({
+  item: {paddingHorizontal: space.gutter, paddingVertical: 5},
+});
+
+export default FeedList;

@@ -1,0 +1,32 @@
+import type {ReactElement} from 'react';
+import EmptyState from '../../../components/EmptyState';
+import SessionRow from '../../../components/SessionRow';
+import {useStable} from '../../../contexts/StableContext';
+import {useToday} from '../../../contexts/TodayContext';
+import {useLiveQuery} from '../../../contexts/useLiveQuery';
+import {getFeedSessions} from '../../../store/feed';
+import {NEWS_WEEKS} from '../../../training/news';
+import FeedList from './FeedList';
+import type {FeedTabProps} from './FeedTab';
+
+const FeedSessions = ({horseIds, nameOf, onOpen}: FeedTabProps): ReactElement => {
+  const today = useToday();
+  const {units} = useStable().profile;
+  return (
+    <FeedList
+      items={useLiveQuery(getFeedSessions, horseIds)}
+      drawItem={session => (
+        <SessionRow session={session} today={today} units={units} horseName={nameOf(session.horseId)} onOpen={onOpen} />
+      )}
+      empty={
+        <EmptyState
+          icon="notebook-outline"
+          title="No recent sessions"
+          hint={`What riders log for the horses they share with you stays here for ${NEWS_WEEKS} weeks.`}
+        />
+      }
+    />
+  );
+};
+
+export default FeedSessions;

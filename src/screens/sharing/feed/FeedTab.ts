@@ -1,0 +1,5 @@
+export type FeedTabProps = {
+  horseIds: string[];
+  nameOf: (horseId: string) => string | undefined;
+  onOpen: (sessionId: string) => void;
+};
