@@ -1,6 +1,7 @@
 import type {Firestore} from 'firebase-admin/firestore';
 import {onCall} from 'firebase-functions/https';
 import type {CallableFunction, CallableOptions} from 'firebase-functions/https';
+import {warn} from 'firebase-functions/logger';
 import {z} from 'zod';
 import {database} from './documents';
 import {refusal} from './refusal';
@@ -40,5 +41,7 @@ export const callable = <Input, Result>(
       signedInAt: auth.token.auth_time * 1000,
       now: Date.now(),
     };
-    return work(caller, input.data);
+    return work(caller, input.data).catch((error: Error) => {
+ if (error.cause) { warn(`${error.message} ${error.cause}`); }
+ throw error; });
   });

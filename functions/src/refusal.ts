@@ -62,8 +62,12 @@ const REFUSALS: Record<RefusalReason, [FunctionsErrorCode, string]> = {
   ],
 };
 
-/** The message is in the details too, since the client SDK appends the HTTP status to an error's own. */
-export const refusal = (reason: RefusalReason): HttpsError => {
+/**
+ * The message is in the details too, since the client SDK appends the HTTP status
+ * to an error's own. `cause` goes only to the server's log.
+ */
+export const refusal = (reason: RefusalReason, cause?: unknown): HttpsError => {
   const [code, message] = REFUSALS[reason];
-  return new HttpsError(code, message, {reason, message} satisfies Refusal);
+  const details: Refusal = {reason, message};
+  return Object.assign(new HttpsError(code, message, details), {cause});
 };

@@ -1,7 +1,6 @@
 import 'reflect-metadata';
 import assert from 'node:assert';
 import {BasicConstraintsExtension, X509Certificate} from '@peculiar/x509';
-import {warn} from 'firebase-functions/logger';
 import {compactVerify, decodeJwt, decodeProtectedHeader, importX509} from 'jose';
 import {z} from 'zod';
 import {instant} from '../../../src/training/records/fields';
@@ -68,10 +67,10 @@ export const appStore =
   async token => {
     const root = new X509Certificate(rootCertificate);
     const transaction = await openTransaction(token, root).catch(
-      (error: unknown) => warn(`An App Store receipt was refused. ${error}`),
+      (error: unknown) => {throw refusal('bad-receipt', error);},
     );
-    if (transaction?.bundleId !== bundleId) {
-      throw refusal('bad-receipt');
+    if (transaction.bundleId !== bundleId) {
+      throw refusal('bad-receipt', `It is for ${transaction.bundleId}.`);
     }
     const {expiresDate, revocationDate = expiresDate} = transaction;
     return {

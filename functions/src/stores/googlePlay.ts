@@ -1,4 +1,3 @@
-import {warn} from 'firebase-functions/logger';
 import {z} from 'zod';
 import {refusal} from '../refusal';
 import type {AskStore} from './AskStore';
@@ -53,18 +52,16 @@ const request = async (
       }),
     )
     .catch((error: unknown) => {
-      warn(`Google Play could not be reached. ${error}`);
-      throw refusal('store-unreachable');
+throw refusal('store-unreachable', error);
     });
   if (response.ok) {
     return response;
   }
-  warn(`Google Play answered ${response.status}. ${await response.text()}`);
   throw refusal(
     method === 'GET' && UNKNOWN_TOKEN.includes(response.status)
       ? 'bad-receipt'
       : 'store-unreachable',
-  );
+`Google Play answered ${response.status}: ${await response.text()}`,  );
 };
 
 /** Asks Google Play for the present state of a purchase token. */
