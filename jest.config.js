@@ -1,6 +1,8 @@
 const ES_MODULES = [
   '@exodus',
   '@op-engineering',
+  '@peculiar',
+  'asn1js',
   'p-timeout',
   'pbf',
   'txml',
@@ -17,6 +19,17 @@ const inNode = {
   roots: ['<rootDir>/__tests__'],
   testEnvironment: 'node',
   setupFiles: ['<rootDir>/__tests__/support/jest/environment.ts'],
+  transform: {
+    // React Native's preset cannot compile these server libraries' static blocks.
+    'node_modules/(@peculiar|asn1js)/.+\\.js$': [
+      'babel-jest',
+      {
+        configFile: false,
+        presets: [['@babel/preset-env', {targets: {node: 'current'}}]],
+      },
+    ],
+    '\\.[jt]sx?$': 'babel-jest',
+  },
   transformIgnorePatterns: [`node_modules/(?!(${ES_MODULES.join('|')})/)`],
 };
 

@@ -17,7 +17,9 @@ const SUBSCRIPTION = {
 let requests;
 let answer;
 const play = createServer((request, response) => {
-  requests.push(`${request.method} ${request.url} ${request.headers.authorization}`);
+  requests.push(
+    `${request.method} ${request.url} ${request.headers.authorization}`,
+  );
   const status = answer[request.method] ?? 200;
   if (status === 'hang up') {
     request.socket.destroy();
@@ -56,14 +58,20 @@ test.each([
   ['PAUSED', NOW],
   ['EXPIRED', NOW],
 ])('a subscription that is %s ends at %d', async (state, expiresAt) => {
-  expect(await verify({subscriptionState: `SUBSCRIPTION_STATE_${state}`})).toMatchObject({id: 'a/b?c', expiresAt, signedAt: NOW});
+  expect(
+    await verify({subscriptionState: `SUBSCRIPTION_STATE_${state}`}),
+  ).toMatchObject({id: 'a/b?c', expiresAt, signedAt: NOW});
 });
 
 test('a purchase is acknowledged when asked to, and only once', async () => {
   const purchase = await verify(UNACKNOWLEDGED);
-  expect(requests).toEqual([`GET ${PURCHASES}/subscriptionsv2/tokens/a%2Fb%3Fc Bearer handed-in`]);
+  expect(requests).toEqual([
+    `GET ${PURCHASES}/subscriptionsv2/tokens/a%2Fb%3Fc Bearer handed-in`,
+  ]);
   await purchase.acknowledge();
-  expect(requests[1]).toBe(`POST ${PURCHASES}/subscriptions/premium/tokens/a%2Fb%3Fc:acknowledge Bearer handed-in`);
+  expect(requests[1]).toBe(
+    `POST ${PURCHASES}/subscriptions/premium/tokens/a%2Fb%3Fc:acknowledge Bearer handed-in`,
+  );
 
   await (await verify()).acknowledge();
   expect(requests).toHaveLength(1);
@@ -71,7 +79,9 @@ test('a purchase is acknowledged when asked to, and only once', async () => {
 
 test('a failed acknowledgement asks the phone to send the receipt again', async () => {
   const purchase = await verify(UNACKNOWLEDGED, {POST: 400});
-  await expect(purchase.acknowledge()).rejects.toMatchObject(refused('store-unreachable'));
+  await expect(purchase.acknowledge()).rejects.toMatchObject(
+    refused('store-unreachable'),
+  );
 });
 
 test('only a paid purchase replaces the one that it is linked to', async () => {
@@ -89,7 +99,11 @@ test('only a paid purchase replaces the one that it is linked to', async () => {
 test.each([
   ['another product', {lineItems: [{productId: 'tip'}]}, 'bad-receipt'],
   ['a tester', {testPurchase: {}}, 'bad-receipt'],
-  ['another account', {externalAccountIdentifiers: {obfuscatedExternalAccountId: 'other'}}, 'other-account'],
+  [
+    'another account',
+    {externalAccountIdentifiers: {obfuscatedExternalAccountId: 'other'}},
+    'other-account',
+  ],
   ['no account', {externalAccountIdentifiers: undefined}, 'other-account'],
 ])('a purchase of %s is refused', async (_, changes, reason) => {
   await expect(verify(changes)).rejects.toMatchObject(refused(reason));
@@ -104,10 +118,14 @@ test.each([
   [503, 'store-unreachable'],
   ['hang up', 'store-unreachable'],
 ])('the answer %s is a refusal: %s', async (status, reason) => {
-  await expect(verify({}, {GET: status})).rejects.toMatchObject(refused(reason));
+  await expect(verify({}, {GET: status})).rejects.toMatchObject(
+    refused(reason),
+  );
 });
 
 test('a server that is not set up refuses without asking', async () => {
-  await expect(verify({}, {}, {googlePlay: null})).rejects.toMatchObject(refused('not-configured'));
+  await expect(verify({}, {}, {googlePlay: null})).rejects.toMatchObject(
+    refused('not-configured'),
+  );
   expect(requests).toEqual([]);
 });

@@ -11,7 +11,8 @@ afterAll(closeClients);
 afterEach(() => jest.restoreAllMocks());
 
 const NOW = Date.now();
-const premiumEndOf = async userId => (await read(`users/${userId}`))?.premiumUntil.toMillis();
+const premiumEndOf = async userId =>
+  (await read(`users/${userId}`))?.premiumUntil.toMillis();
 
 describe('the deployed verifyPurchase', () => {
   const send = (uid, token) =>
@@ -43,9 +44,15 @@ describe('the deployed verifyPurchase', () => {
   test('refuses while it is not configured, and never takes a fake receipt', async () => {
     const userId = randomUUID();
     const {token} = fakeReceipt(NOW + DAY);
-    await expect(send(userId, token)).rejects.toHaveProperty('details.reason', 'not-configured');
+    await expect(send(userId, token)).rejects.toHaveProperty(
+      'details.reason',
+      'not-configured',
+    );
     await configure(userId);
-    await expect(send(userId, token)).rejects.toHaveProperty('details.reason', 'bad-receipt');
+    await expect(send(userId, token)).rejects.toHaveProperty(
+      'details.reason',
+      'bad-receipt',
+    );
     expect(await premiumEndOf(userId)).toBeUndefined();
   });
 
@@ -54,11 +61,20 @@ describe('the deployed verifyPurchase', () => {
     const token = await (await configure(buyer))();
     expect(await send(buyer, token)).toEqual({premiumUntil: NOW + 29 * DAY});
     const granted = await read(`users/${buyer}`);
-    expect(granted).toMatchObject({premiumSource: 'appStore', email: 'rider@example.com', units: 'km', horseIds: [], updatedAt: 0});
+    expect(granted).toMatchObject({
+      premiumSource: 'appStore',
+      email: 'rider@example.com',
+      units: 'km',
+      horseIds: [],
+      updatedAt: 0,
+    });
 
     await send(buyer, token);
     expect(await read(`users/${buyer}`)).toEqual(granted);
-    await expect(send(other, token)).rejects.toHaveProperty('details.reason', 'other-account');
+    await expect(send(other, token)).rejects.toHaveProperty(
+      'details.reason',
+      'other-account',
+    );
     expect(await premiumEndOf(other)).toBeUndefined();
   });
 
@@ -66,7 +82,10 @@ describe('the deployed verifyPurchase', () => {
     const buyer = randomUUID();
     const receipt = await configure(buyer);
     await send(buyer, await receipt());
-    await send(buyer, await receipt({signedDate: NOW, revocationDate: NOW - 1}));
+    await send(
+      buyer,
+      await receipt({signedDate: NOW, revocationDate: NOW - 1}),
+    );
     await send(buyer, await receipt());
     expect(await premiumEndOf(buyer)).toBe(NOW - 1);
   });
@@ -75,37 +94,62 @@ describe('the deployed verifyPurchase', () => {
     const buyer = randomUUID();
     const receipt = await configure(buyer);
     await send(buyer, await receipt());
-    await send(buyer, await receipt({transactionId: randomUUID(), expiresDate: NOW - DAY, signedDate: NOW, revocationDate: NOW}));
+    await send(
+      buyer,
+      await receipt({
+        transactionId: randomUUID(),
+        expiresDate: NOW - DAY,
+        signedDate: NOW,
+        revocationDate: NOW,
+      }),
+    );
     expect(await premiumEndOf(buyer)).toBe(NOW + 29 * DAY);
   });
 });
 
 describe('a purchase', () => {
   const record = (userId, purchase) =>
-    recordPurchase({db, userId, email: '', now: NOW}, 'googlePlay', {signedAt: Date.now(), ...purchase});
+    recordPurchase({db, userId, email: '', now: NOW}, 'googlePlay', {
+      signedAt: Date.now(),
+      ...purchase,
+    });
 
   test('stays bound to the first account', async () => {
     const purchase = {id: randomUUID(), expiresAt: NOW + DAY};
     await record(randomUUID(), purchase);
-    await expect(record(randomUUID(), purchase)).rejects.toHaveProperty('details.reason', 'other-account');
+    await expect(record(randomUUID(), purchase)).rejects.toHaveProperty(
+      'details.reason',
+      'other-account',
+    );
   });
 
   test('that was replaced counts no more', async () => {
     const userId = randomUUID();
     const first = {id: randomUUID(), expiresAt: NOW + 300 * DAY};
     await record(userId, first);
-    await record(userId, {id: randomUUID(), expiresAt: NOW + DAY, replaces: first.id});
+    await record(userId, {
+      id: randomUUID(),
+      expiresAt: NOW + DAY,
+      replaces: first.id,
+    });
     expect(await record(userId, first)).toBe(NOW + DAY);
   });
 });
 
 describe('a lapse', () => {
   const sharingOwner = async () => {
-    const [owner, viewer] = await Promise.all([newOwner({horses: [{}, {name: 'Comet'}]}), newViewer()]);
+    const [owner, viewer] = await Promise.all([
+      newOwner({horses: [{}, {name: 'Comet'}]}),
+      newViewer(),
+    ]);
     const shareId = await admit(owner, viewer);
     const marks = async () => ({
       paused: (await read(`shares/${shareId}`)).paused,
-      readOnly: await Promise.all(owner.horseIds.map(async id => Boolean((await read(`horses/${id}`)).readOnly))),
+      readOnly: await Promise.all(
+        owner.horseIds.map(async id =>
+          Boolean((await read(`horses/${id}`)).readOnly),
+        ),
+      ),
     });
     return {owner, viewer, shareId, marks};
   };
@@ -121,8 +165,14 @@ describe('a lapse', () => {
     await owner.call('revokeShare', {id: revokedId});
     await owner.call('verifyPurchase', fakeReceipt(NOW + 30 * DAY));
     expect(await marks()).toEqual(RUNNING);
-    expect(await read(`shares/${shareId}`)).toMatchObject({status: 'active', accessUntil: NOW + 30 * DAY});
-    expect(await read(`shares/${revokedId}`)).toMatchObject({status: 'revoked', accessUntil: NOW});
+    expect(await read(`shares/${shareId}`)).toMatchObject({
+      status: 'active',
+      accessUntil: NOW + 30 * DAY,
+    });
+    expect(await read(`shares/${revokedId}`)).toMatchObject({
+      status: 'revoked',
+      accessUntil: NOW,
+    });
     expect((await read(`horses/${owner.horseIds[1]}`)).updatedAt).toBe(1);
   });
 
@@ -149,6 +199,11 @@ test('the daily job removes expired invites, however many pages they fill', asyn
   }
   await batch.commit();
   await dailyLapse.run({});
-  const left = await db.collection('shares').where('ownerId', '==', ownerId).get();
-  expect(new Set(left.docs.map(share => share.get('expiresAt')))).toEqual(new Set([NOW + DAY, null]));
+  const left = await db
+    .collection('shares')
+    .where('ownerId', '==', ownerId)
+    .get();
+  expect(new Set(left.docs.map(share => share.get('expiresAt')))).toEqual(
+    new Set([NOW + DAY, null]),
+  );
 });

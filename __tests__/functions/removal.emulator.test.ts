@@ -3,16 +3,34 @@ import {fakeReceipt} from '../../dev/standIns/fakeReceipts';
 import {removeAccount} from '../../functions/src/removal/account';
 import {admin} from '../e2e/support/riders';
 import {closeClients} from '../support/clients';
-import {admit, DAY, db, eventually, find, newOwner, newViewer, read, reasonOf} from './support/server';
+import {
+  admit,
+  DAY,
+  db,
+  eventually,
+  find,
+  newOwner,
+  newViewer,
+  read,
+  reasonOf,
+} from './support/server';
 
 afterAll(closeClients);
 
 const FULL_LOG = {sessions: [{}, {}], goals: [{}], plans: [{}]};
 
 const childrenOf = session =>
-  ['trackPoints/packed', 'hrSamples/packed', 'ratings/scores', 'comments/a'].map(child => `sessions/${session.id}/${child}`);
+  [
+    'trackPoints/packed',
+    'hrSamples/packed',
+    'ratings/scores',
+    'comments/a',
+  ].map(child => `sessions/${session.id}/${child}`);
 
-const childPaths = ({horse, sessions}) => [`horses/${horse.id}/media/photo`, ...sessions.flatMap(childrenOf)];
+const childPaths = ({horse, sessions}) => [
+  `horses/${horse.id}/media/photo`,
+  ...sessions.flatMap(childrenOf),
+];
 
 const pathsUnder = log => [
   ...childPaths(log),
@@ -22,7 +40,9 @@ const pathsUnder = log => [
 ];
 
 const existing = async paths =>
-  (await db.getAll(...paths.map(path => db.doc(path)))).filter(found => found.exists).map(({ref}) => ref.path);
+  (await db.getAll(...paths.map(path => db.doc(path))))
+    .filter(found => found.exists)
+    .map(({ref}) => ref.path);
 
 const ownerOfTwoLogs = async () => {
   const owner = await newOwner({horses: [FULL_LOG, FULL_LOG]});
@@ -32,15 +52,23 @@ const ownerOfTwoLogs = async () => {
   return owner;
 };
 
-const bury = (path, fields) => db.doc(path).set({...fields, deleted: true, syncedAt: FieldValue.serverTimestamp()});
+const bury = (path, fields) =>
+  db
+    .doc(path)
+    .set({...fields, deleted: true, syncedAt: FieldValue.serverTimestamp()});
 
 test('a deleted session loses its samples, ratings and comments, and keeps its tombstone', async () => {
   const owner = await ownerOfTwoLogs();
   const [doomed, edited] = owner.logs[0].sessions;
   await db.doc(`sessions/${edited.id}`).update({notes: 'Edited'});
-  await bury(`sessions/${doomed.id}`, {ownerId: owner.id, horseId: owner.horseId});
+  await bury(`sessions/${doomed.id}`, {
+    ownerId: owner.id,
+    horseId: owner.horseId,
+  });
 
-  await eventually(async () => expect(await existing(childrenOf(doomed))).toEqual([]));
+  await eventually(async () =>
+    expect(await existing(childrenOf(doomed))).toEqual([]),
+  );
   expect((await read(`sessions/${doomed.id}`)).deleted).toBe(true);
   expect(await existing(childrenOf(edited))).toHaveLength(4);
 });
@@ -56,43 +84,70 @@ test('a deleted horse loses its log and shares, and the next becomes the free on
   await db.doc(`users/${owner.id}`).update({horseIds: [kept.horse.id]});
   await bury(`horses/${doomed.horse.id}`, {ownerId: owner.id});
 
-  await eventually(async () => expect(await existing(pathsUnder(doomed))).toEqual([]));
+  await eventually(async () =>
+    expect(await existing(pathsUnder(doomed))).toEqual([]),
+  );
   expect((await read(`horses/${doomed.horse.id}`)).deleted).toBe(true);
   expect(await existing(pathsUnder(kept))).toHaveLength(13);
-  expect(await find('shares', 'ownerId', owner.id)).toMatchObject([{id: keptShare}]);
+  expect(await find('shares', 'ownerId', owner.id)).toMatchObject([
+    {id: keptShare},
+  ]);
   expect((await read(`horses/${kept.horse.id}`)).readOnly).toBe(false);
 });
 
 test('a deleted account leaves only tombstones, and the logs of others whole', async () => {
-  const [leaver, friend] = await Promise.all([ownerOfTwoLogs(), ownerOfTwoLogs()]);
+  const [leaver, friend] = await Promise.all([
+    ownerOfTwoLogs(),
+    ownerOfTwoLogs(),
+  ]);
   await admit(leaver, friend);
   await admit(friend, leaver);
   await leaver.call('verifyPurchase', fakeReceipt(Date.now() + DAY));
   const onFriend = {ownerId: friend.id, horseId: friend.horseId};
   const comment = `sessions/${friend.logs[0].sessions[0].id}/comments/b`;
-  await db.doc(comment).set({...onFriend, authorId: leaver.id, authorName: 'Owner', text: 'Good.'});
+  await db
+    .doc(comment)
+    .set({
+      ...onFriend,
+      authorId: leaver.id,
+      authorName: 'Owner',
+      text: 'Good.',
+    });
 
   await leaver.call('deleteAccount', {});
 
   const tombstone = {deleted: true, syncedAt: expect.anything()};
-  expect(await read(`users/${leaver.id}`)).toEqual({...tombstone, horseIds: []});
+  expect(await read(`users/${leaver.id}`)).toEqual({
+    ...tombstone,
+    horseIds: [],
+  });
   expect(await read(comment)).toEqual({...tombstone, ...onFriend});
   expect([
-    ...(await existing([...leaver.logs.flatMap(pathsUnder), `joinAttempts/${leaver.id}`])),
+    ...(await existing([
+      ...leaver.logs.flatMap(pathsUnder),
+      `joinAttempts/${leaver.id}`,
+    ])),
     ...(await find('horses', 'ownerId', leaver.id)),
     ...(await find('shares', 'ownerId', leaver.id)),
     ...(await find('shares', 'viewerId', leaver.id)),
     ...(await find('purchases', 'userId', leaver.id)),
   ]).toEqual([]);
-  await expect(admin.auth.getUser(leaver.id)).rejects.toHaveProperty('code', 'auth/user-not-found');
+  await expect(admin.auth.getUser(leaver.id)).rejects.toHaveProperty(
+    'code',
+    'auth/user-not-found',
+  );
   expect(await existing(friend.logs.flatMap(pathsUnder))).toHaveLength(26);
 });
 
 test('deleting an account needs a sign-in of the last 5 minutes, and can be repeated', async () => {
   const {id: userId, horseId} = await newOwner();
-  const remove = ageMs => removeAccount({db, userId, signedInAt: 0, now: ageMs});
+  const remove = ageMs =>
+    removeAccount({db, userId, signedInAt: 0, now: ageMs});
 
-  await expect(remove(300_001)).rejects.toHaveProperty('details.reason', 'stale-login');
+  await expect(remove(300_001)).rejects.toHaveProperty(
+    'details.reason',
+    'stale-login',
+  );
   expect(await read(`horses/${horseId}`)).toBeDefined();
   await remove(300_000);
   await remove(0);
@@ -102,6 +157,10 @@ test('deleting an account needs a sign-in of the last 5 minutes, and can be repe
 test('an account whose deletion has begun gets nothing new', async () => {
   const {id, call} = await newViewer();
   await bury(`users/${id}`, {horseIds: []});
-  expect(await reasonOf(call('verifyPurchase', fakeReceipt(Date.now() + DAY)))).toBe('account-deleted');
-  expect(await reasonOf(call('joinShare', {code: '22222222'}))).toBe('account-deleted');
+  expect(
+    await reasonOf(call('verifyPurchase', fakeReceipt(Date.now() + DAY))),
+  ).toBe('account-deleted');
+  expect(await reasonOf(call('joinShare', {code: '22222222'}))).toBe(
+    'account-deleted',
+  );
 });

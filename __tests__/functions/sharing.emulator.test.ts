@@ -2,23 +2,38 @@ import {randomUUID} from 'node:crypto';
 import {connectCloud} from '../../src/cloud/Cloud';
 import {shareSchema} from '../../src/training/records/share';
 import {closeClients, newClient} from '../support/clients';
-import {admit, DAY, db, eventually, find, newOwner, newViewer, read, reasonOf} from './support/server';
+import {
+  admit,
+  DAY,
+  db,
+  eventually,
+  find,
+  newOwner,
+  newViewer,
+  read,
+  reasonOf,
+} from './support/server';
 
 afterAll(closeClients);
 
-const inviteOf = (owner, changes) => owner.call('createInvite', {horseId: owner.horseId, ...changes});
+const inviteOf = (owner, changes) =>
+  owner.call('createInvite', {horseId: owner.horseId, ...changes});
 const joining = (viewer, code) => reasonOf(viewer.call('joinShare', {code}));
-const lapse = owner => db.doc(`users/${owner.id}`).update({premiumUntil: new Date(1)});
+const lapse = owner =>
+  db.doc(`users/${owner.id}`).update({premiumUntil: new Date(1)});
 
-test.each(['createInvite', 'joinShare', 'revokeShare', 'verifyPurchase', 'deleteAccount'])(
-  '%s refuses a phone that is signed out, in plain words',
-  async name => {
-    await expect(connectCloud(newClient()).call(name, {})).rejects.toMatchObject({
-      reason: 'signed-out',
-      message: 'Sign in again to do this.',
-    });
-  },
-);
+test.each([
+  'createInvite',
+  'joinShare',
+  'revokeShare',
+  'verifyPurchase',
+  'deleteAccount',
+])('%s refuses a phone that is signed out, in plain words', async name => {
+  await expect(connectCloud(newClient()).call(name, {})).rejects.toMatchObject({
+    reason: 'signed-out',
+    message: 'Sign in again to do this.',
+  });
+});
 
 test('malformed input is refused', async () => {
   const {call, horseId} = await newOwner();
@@ -32,7 +47,10 @@ test('malformed input is refused', async () => {
     ['verifyPurchase', {store: 'other', token: '{}'}],
     ['verifyPurchase', {store: 'appStore', token: 'x'.repeat(20_001)}],
   ]) {
-    expect([name, await reasonOf(call(name, input))]).toEqual([name, 'bad-input']);
+    expect([name, await reasonOf(call(name, input))]).toEqual([
+      name,
+      'bad-input',
+    ]);
   }
 });
 
@@ -65,8 +83,12 @@ test('only the named Premium owner of a horse can invite', async () => {
   expect(await reasonOf(inviteOf(free))).toBe('no-premium');
   expect(await reasonOf(inviteOf(lapsed))).toBe('no-premium');
   expect(await reasonOf(inviteOf(nameless))).toBe('no-name');
-  expect(await reasonOf(inviteOf(owner, {horseId: free.horseId}))).toBe('unknown-horse');
-  expect(await reasonOf(inviteOf(owner, {horseId: 'none'}))).toBe('unknown-horse');
+  expect(await reasonOf(inviteOf(owner, {horseId: free.horseId}))).toBe(
+    'unknown-horse',
+  );
+  expect(await reasonOf(inviteOf(owner, {horseId: 'none'}))).toBe(
+    'unknown-horse',
+  );
 });
 
 test('a horse has at most 10 open invites, each with its own code', async () => {
@@ -83,7 +105,9 @@ test('joining turns the invite into a share with no code and no email', async ()
   const [owner, viewer] = await Promise.all([newOwner(), newViewer()]);
   const {code} = await inviteOf(owner);
   const typed = ` ${code.slice(0, 4)} - ${code.slice(4)}`.toLowerCase();
-  expect(await viewer.call('joinShare', {code: typed})).toEqual({horseName: 'Storm'});
+  expect(await viewer.call('joinShare', {code: typed})).toEqual({
+    horseName: 'Storm',
+  });
   expect(await viewer.call('joinShare', {code})).toEqual({horseName: 'Storm'});
   expect(await find('shares', 'ownerId', owner.id)).toEqual([
     {
@@ -108,7 +132,11 @@ test('joining turns the invite into a share with no code and no email', async ()
 });
 
 test('of two people who send one code at once, one gets in', async () => {
-  const [owner, ...viewers] = await Promise.all([newOwner(), newViewer(), newViewer()]);
+  const [owner, ...viewers] = await Promise.all([
+    newOwner(),
+    newViewer(),
+    newViewer(),
+  ]);
   const {code} = await inviteOf(owner);
   const outcomes = await Promise.all(viewers.map(one => joining(one, code)));
   expect(outcomes.sort()).toEqual(['allowed', 'unknown-code']);
@@ -135,7 +163,9 @@ test('five wrong guesses lock out even the right code for an hour', async () => 
   expect(await joining(viewer, code)).toBe('too-many-guesses');
 
   const age = minutes =>
-    db.doc(`joinAttempts/${viewer.id}`).update({wrongAt: Array(5).fill(Date.now() - minutes * 60_000)});
+    db
+      .doc(`joinAttempts/${viewer.id}`)
+      .update({wrongAt: Array(5).fill(Date.now() - minutes * 60_000)});
   await age(59);
   expect(await joining(viewer, code)).toBe('too-many-guesses');
   await age(60);
@@ -143,18 +173,28 @@ test('five wrong guesses lock out even the right code for an hour', async () => 
 });
 
 test('a lapsed owner can revoke a viewer and an invite, and a stranger cannot', async () => {
-  const [owner, viewer, stranger] = await Promise.all([newOwner(), newViewer(), newViewer()]);
+  const [owner, viewer, stranger] = await Promise.all([
+    newOwner(),
+    newViewer(),
+    newViewer(),
+  ]);
   const id = await admit(owner, viewer);
   const inviteId = randomUUID();
   await inviteOf(owner, {inviteId});
   await lapse(owner);
 
-  expect(await reasonOf(stranger.call('revokeShare', {id}))).toBe('not-your-share');
-  expect(await reasonOf(viewer.call('revokeShare', {id: inviteId}))).toBe('not-your-share');
+  expect(await reasonOf(stranger.call('revokeShare', {id}))).toBe(
+    'not-your-share',
+  );
+  expect(await reasonOf(viewer.call('revokeShare', {id: inviteId}))).toBe(
+    'not-your-share',
+  );
   for (const revoked of [id, id, inviteId, inviteId]) {
     await owner.call('revokeShare', {id: revoked});
   }
-  expect(await find('shares', 'ownerId', owner.id)).toMatchObject([{id, status: 'revoked'}]);
+  expect(await find('shares', 'ownerId', owner.id)).toMatchObject([
+    {id, status: 'revoked'},
+  ]);
 });
 
 test('a viewer who leaves needs a new code to come back', async () => {
@@ -170,7 +210,11 @@ test('a viewer who leaves needs a new code to come back', async () => {
 });
 
 test('new names reach a share, but not a revoked one', async () => {
-  const [owner, viewer, former] = await Promise.all([newOwner(), newViewer(), newViewer()]);
+  const [owner, viewer, former] = await Promise.all([
+    newOwner(),
+    newViewer(),
+    newViewer(),
+  ]);
   const id = await admit(owner, viewer);
   const formerId = await admit(owner, former);
   await owner.call('revokeShare', {id: formerId});
@@ -181,7 +225,12 @@ test('new names reach a share, but not a revoked one', async () => {
     [`users/${viewer.id}`, {displayName: 'Coach'}, {viewerName: 'Coach'}],
   ]) {
     await db.doc(path).update(change);
-    await eventually(async () => expect(await read(`shares/${id}`)).toMatchObject(copy));
+    await eventually(async () =>
+      expect(await read(`shares/${id}`)).toMatchObject(copy),
+    );
   }
-  expect(await read(`shares/${formerId}`)).toMatchObject({horseName: 'Storm', ownerName: 'Owner'});
+  expect(await read(`shares/${formerId}`)).toMatchObject({
+    horseName: 'Storm',
+    ownerName: 'Owner',
+  });
 });

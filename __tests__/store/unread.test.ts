@@ -1,4 +1,8 @@
-import {addComment, getFeedComments, getSessionComments} from '../../src/store/comments';
+import {
+  addComment,
+  getFeedComments,
+  getSessionComments,
+} from '../../src/store/comments';
 import {getFeedSessions} from '../../src/store/feed';
 import {putRecords} from '../../src/store/records';
 import {readMarks} from '../../src/store/schema/readMarks';
@@ -12,9 +16,16 @@ const JOINED = noonOf('2026-09-10');
 const HORSES = ['storm', 'comet'];
 const COMET = {horseId: 'comet', ownerId: 'pupil'};
 
-const ridden = (id, day, changes) => aSession({id, day, updatedAt: noonOf(day), ...COMET, ...changes});
+const ridden = (id, day, changes) =>
+  aSession({id, day, updatedAt: noonOf(day), ...COMET, ...changes});
 const written = (id, sessionId, day, changes) =>
-  aComment({id, sessionId, authorId: 'pupil', createdAt: noonOf(day), ...changes});
+  aComment({
+    id,
+    sessionId,
+    authorId: 'pupil',
+    createdAt: noonOf(day),
+    ...changes,
+  });
 
 let store;
 let now;
@@ -22,7 +33,9 @@ beforeEach(async () => {
   now = noonOf('2026-09-14');
   store = await storeWithHorse(() => now);
   await store.write(async db => {
-    await putRecords(db, 'share', [aShare({...COMET, viewerId: 'rider', createdAt: JOINED})]);
+    await putRecords(db, 'share', [
+      aShare({...COMET, viewerId: 'rider', createdAt: JOINED}),
+    ]);
     await putRecords(db, 'session', [
       ridden('years ago', '2021-05-01'),
       ridden('imported since', '2022-05-01', {updatedAt: now}),
@@ -44,9 +57,12 @@ beforeEach(async () => {
 
 const marks = async () =>
   Object.fromEntries(
-    (await store.read(db => findSessions(db))).filter(({unread}) => unread).map(({id, unread}) => [id, unread]),
+    (await store.read(db => findSessions(db)))
+      .filter(({unread}) => unread)
+      .map(({id, unread}) => [id, unread]),
   );
-const counts = (horseIds = HORSES) => store.read(db => countUnread(db, horseIds));
+const counts = (horseIds = HORSES) =>
+  store.read(db => countUnread(db, horseIds));
 
 test('only what others added lately, and since joining, is unread', async () => {
   expect(await marks()).toEqual({
@@ -62,14 +78,20 @@ test('only what others added lately, and since joining, is unread', async () => 
 
 test('a session that was read stays read through an edit', async () => {
   await store.write(db => markRead(db, [{id: 'since joining'}]));
-  await store.write(db => putRecords(db, 'session', [ridden('since joining', '2026-09-13', {updatedAt: now + 1})]));
+  await store.write(db =>
+    putRecords(db, 'session', [
+      ridden('since joining', '2026-09-13', {updatedAt: now + 1}),
+    ]),
+  );
   expect(await counts()).toEqual({sessions: 1, comments: 2});
 });
 
 test('marking all read leaves what arrives later unread', async () => {
   await store.write(db => markAllRead(db, HORSES));
   expect(await marks()).toEqual({});
-  await store.write(db => putRecords(db, 'comment', [written('sent late', 'own', '2026-09-13')]));
+  await store.write(db =>
+    putRecords(db, 'comment', [written('sent late', 'own', '2026-09-13')]),
+  );
   expect(await marks()).toEqual({own: 'comment'});
 });
 
@@ -82,20 +104,43 @@ test('old marks are forgotten, and nothing becomes unread again', async () => {
 });
 
 test('the feed holds four weeks of what others wrote, newest first', async () => {
-  const feed = async query => (await store.read(db => query(db, HORSES))).map(({id}) => id);
-  expect(await feed(getFeedSessions)).toEqual(['since joining', 'logged late', 'before joining']);
-  expect(await feed(getFeedComments)).toEqual(['on a shared horse', 'history', 'on an own horse']);
+  const feed = async query =>
+    (await store.read(db => query(db, HORSES))).map(({id}) => id);
+  expect(await feed(getFeedSessions)).toEqual([
+    'since joining',
+    'logged late',
+    'before joining',
+  ]);
+  expect(await feed(getFeedComments)).toEqual([
+    'on a shared horse',
+    'history',
+    'on an own horse',
+  ]);
   now = noonOf('2026-10-07');
   expect(await feed(getFeedSessions)).toEqual(['since joining', 'logged late']);
 });
 
 test("a viewer's comment belongs to the owner's log and waits for upload", async () => {
   const session = ridden('years ago', '2021-05-01');
-  const add = text => store.write(db => addComment(db, session, {id: 'reply', authorName: 'Coach', text}));
-  await expect(add('x'.repeat(501))).rejects.toThrow('Use at most 500 characters.');
+  const add = text =>
+    store.write(db =>
+      addComment(db, session, {id: 'reply', authorName: 'Coach', text}),
+    );
+  await expect(add('x'.repeat(501))).rejects.toThrow(
+    'Use at most 500 characters.',
+  );
   await add(" More leg'; -- ");
-  expect(await store.read(db => getSessionComments(db, session.id))).toMatchObject([
+  expect(
+    await store.read(db => getSessionComments(db, session.id)),
+  ).toMatchObject([
     {id: 'on a shared horse', unread: true, unsynced: false},
-    {...COMET, authorId: 'rider', text: "More leg'; --", createdAt: now, unread: false, unsynced: true},
+    {
+      ...COMET,
+      authorId: 'rider',
+      text: "More leg'; --",
+      createdAt: now,
+      unread: false,
+      unsynced: true,
+    },
   ]);
 });

@@ -31,13 +31,17 @@ const launch = async (userId = 'rider') => {
     setItem: async (key, value) => stored.set(key, value),
   };
   const phone = {watchOnline: on('online'), onForeground: on('foreground')};
-  const subscription = createSubscription({billing, preferences, phone}, userId, async ({token}) => {
-    if (failure) {
-      throw failure;
-    }
-    verified.push(JSON.parse(token));
-    return JSON.parse(token).expiresAt;
-  });
+  const subscription = createSubscription(
+    {billing, preferences, phone},
+    userId,
+    async ({token}) => {
+      if (failure) {
+        throw failure;
+      }
+      verified.push(JSON.parse(token));
+      return JSON.parse(token).expiresAt;
+    },
+  );
   const stop = subscription.start();
   events.online(true);
   await settle();
@@ -65,7 +69,8 @@ test('a purchase that is cancelled, pending or failed sends nothing', async () =
 
 test('a slow purchase times out, and still counts if it completes', async () => {
   const {purchase} = billing;
-  billing.purchase = token => new Promise(resolve => setTimeout(() => resolve(purchase(token)), 45_000));
+  billing.purchase = token =>
+    new Promise(resolve => setTimeout(() => resolve(purchase(token)), 45_000));
   const outcome = (await launch()).buy().catch(({message}) => message);
   await settle(30_000);
   expect(await outcome).toMatch(/^The store is taking too long/);

@@ -1,8 +1,18 @@
-import {invitationOf, inviteCodeSchema, openInvitesOf} from '../../src/training/invites';
+import {
+  invitationOf,
+  inviteCodeSchema,
+  openInvitesOf,
+} from '../../src/training/invites';
 import {aShare} from '../support/records';
 
 const anInvite = changes =>
-  aShare({status: 'pending', viewerId: null, code: 'ABCD2345', expiresAt: new Date(2026, 8, 21, 12).getTime(), ...changes});
+  aShare({
+    status: 'pending',
+    viewerId: null,
+    code: 'ABCD2345',
+    expiresAt: new Date(2026, 8, 21, 12).getTime(),
+    ...changes,
+  });
 
 test.each([
   'ABCD2345',
@@ -18,9 +28,14 @@ test.each([
 test.each([
   ['', 'A code has 8 letters and digits.'],
   ['ABCD-23456', 'A code has 8 letters and digits.'],
-  ...[...'01ILO!'].map(odd => [`ABCD234${odd}`, 'A code has only letters and digits, and never 0, 1, I, L or O.']),
+  ...[...'01ILO!'].map(odd => [
+    `ABCD234${odd}`,
+    'A code has only letters and digits, and never 0, 1, I, L or O.',
+  ]),
 ])('%j is no code', (typed, message) => {
-  expect(inviteCodeSchema.safeParse(typed).error.issues[0].message).toBe(message);
+  expect(inviteCodeSchema.safeParse(typed).error.issues[0].message).toBe(
+    message,
+  );
 });
 
 test('an invitation says who, where and until when', () => {
@@ -37,5 +52,8 @@ test("a horse's open invites are those not yet expired, newest first", () => {
     anInvite({id: 'of another horse', horseId: 'comet'}),
     aShare(),
   ];
-  expect(openInvitesOf(shares, 'storm', 100).map(({id}) => id)).toEqual(['newer', 'older']);
+  expect(openInvitesOf(shares, 'storm', 100).map(({id}) => id)).toEqual([
+    'newer',
+    'older',
+  ]);
 });

@@ -42,6 +42,9 @@ export const callable = <Input, Result>(
       now: Date.now(),
     };
     return work(caller, input.data).catch((error: Error) => {
- if (error.cause) { warn(`${error.message} ${error.cause}`); }
- throw error; });
+      if (error.cause) {
+        warn(`${error.message} ${error.cause}`);
+      }
+      throw error;
+    });
   });

@@ -11,7 +11,11 @@ type Props = {icon: IconName; title: string; message: string};
 const HeroCard = ({icon, title, message}: Props): ReactElement => (
   <View style={styles.card}>
     <IconDisc icon={icon} tone="teal" size={50} />
-    <AppText variant="heading" role="heading" color={colors.white} style={styles.words}>
+    <AppText
+      variant="heading"
+      role="heading"
+      color={colors.white}
+      style={styles.words}>
       {title}
     </AppText>
     <AppText color={colors.aqua} style={styles.words}>

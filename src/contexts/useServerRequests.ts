@@ -9,5 +9,8 @@ export const useServerRequests = (): ServerRequests => {
   const {call} = useServices().cloud;
   const store = useStore();
   const {syncNow} = useSync();
-  return useMemo(() => serverRequests(call, store, syncNow), [call, store, syncNow]);
+  return useMemo(
+    () => serverRequests(call, store, syncNow),
+    [call, store, syncNow],
+  );
 };

@@ -32,13 +32,19 @@ export const serverRequests = (
     return answer;
   };
   return {
-    createInvite: request => call<Invite>('createInvite', request).then(onceSynced),
+    createInvite: request =>
+      call<Invite>('createInvite', request).then(onceSynced),
     joinShare: request => call<Joined>('joinShare', request).then(onceSynced),
     revokeShare: id => call('revokeShare', {id}).then(onceSynced),
     verifyPurchase: async receipt => {
-      const {premiumUntil} = await call<{premiumUntil: number}>('verifyPurchase', receipt);
+      const {premiumUntil} = await call<{premiumUntil: number}>(
+        'verifyPurchase',
+        receipt,
+      );
       const known = await store.read(getProfile);
-      return premiumUntil === known.premiumUntil ? premiumUntil : onceSynced(premiumUntil);
+      return premiumUntil === known.premiumUntil
+        ? premiumUntil
+        : onceSynced(premiumUntil);
     },
   };
 };

@@ -47,6 +47,8 @@ export const openInvitesOf = (
   shares
     .filter(
       (share): share is OpenInvite =>
-        share.horseId === horseId && share.status === 'pending' && (share.expiresAt ?? 0) > now,
+        share.horseId === horseId &&
+        share.status === 'pending' &&
+        (share.expiresAt ?? 0) > now,
     )
     .sort((a, b) => b.createdAt - a.createdAt);

@@ -1,5 +1,9 @@
 import 'reflect-metadata';
-import {BasicConstraintsExtension, Extension, X509CertificateGenerator} from '@peculiar/x509';
+import {
+  BasicConstraintsExtension,
+  Extension,
+  X509CertificateGenerator,
+} from '@peculiar/x509';
 import {SignJWT} from 'jose';
 
 const ASN1_NULL = new Uint8Array([5, 0]);
@@ -9,7 +13,11 @@ const certify = async (
   issuer,
   {curve = 'P-384', ca = true, mark, from = '2020-01-01', until = '2040-01-01'},
 ) => {
-  const keys = await crypto.subtle.generateKey({name: 'ECDSA', namedCurve: curve}, true, ['sign', 'verify']);
+  const keys = await crypto.subtle.generateKey(
+    {name: 'ECDSA', namedCurve: curve},
+    true,
+    ['sign', 'verify'],
+  );
   const certificate = await X509CertificateGenerator.create({
     subject,
     issuer: issuer?.certificate.subject ?? subject,
@@ -39,11 +47,15 @@ export const newChain = async (changes = {}) => {
     mark: '1.2.840.113635.100.6.11.1',
     ...changes.leaf,
   });
-  const x5c = [leaf, intermediate, root].map(({certificate}) => certificate.toString('base64'));
+  const x5c = [leaf, intermediate, root].map(({certificate}) =>
+    certificate.toString('base64'),
+  );
   return {
     x5c,
     rootCertificate: x5c[2],
     sign: (claims, header) =>
-      new SignJWT(claims).setProtectedHeader({alg: 'ES256', x5c, ...header}).sign(leaf.keys.privateKey),
+      new SignJWT(claims)
+        .setProtectedHeader({alg: 'ES256', x5c, ...header})
+        .sign(leaf.keys.privateKey),
   };
 };

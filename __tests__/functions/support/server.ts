@@ -16,9 +16,11 @@ export const signedIn = async options => {
   return {...rider, call, horseIds, horseId: horseIds[0]};
 };
 
-export const newOwner = options => signedIn({premium: true, displayName: 'Owner', ...options});
+export const newOwner = options =>
+  signedIn({premium: true, displayName: 'Owner', ...options});
 
-export const newViewer = options => signedIn({horses: [], displayName: 'Viewer', ...options});
+export const newViewer = options =>
+  signedIn({horses: [], displayName: 'Viewer', ...options});
 
 /** Invites and joins. Resolves to the share's id. */
 export const admit = async (owner, viewer, horseId = owner.horseId) => {
@@ -35,7 +37,11 @@ export const find = async (collection, field, value) =>
   );
 
 /** Resolves to the reason with which a call is refused. */
-export const reasonOf = call => call.then(() => 'allowed', error => error.reason ?? error);
+export const reasonOf = call =>
+  call.then(
+    () => 'allowed',
+    error => error.reason ?? error,
+  );
 
 /** Waits for a trigger to make the expectations hold. */
 export const eventually = async (check, deadline = Date.now() + 40_000) => {

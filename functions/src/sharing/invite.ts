@@ -58,7 +58,11 @@ export const invite = (
     const {docs} = await transaction.get(
       shares(db).where('horseId', '==', horseId),
     );
-    const open = openInvitesOf(docs.map(share => ({...share.data(), id: share.id})), horseId, now);
+    const open = openInvitesOf(
+      docs.map(share => ({...share.data(), id: share.id})),
+      horseId,
+      now,
+    );
     const repeated = open.find(({id}) => id === inviteId);
     if (repeated) {
       return {code: repeated.code, expiresAt: repeated.expiresAt};

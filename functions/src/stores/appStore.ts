@@ -1,7 +1,12 @@
 import 'reflect-metadata';
 import assert from 'node:assert';
 import {BasicConstraintsExtension, X509Certificate} from '@peculiar/x509';
-import {compactVerify, decodeJwt, decodeProtectedHeader, importX509} from 'jose';
+import {
+  compactVerify,
+  decodeJwt,
+  decodeProtectedHeader,
+  importX509,
+} from 'jose';
 import {z} from 'zod';
 import {instant} from '../../../src/training/records/fields';
 import {refusal} from '../refusal';
@@ -67,7 +72,9 @@ export const appStore =
   async token => {
     const root = new X509Certificate(rootCertificate);
     const transaction = await openTransaction(token, root).catch(
-      (error: unknown) => {throw refusal('bad-receipt', error);},
+      (error: unknown) => {
+        throw refusal('bad-receipt', error);
+      },
     );
     if (transaction.bundleId !== bundleId) {
       throw refusal('bad-receipt', `It is for ${transaction.bundleId}.`);

@@ -31,7 +31,9 @@ const googleAuth = new GoogleAuth({
 const configuredAppStore = (): AskStore | null => {
   const bundleId = BUNDLE_ID.value();
   const rootCertificate = ROOT_CERTIFICATE.value();
-  return bundleId && rootCertificate ? appStore({bundleId, rootCertificate}) : null;
+  return bundleId && rootCertificate
+    ? appStore({bundleId, rootCertificate})
+    : null;
 };
 
 const configuredGooglePlay = (): AskStore | null => {
@@ -51,5 +53,8 @@ export const configuredVerifier: Verifier = (receipt, accountToken, now) =>
     appStore: configuredAppStore(),
     googlePlay: configuredGooglePlay(),
     productId: premiumProductId,
-    environments: ['Production', ...(ACCEPT_SANDBOX.value() ? ['Sandbox'] : [])],
+    environments: [
+      'Production',
+      ...(ACCEPT_SANDBOX.value() ? ['Sandbox'] : []),
+    ],
   })(receipt, accountToken, now);

@@ -52,7 +52,7 @@ const request = async (
       }),
     )
     .catch((error: unknown) => {
-throw refusal('store-unreachable', error);
+      throw refusal('store-unreachable', error);
     });
   if (response.ok) {
     return response;
@@ -61,7 +61,8 @@ throw refusal('store-unreachable', error);
     method === 'GET' && UNKNOWN_TOKEN.includes(response.status)
       ? 'bad-receipt'
       : 'store-unreachable',
-`Google Play answered ${response.status}: ${await response.text()}`,  );
+    `Google Play answered ${response.status}: ${await response.text()}`,
+  );
 };
 
 /** Asks Google Play for the present state of a purchase token. */
@@ -69,7 +70,11 @@ export const googlePlay =
   (settings: GooglePlaySettings): AskStore =>
   async (token, now) => {
     const tokenPath = `tokens/${encodeURIComponent(token)}`;
-    const answer = await request(settings, 'GET', `subscriptionsv2/${tokenPath}`);
+    const answer = await request(
+      settings,
+      'GET',
+      `subscriptionsv2/${tokenPath}`,
+    );
     const subscription = subscriptionSchema.parse(await answer.json());
     const [{productId, expiryTime}] = subscription.lineItems;
     const purchase = {
@@ -88,7 +93,9 @@ export const googlePlay =
       expiresAt: expiryTime,
       replaces: subscription.linkedPurchaseToken,
       acknowledge: async () => {
-        if (subscription.acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING') {
+        if (
+          subscription.acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING'
+        ) {
           const path = `subscriptions/${productId}/${tokenPath}:acknowledge`;
           await request(settings, 'POST', path);
         }

@@ -21,7 +21,10 @@ export const storeVerifier =
       purchase.productId !== settings.productId ||
       !settings.environments.includes(purchase.environment)
     ) {
-      throw refusal('bad-receipt', `It is for ${purchase.productId} in ${purchase.environment}.`);
+      throw refusal(
+        'bad-receipt',
+        `It is for ${purchase.productId} in ${purchase.environment}.`,
+      );
     }
     if (purchase.accountToken?.toLowerCase() !== accountToken) {
       throw refusal('other-account');

@@ -10,11 +10,14 @@ const TabActions = (): ReactElement => {
   const navigation = useNavigation<Navigation>();
   return (
     <>
-      <View><IconButton
-        icon="barn"
-        label="Horses"
-        onPress={() => navigation.navigate('Horses')}
-      /><UnreadDot /></View>
+      <View>
+        <IconButton
+          icon="barn"
+          label="Horses"
+          onPress={() => navigation.navigate('Horses')}
+        />
+        <UnreadDot />
+      </View>
       <IconButton
         icon="cog-outline"
         label="Settings"

@@ -21,12 +21,25 @@ const Paywall = ({navigation, route}: ScreenProps<'Paywall'>): ReactElement => {
     <>
       {banner && <Banner {...banner} />}
       {!premium && !unconfirmed && (
-        <BuyButton label={profile.premiumUntil ? 'Renew Premium' : 'Buy Premium'} onPress={buy} />
+        <BuyButton
+          label={profile.premiumUntil ? 'Renew Premium' : 'Buy Premium'}
+          onPress={buy}
+        />
       )}
       {premium && toAddHorse && (
-        <Button label="Add horse" icon="plus" tone="teal" onPress={() => navigation.replace('HorseForm')} />
+        <Button
+          label="Add horse"
+          icon="plus"
+          tone="teal"
+          onPress={() => navigation.replace('HorseForm')}
+        />
       )}
-      <Button label="Restore purchase" look="link" tone="teal" onPress={restore} />
+      <Button
+        label="Restore purchase"
+        look="link"
+        tone="teal"
+        onPress={restore}
+      />
     </>
   );
 
@@ -34,7 +47,11 @@ const Paywall = ({navigation, route}: ScreenProps<'Paywall'>): ReactElement => {
     <Screen title="Premium" onBack={navigation.goBack} footer={footer}>
       <HeroCard
         icon="crown-outline"
-        title={toAddHorse && !premium ? 'Another horse needs Premium' : 'Canterline Premium'}
+        title={
+          toAddHorse && !premium
+            ? 'Another horse needs Premium'
+            : 'Canterline Premium'
+        }
         message={status}
       />
       <Benefits />

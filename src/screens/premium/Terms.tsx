@@ -25,7 +25,8 @@ const Terms = (): ReactElement => {
   const {phone} = useServices();
   const {profile, premium} = useStable();
   const [privacyShown, setPrivacyShown] = useState(false);
-  const seller = profile.premiumSource === 'googlePlay' ? GOOGLE_PLAY : APP_STORE;
+  const seller =
+    profile.premiumSource === 'googlePlay' ? GOOGLE_PLAY : APP_STORE;
   return (
     <Card tinted title="Renewal and cancelling">
       <AppText variant="small">

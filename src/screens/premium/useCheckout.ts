@@ -11,8 +11,10 @@ import {plainMessage} from '../../training/PlainError';
 const SETBACKS: Record<Exclude<BillingOutcome, 'active'>, string> = {
   ended: 'The subscription that the store holds has ended.',
   cancelled: 'The purchase was cancelled. Your plan has not changed.',
-  pending: 'The purchase is waiting for approval. Premium starts once it is approved.',
-  notFound: 'The store has no subscription to restore. Your plan has not changed.',
+  pending:
+    'The purchase is waiting for approval. Premium starts once it is approved.',
+  notFound:
+    'The store has no subscription to restore. Your plan has not changed.',
 };
 
 const UNCONFIRMED =
@@ -32,7 +34,10 @@ export const useCheckout = (): Checkout => {
   const {premiumUntil} = useStable().profile;
   const kept = useObserved(subscription.kept);
   const [working, setWorking] = useState(false);
-  const [setback, setSetback] = useState<{message: string; premiumUntil: number | null}>();
+  const [setback, setSetback] = useState<{
+    message: string;
+    premiumUntil: number | null;
+  }>();
 
   const attempt = async (work: Promise<BillingOutcome>): Promise<void> => {
     setSetback(undefined);
@@ -52,13 +57,17 @@ export const useCheckout = (): Checkout => {
   };
 
   const unconfirmed = kept.length > 0 && !working;
-  const lastBanner = setback?.premiumUntil === premiumUntil ? {message: setback.message} : null;
+  const lastBanner =
+    setback?.premiumUntil === premiumUntil ? {message: setback.message} : null;
   return {
     buy: () => attempt(subscription.buy()),
     restore: () => attempt(subscription.restore()),
     unconfirmed,
     banner: unconfirmed
-      ? {message: UNCONFIRMED, action: {label: 'Send now', onPress: subscription.resend}}
+      ? {
+          message: UNCONFIRMED,
+          action: {label: 'Send now', onPress: subscription.resend},
+        }
       : lastBanner,
   };
 };

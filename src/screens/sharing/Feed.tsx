@@ -27,7 +27,8 @@ const Feed = ({navigation}: ScreenProps<'Feed'>): ReactElement => {
   const isViewer = horses.some(horse => horse.share);
   const List = isViewer && tab === 'sessions' ? FeedSessions : FeedComments;
   const open = useCallback(
-    (sessionId: string): void => navigation.navigate('SessionDetail', {sessionId}),
+    (sessionId: string): void =>
+      navigation.navigate('SessionDetail', {sessionId}),
     [navigation],
   );
 
@@ -56,8 +57,14 @@ const Feed = ({navigation}: ScreenProps<'Feed'>): ReactElement => {
             value={tab}
             onChange={setTab}
             options={[
-              {value: 'sessions', label: withCount('Sessions', unread.sessions)},
-              {value: 'comments', label: withCount('Comments', unread.comments)},
+              {
+                value: 'sessions',
+                label: withCount('Sessions', unread.sessions),
+              },
+              {
+                value: 'comments',
+                label: withCount('Comments', unread.comments),
+              },
             ]}
           />
         </View>

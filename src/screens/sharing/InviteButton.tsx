@@ -25,7 +25,12 @@ const InviteButton = ({horseId, onInvited}: Props): ReactElement => {
 
   return (
     <>
-      <Button label="Create invite code" icon="account-plus-outline" tone="teal" onPress={invite} />
+      <Button
+        label="Create invite code"
+        icon="account-plus-outline"
+        tone="teal"
+        onPress={invite}
+      />
       {nameDialog}
     </>
   );

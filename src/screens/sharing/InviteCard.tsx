@@ -18,14 +18,23 @@ const InviteCard = ({invite}: {invite: OpenInvite}): ReactElement => {
   const code = showCode(invite.code);
   return (
     <Card>
-      <AppText variant="figure" color={colors.teal} centred selectable style={styles.code}>
+      <AppText
+        variant="figure"
+        color={colors.teal}
+        centred
+        selectable
+        style={styles.code}>
         {code}
       </AppText>
       <AppText variant="small" centred>
         For one person. Expires: {showMoment(invite.expiresAt, useToday())}
       </AppText>
       <Columns minWidth={100}>
-        <Button label="Send code" tone="teal" onPress={() => files.shareText(invitationOf(invite))} />
+        <Button
+          label="Send code"
+          tone="teal"
+          onPress={() => files.shareText(invitationOf(invite))}
+        />
         <Button
           label="Revoke"
           look="outlined"

@@ -43,7 +43,14 @@ const JoinLog = ({navigation}: ScreenProps<'JoinLog'>): ReactElement => {
     <Screen
       title="Join shared log"
       onBack={navigation.goBack}
-      footer={<Button label="Join" tone="teal" busy={join.busy} onPress={join.press} />}>
+      footer={
+        <Button
+          label="Join"
+          tone="teal"
+          busy={join.busy}
+          onPress={join.press}
+        />
+      }>
       <HeroCard
         icon="account-multiple-plus-outline"
         title="Follow a horse's training"

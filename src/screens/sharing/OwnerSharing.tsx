@@ -25,7 +25,10 @@ const OwnerSharing = ({horse}: {horse: Horse}): ReactElement => {
   const invites = openInvitesOf(shares, horse.id, Date.now());
 
   const footer = premium ? (
-    <InviteButton horseId={horse.id} onInvited={() => scroller.current?.scrollTo({y: 0})} />
+    <InviteButton
+      horseId={horse.id}
+      onInvited={() => scroller.current?.scrollTo({y: 0})}
+    />
   ) : (
     <Button
       label={profile.premiumUntil ? 'Renew to share' : 'Share with Premium'}
@@ -36,7 +39,12 @@ const OwnerSharing = ({horse}: {horse: Horse}): ReactElement => {
   );
 
   return (
-    <Screen title="Sharing" subtitle={horse.name} onBack={navigation.goBack} scrollRef={scroller} footer={footer}>
+    <Screen
+      title="Sharing"
+      subtitle={horse.name}
+      onBack={navigation.goBack}
+      scrollRef={scroller}
+      footer={footer}>
       {!premium && viewers.length + invites.length > 0 && (
         <Banner
           icon="pause-circle-outline"

@@ -19,7 +19,11 @@ const Sharing = ({navigation, route}: ScreenProps<'Sharing'>): ReactElement => {
   if (!horse) {
     return <Loading />;
   }
-  return horse.share ? <ViewerSharing share={horse.share} /> : <OwnerSharing horse={horse} />;
+  return horse.share ? (
+    <ViewerSharing share={horse.share} />
+  ) : (
+    <OwnerSharing horse={horse} />
+  );
 };
 
 export default Sharing;

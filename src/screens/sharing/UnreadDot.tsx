@@ -7,7 +7,11 @@ import {useUnreadCounts} from './useUnreadCounts';
 /** Sits on the corner of an icon button while anything is unread. */
 const UnreadDot = (): ReactNode => {
   const news = showUnread(useUnreadCounts());
-  return news !== '' && <View accessible role="img" aria-label={news} style={styles.dot} />;
+  return (
+    news !== '' && (
+      <View accessible role="img" aria-label={news} style={styles.dot} />
+    )
+  );
 };
 
 const styles = StyleSheet.create({

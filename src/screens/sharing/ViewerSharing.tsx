@@ -23,14 +23,22 @@ const ViewerSharing = ({share}: {share: Share}): ReactElement => {
       title="Sharing"
       subtitle={share.horseName}
       onBack={navigation.goBack}
-      footer={<Button label="Leave this log" look="outlined" tone="red" onPress={leave} />}>
+      footer={
+        <Button
+          label="Leave this log"
+          look="outlined"
+          tone="red"
+          onPress={leave}
+        />
+      }>
       <HeroCard
         icon="account-multiple-outline"
         title={`Shared by ${share.ownerName}`}
         message="You can read this horse's sessions, charts, goals and plans, and comment on its sessions."
       />
       <AppText variant="small" centred>
-        You joined on {showDate(dayOf(share.createdAt))} and appear as {share.viewerName}.
+        You joined on {showDate(dayOf(share.createdAt))} and appear as{' '}
+        {share.viewerName}.
       </AppText>
     </Screen>
   );

@@ -4,7 +4,10 @@ import {useServerRequests} from '../../contexts/useServerRequests';
 type Question = {title: string; message: string; yes: string};
 
 /** Asks, and then ends a share or an invite. */
-export const useRevoke = (): ((shareId: string, question: Question) => Promise<void>) => {
+export const useRevoke = (): ((
+  shareId: string,
+  question: Question,
+) => Promise<void>) => {
   const confirm = useConfirm();
   const {revokeShare} = useServerRequests();
   return async (shareId, question) => {

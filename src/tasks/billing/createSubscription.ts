@@ -42,11 +42,18 @@ const quietly = (work: Promise<unknown>): void => {
 };
 
 export const createSubscription = (
-  {billing, phone, preferences}: Pick<Services, 'billing' | 'phone' | 'preferences'>,
+  {
+    billing,
+    phone,
+    preferences,
+  }: Pick<Services, 'billing' | 'phone' | 'preferences'>,
   userId: string,
   verify: Verify,
 ): Subscription => {
-  const {kept, send, resend} = receiptQueue(preferencesOf(preferences, userId), verify);
+  const {kept, send, resend} = receiptQueue(
+    preferencesOf(preferences, userId),
+    verify,
+  );
   let verifiedToken: string | undefined;
 
   const redeem = async (receipt: Receipt): Promise<BillingOutcome> =>
@@ -84,12 +91,16 @@ export const createSubscription = (
         billing
           .purchase(accountTokenOf(userId))
           .then(result =>
-            result.outcome === 'bought' ? redeem(result.receipt) : result.outcome,
+            result.outcome === 'bought'
+              ? redeem(result.receipt)
+              : result.outcome,
           ),
       ),
     restore: () =>
       inTime(
-        billing.restore().then(receipt => (receipt ? redeem(receipt) : 'notFound')),
+        billing
+          .restore()
+          .then(receipt => (receipt ? redeem(receipt) : 'notFound')),
       ),
   };
 };

@@ -7,11 +7,19 @@ import CommentRow from '../comments/CommentRow';
 import FeedList from './FeedList';
 import type {FeedTabProps} from './FeedTab';
 
-const FeedComments = ({horseIds, nameOf, onOpen}: FeedTabProps): ReactElement => (
+const FeedComments = ({
+  horseIds,
+  nameOf,
+  onOpen,
+}: FeedTabProps): ReactElement => (
   <FeedList
     items={useLiveQuery(getFeedComments, horseIds)}
-    drawItem={comment => (
-      <CommentRow comment={comment} horseName={nameOf(comment.horseId)} onPress={() => onOpen(comment.sessionId)} />
+    renderRow={comment => (
+      <CommentRow
+        comment={comment}
+        horseName={nameOf(comment.horseId)}
+        onPress={() => onOpen(comment.sessionId)}
+      />
     )}
     empty={
       <EmptyState

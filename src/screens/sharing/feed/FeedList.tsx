@@ -6,20 +6,20 @@ import {space} from '../../../theme';
 
 type Props<T> = {
   items: T[] | undefined;
-  drawItem: (item: T) => ReactElement;
+  renderRow: (item: T) => ReactElement;
   empty: ReactElement;
 };
 
 const FeedList = <T extends {id: string}>({
   items,
-  drawItem,
+  renderRow,
   empty,
 }: Props<T>): ReactElement =>
   items ? (
     <FlashList
       data={items}
       keyExtractor={({id}) => id}
-      renderItem={({item}) => <View style={styles.item}>{drawItem(item)}</View>}
+      renderItem={({item}) => <View style={styles.item}>{renderRow(item)}</View>}
       ListEmptyComponent={<View style={styles.item}>{empty}</View>}
       maintainVisibleContentPosition={{disabled: true}}
     />

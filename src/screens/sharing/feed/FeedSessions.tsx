@@ -9,14 +9,24 @@ import {NEWS_WEEKS} from '../../../training/news';
 import FeedList from './FeedList';
 import type {FeedTabProps} from './FeedTab';
 
-const FeedSessions = ({horseIds, nameOf, onOpen}: FeedTabProps): ReactElement => {
+const FeedSessions = ({
+  horseIds,
+  nameOf,
+  onOpen,
+}: FeedTabProps): ReactElement => {
   const today = useToday();
   const {units} = useStable().profile;
   return (
     <FeedList
       items={useLiveQuery(getFeedSessions, horseIds)}
-      drawItem={session => (
-        <SessionRow session={session} today={today} units={units} horseName={nameOf(session.horseId)} onOpen={onOpen} />
+      renderRow={session => (
+        <SessionRow
+          session={session}
+          today={today}
+          units={units}
+          horseName={nameOf(session.horseId)}
+          onOpen={onOpen}
+        />
       )}
       empty={
         <EmptyState
