@@ -105,14 +105,12 @@ test('a deleted account leaves only tombstones, and the logs of others whole', a
   await leaver.call('verifyPurchase', fakeReceipt(Date.now() + DAY));
   const onFriend = {ownerId: friend.id, horseId: friend.horseId};
   const comment = `sessions/${friend.logs[0].sessions[0].id}/comments/b`;
-  await db
-    .doc(comment)
-    .set({
-      ...onFriend,
-      authorId: leaver.id,
-      authorName: 'Owner',
-      text: 'Good.',
-    });
+  await db.doc(comment).set({
+    ...onFriend,
+    authorId: leaver.id,
+    authorName: 'Owner',
+    text: 'Good.',
+  });
 
   await leaver.call('deleteAccount', {});
 

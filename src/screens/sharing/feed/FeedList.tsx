@@ -19,7 +19,9 @@ const FeedList = <T extends {id: string}>({
     <FlashList
       data={items}
       keyExtractor={({id}) => id}
-      renderItem={({item}) => <View style={styles.item}>{renderRow(item)}</View>}
+      renderItem={({item}) => (
+        <View style={styles.item}>{renderRow(item)}</View>
+      )}
       ListEmptyComponent={<View style={styles.item}>{empty}</View>}
       maintainVisibleContentPosition={{disabled: true}}
     />
