@@ -1,27 +1,15 @@
-import {useCallback, useEffect, useState} from 'react';
 import type {ReactElement} from 'react';
 import AppText from '../../components/AppText';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import Loading from '../../components/Loading';
-import {useSubscription} from '../../contexts/BillingContext';
-import type {BillingStatus} from '../../device/Billing';
 import {colors} from '../../theme';
+import type {LoadedOffer} from './useOffer';
 
-type Props = {label: string; onPress: () => Promise<void>};
+type Props = LoadedOffer & {label: string; onPress: () => Promise<void>};
 
 /** The store's price over the button that pays it, or why there is none. */
-const BuyButton = (button: Props): ReactElement => {
-  const {getOffer} = useSubscription();
-  const [offer, setOffer] = useState<BillingStatus['offer'] | 'failed'>();
-  const load = useCallback(
-    (): Promise<void> => getOffer().then(setOffer, () => setOffer('failed')),
-    [getOffer],
-  );
-  useEffect(() => {
-    load();
-  }, [load]);
-
+const BuyButton = ({offer, reload, ...button}: Props): ReactElement => {
   switch (offer) {
     case undefined:
       return <Loading />;
@@ -29,7 +17,7 @@ const BuyButton = (button: Props): ReactElement => {
       return (
         <Banner
           message="The store's price could not be loaded."
-          action={{label: 'Try again', onPress: load}}
+          action={{label: 'Try again', onPress: reload}}
         />
       );
     case null:

@@ -10,10 +10,12 @@ import BuyButton from './BuyButton';
 import {showSubscription} from './showSubscription';
 import Terms from './Terms';
 import {useCheckout} from './useCheckout';
+import {useOffer} from './useOffer';
 
 const Paywall = ({navigation, route}: ScreenProps<'Paywall'>): ReactElement => {
   const {profile, premium} = useStable();
   const {buy, restore, unconfirmed, banner} = useCheckout();
+  const {offer, reload} = useOffer();
   const toAddHorse = route.params?.toAddHorse;
   const status = showSubscription(profile.premiumUntil, premium);
 
@@ -22,6 +24,8 @@ const Paywall = ({navigation, route}: ScreenProps<'Paywall'>): ReactElement => {
       {banner && <Banner {...banner} />}
       {!premium && !unconfirmed && (
         <BuyButton
+          offer={offer}
+          reload={reload}
           label={profile.premiumUntil ? 'Renew Premium' : 'Buy Premium'}
           onPress={buy}
         />
@@ -34,12 +38,14 @@ const Paywall = ({navigation, route}: ScreenProps<'Paywall'>): ReactElement => {
           onPress={() => navigation.replace('HorseForm')}
         />
       )}
-      <Button
-        label="Restore purchase"
-        look="link"
-        tone="teal"
-        onPress={restore}
-      />
+      {offer !== null && (
+        <Button
+          label="Restore purchase"
+          look="link"
+          tone="teal"
+          onPress={restore}
+        />
+      )}
     </>
   );
 
