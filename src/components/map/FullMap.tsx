@@ -53,7 +53,7 @@ const FullMap = ({content, onClose}: Props): ReactElement => {
                     onPress={() => setMoved(zoomedBy(camera, -1))}
                   />
                   <MapButton
-                    icon="map-marker-path"
+                    icon="fit-to-screen-outline"
                     label="Show the whole ride"
                     disabled={!moved}
                     onPress={() => setMoved(null)}

@@ -55,7 +55,7 @@ const Following = ({
     <>
       <MapSheet {...{outline, tip, horseAt, units, camera, size}} />
       <MapButton
-        icon={whole ? 'crosshairs-gps' : 'map-marker-path'}
+        icon={whole ? 'crosshairs-gps' : 'map-outline'}
         label={whole ? 'Follow the horse' : 'Show the whole ride'}
         size={target.glove}
         onPress={() => setWhole(!whole)}

@@ -9,8 +9,8 @@ export type Box = {left: number; top: number; right: number; bottom: number};
 export const MIN_ZOOM = 2;
 export const MAX_ZOOM = 18;
 
-/** Keeps a fitted track clear of the scale bar and the map's edges, in points. */
-const MARGIN = 36;
+/** In points. A fitted track takes the wide margin one way, which keeps it from under a corner's button. */
+const MARGIN = {narrow: 26, wide: 64};
 
 const allowedZoom = (zoom: number): number =>
   Math.max(MIN_ZOOM, Math.min(MAX_ZOOM, zoom));
@@ -43,10 +43,16 @@ export const isInside = ({x, y}: Spot, box: Box): boolean =>
 
 /** The closest camera that shows the whole box. */
 export const cameraOn = (box: Box, {width, height}: Size): Camera => {
-  const room = (side: number): number => Math.max(side - 2 * MARGIN, side / 2);
-  const points = Math.min(
-    room(width) / (box.right - box.left),
-    room(height) / (box.bottom - box.top),
+  const room = (side: number, margin: number): number =>
+    Math.max(side - 2 * margin, side / 3);
+  const fitted = (marginX: number, marginY: number): number =>
+    Math.min(
+      room(width, marginX) / (box.right - box.left),
+      room(height, marginY) / (box.bottom - box.top),
+    );
+  const points = Math.max(
+    fitted(MARGIN.wide, MARGIN.narrow),
+    fitted(MARGIN.narrow, MARGIN.wide),
   );
   return {
     x: (box.left + box.right) / 2,
