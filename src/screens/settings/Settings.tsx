@@ -12,6 +12,7 @@ import type {ScreenProps} from '../../routes';
 import {saveProfile} from '../../store/profile';
 import type {Units} from '../../training/records/profile';
 import AccountRows from '../account/AccountRows';
+import PremiumRows from '../premium/PremiumRows';
 
 const UNITS: Option<Units>[] = [
   {value: 'km', label: 'Kilometres'},
@@ -58,6 +59,7 @@ const Settings = ({navigation}: ScreenProps<'Settings'>): ReactElement => {
         />
       </Section>
       <Section title="Account">
+        <PremiumRows />
         <AccountRows />
       </Section>
     </Screen>
