@@ -124,7 +124,9 @@ test('editing warns before another discipline drops ratings, and a rating can be
 
   await discipline.selectOption('jumping');
   await phone.tap('Change');
-  await page.getByRole('radio', {name: 'Lesson'}).click();
+  await page
+    .getByRole('combobox', {name: 'Kind of work'})
+    .selectOption('lesson');
   await phone.tap('Save');
   await expect(page.getByRole('group', {name: / of 5$/})).toHaveAccessibleName(
     'Rhythm: 4 of 5',

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
-import {Image} from 'react-native';
-import IconDisc from './IconDisc';
+import {Image, View} from 'react-native';
+import {colors, disc} from '../theme';
+import Icon from './Icon';
 
 type Props = {jpegBase64: string | null; size: number};
 
@@ -12,7 +13,9 @@ const HorsePicture = ({jpegBase64, size}: Props): ReactElement =>
       style={{width: size, height: size, borderRadius: size / 2}}
     />
   ) : (
-    <IconDisc icon="horse-variant" size={size} />
+    <View style={[disc(size), {backgroundColor: colors.track}]}>
+      <Icon name="horse-variant" size={size * 0.58} />
+    </View>
   );
 
 export default HorsePicture;

@@ -43,12 +43,7 @@ const SessionRow = ({
     title={[capitalised(session.discipline), session.kind]
       .filter(Boolean)
       .join(' · ')}
-    detail={[
-      horseName,
-      `${showDay(session.day, today)}, ${startTimeOf(session)}`,
-    ]
-      .filter(Boolean)
-      .join(' · ')}
+    detail={`${showDay(session.day, today)}, ${startTimeOf(session)}`}
     onPress={() => onOpen(session.id)}
     trailing={
       <View style={styles.figures}>
@@ -65,6 +60,11 @@ const SessionRow = ({
         )}
       </View>
     }>
+    {horseName !== undefined && (
+      <AppText variant="label" numberOfLines={1}>
+        {horseName}
+      </AppText>
+    )}
     {session.notes !== '' && (
       <AppText variant="small" numberOfLines={1}>
         {session.notes}

@@ -26,7 +26,7 @@ const TimingFields = ({control, units, measured}: Props): ReactElement => (
         {...useBound(control, 'time')}
       />
     </Columns>
-    <Columns minWidth={150}>
+    <Columns minWidth={130}>
       <DurationField
         measured={measured}
         {...useBound(control, 'durationSec')}

@@ -2,15 +2,14 @@ import type {ReactElement} from 'react';
 import type {Control} from 'react-hook-form';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
-import Chips from '../../components/Chips';
-import Field from '../../components/form/Field';
+import Columns from '../../components/Columns';
 import PickerField from '../../components/form/PickerField';
 import ScoreField from '../../components/form/ScoreField';
 import {useBound} from '../../components/form/useBound';
 import {optionsOf} from '../../components/options';
 import {useConfirm} from '../../contexts/DialogContext';
 import {aspectsOf, DISCIPLINES, WORK_KINDS} from '../../training/disciplines';
-import type {Discipline, WorkKind} from '../../training/disciplines';
+import type {Discipline} from '../../training/disciplines';
 import {ratingsWithin} from '../../training/entries/sessionEntry';
 import type {SessionEntry} from '../../training/entries/sessionEntry';
 import {capitalised} from '../../training/readouts';
@@ -45,24 +44,23 @@ const WorkFields = ({control}: Props): ReactElement => {
 
   return (
     <>
-      <PickerField
-        label="Discipline"
-        options={optionsOf(DISCIPLINES)}
-        {...discipline}
-        onChange={changeDiscipline}
-      />
-      <Field label="Kind of work (optional)">
-        <Chips<WorkKind | null>
-          label="Kind of work"
-          options={optionsOf(WORK_KINDS)}
-          value={kind.value}
-          onChange={next => kind.onChange(next === kind.value ? null : next)}
+      <Columns minWidth={130}>
+        <PickerField
+          label="Discipline"
+          options={optionsOf(DISCIPLINES)}
+          {...discipline}
+          onChange={changeDiscipline}
         />
-      </Field>
+        <PickerField
+          label="Kind of work"
+          options={[{value: null, label: 'Not set'}, ...optionsOf(WORK_KINDS)]}
+          {...kind}
+        />
+      </Columns>
       <Card>
         <ScoreField
           label="Effort"
-          hint="How hard the horse worked: 1 is very easy, 10 is all out."
+          hint="The horse's: 1 is very easy, 10 is all out."
           max={10}
           {...effort}
         />
