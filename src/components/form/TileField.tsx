@@ -52,6 +52,7 @@ const styles = StyleSheet.create({
   tile: {
     ...shadow,
     flexGrow: 1,
+    minWidth: '22%',
     alignItems: 'center',
     paddingVertical: space.s,
     paddingHorizontal: space.xs,

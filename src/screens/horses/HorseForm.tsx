@@ -2,25 +2,28 @@ import {useState} from 'react';
 import type {ReactElement} from 'react';
 import {v4 as uuid} from 'uuid';
 import Columns from '../../components/Columns';
+import {DISCIPLINE_ICONS} from '../../components/disciplineIcons';
 import BoundTextField from '../../components/form/BoundTextField';
+import TileField from '../../components/form/TileField';
 import {useBound} from '../../components/form/useBound';
 import {useEntryForm} from '../../components/form/useEntryForm';
+import {optionsOf} from '../../components/options';
 import Screen from '../../components/Screen';
 import {useStable} from '../../contexts/StableContext';
 import {useStore} from '../../contexts/StoreContext';
 import type {ScreenProps} from '../../routes';
-import {saveHorse} from '../../store/horses';
+import {deleteHorse, saveHorse} from '../../store/horses';
+import {DISCIPLINES} from '../../training/disciplines';
 import {
   horseEntryOf,
   horseEntrySchema,
 } from '../../training/entries/horseEntry';
 import {blankHorse} from '../../training/records/horse';
 import type {Horse} from '../../training/records/horse';
+import DeleteButton from '../frame/DeleteButton';
 import FormScreen from '../frame/FormScreen';
 import {startOver} from '../frame/moves';
 import {useLeaveGuard} from '../frame/useLeaveGuard';
-import DeleteHorse from './form/DeleteHorse';
-import DisciplineTiles from './form/DisciplineTiles';
 import HeartFields from './form/HeartFields';
 import PaceFields from './form/PaceFields';
 import PhotoField from './form/PhotoField';
@@ -64,8 +67,11 @@ const HorseForm = ({
     }
   };
   const deletion = stored && (
-    <DeleteHorse
-      horse={stored}
+    <DeleteButton
+      label="Delete horse"
+      title={`Delete ${stored.name}?`}
+      message="Its sessions, goals, plans and shares go too, on all your phones. This cannot be undone."
+      deletion={db => deleteHorse(db, stored.id)}
       onDeleted={() => {
         release();
         startOver(navigation, 'Horses');
@@ -106,7 +112,12 @@ const HorseForm = ({
           autoCapitalize="words"
         />
       </Columns>
-      <DisciplineTiles {...mainDiscipline} />
+      <TileField
+        label="Main discipline"
+        options={optionsOf(DISCIPLINES)}
+        icons={DISCIPLINE_ICONS}
+        {...mainDiscipline}
+      />
       <HeartFields control={control} />
       <PaceFields units={profile.units} {...paceLimits} />
       {deletion}

@@ -4,6 +4,7 @@ import {ScrollView, StyleSheet, TextInput, View} from 'react-native';
 import Chip from '../../components/Chip';
 import Icon from '../../components/Icon';
 import IconButton from '../../components/IconButton';
+import FilterChip from '../../components/FilterChip';
 import {optionsOf} from '../../components/options';
 import {useToday} from '../../contexts/TodayContext';
 import type {LogFilter} from '../../store/log';
@@ -12,7 +13,6 @@ import {DISCIPLINES} from '../../training/disciplines';
 import {showDayRange} from '../../training/readouts';
 import type {Horse} from '../../training/records/horse';
 import DatesDialog from './DatesDialog';
-import FilterChip from './FilterChip';
 
 /** With no `horseId` the Log shows every horse. */
 export type LogChoices = Omit<LogFilter, 'horseIds'> & {horseId: string | null};

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import type {Control} from 'react-hook-form';
 import Columns from '../../components/Columns';
 import BoundTextField from '../../components/form/BoundTextField';
+import DurationField from '../../components/form/DurationField';
 import MomentField from '../../components/form/MomentField';
 import PickerField from '../../components/form/PickerField';
 import TileField from '../../components/form/TileField';
@@ -10,7 +11,6 @@ import {optionsOf} from '../../components/options';
 import {DISCIPLINES} from '../../training/disciplines';
 import type {CheckedPlan, PlanEntry} from '../../training/entries/planEntry';
 import {PLAN_KINDS} from '../../training/records/plan';
-import DurationField from '../session/DurationField';
 import {KIND_ICONS} from './planLooks';
 
 type Props = {control: Control<PlanEntry, unknown, CheckedPlan>};
@@ -35,7 +35,7 @@ const PlanFields = ({control}: Props): ReactElement => {
             options={optionsOf(DISCIPLINES)}
             {...discipline}
           />
-          <DurationField measured={false} {...duration} />
+          <DurationField {...duration} />
         </Columns>
       )}
       <BoundTextField

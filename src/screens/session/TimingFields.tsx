@@ -2,12 +2,12 @@ import type {ReactElement} from 'react';
 import type {Control} from 'react-hook-form';
 import Columns from '../../components/Columns';
 import BoundTextField from '../../components/form/BoundTextField';
+import DurationField from '../../components/form/DurationField';
 import MomentField from '../../components/form/MomentField';
 import {useBound} from '../../components/form/useBound';
 import type {SessionEntry} from '../../training/entries/sessionEntry';
 import type {Units} from '../../training/records/profile';
 import type {Session} from '../../training/records/session';
-import DurationField from './DurationField';
 
 type Props = {
   control: Control<SessionEntry, unknown, Session>;

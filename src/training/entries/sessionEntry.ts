@@ -8,8 +8,10 @@ import {day} from '../records/fields';
 import type {Units} from '../records/profile';
 import {sessionSchema, typedFigures} from '../records/session';
 import type {Ratings, Session} from '../records/session';
-import {readConverted, readNumber, showNumber} from '../typedNumbers';
+import {readConverted, showNumber} from '../typedNumbers';
 import {fromMetres, METRES_PER} from '../units';
+import {readMinutes, typedDurationOf} from './typedDuration';
+import type {TypedDuration} from './typedDuration';
 
 /** A session as its form holds it. The distance is in the rider's unit. */
 export type SessionEntry = Pick<
@@ -17,7 +19,7 @@ export type SessionEntry = Pick<
   'day' | 'discipline' | 'kind' | 'effort' | 'ratings' | 'notes'
 > & {
   time: string;
-  durationSec: {hours: string; minutes: string};
+  durationSec: TypedDuration;
   distanceM: string;
 };
 
@@ -55,15 +57,11 @@ export const sessionEntryOf = (
   session: Session,
   units: Units,
 ): SessionEntry => {
-  const minutes = Math.round(session.durationSec / 60);
   const {distanceM} = session;
   return {
     day: session.day,
     time: startTimeOf(session),
-    durationSec: {
-      hours: String(Math.floor(minutes / 60)),
-      minutes: String(minutes % 60),
-    },
+    durationSec: typedDurationOf(Math.round(session.durationSec / 60)),
     distanceM: showNumber(distanceM && fromMetres(distanceM, units)),
     discipline: session.discipline,
     kind: session.kind,
@@ -101,9 +99,7 @@ const startOf = (entry: SessionEntry, stored: SessionStart): SessionStart => {
 
 /** The form shows whole minutes, so an unchanged duration keeps its stored seconds. */
 const durationOf = ({durationSec}: SessionEntry, storedSec: number): number => {
-  const hours = readNumber(durationSec.hours) ?? 0;
-  const minutes = readNumber(durationSec.minutes) ?? 0;
-  const total = hours < 0 || minutes < 0 ? NaN : hours * 60 + minutes;
+  const total = readMinutes(durationSec);
   return total === Math.round(storedSec / 60)
     ? storedSec
     : Math.round(total * 60);

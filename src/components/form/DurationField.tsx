@@ -1,18 +1,16 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, TextInput, View} from 'react-native';
-import AppText from '../../components/AppText';
-import Field from '../../components/form/Field';
+import AppText from '../AppText';
+import Field from './Field';
 import {colors, space, target, typeScale} from '../../theme';
-import type {SessionEntry} from '../../training/entries/sessionEntry';
-
-type Duration = SessionEntry['durationSec'];
+import type {TypedDuration} from '../../training/entries/typedDuration';
 
 type Props = {
-  value: Duration;
-  onChange: (value: Duration) => void;
+  value: TypedDuration;
+  onChange: (value: TypedDuration) => void;
   error?: string;
   /** A recorded duration follows the samples, so it cannot be typed. */
-  measured: boolean;
+  measured?: boolean;
 };
 
 const PARTS = [

@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import type {ReactElement} from 'react';
-import Button from '../../components/Button';
-import Chip from '../../components/Chip';
-import Chips from '../../components/Chips';
-import Dialog from '../../components/Dialog';
-import type {ChoiceProps} from '../../components/options';
+import Button from './Button';
+import Chip from './Chip';
+import Chips from './Chips';
+import Dialog from './Dialog';
+import type {ChoiceProps} from './options';
 
 /** A chip that shows one filter's value and opens its choices. Null filters nothing. */
 const FilterChip = <T,>(choice: ChoiceProps<T | null>): ReactElement => {
