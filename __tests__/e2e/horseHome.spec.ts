@@ -40,7 +40,7 @@ const expectNoEditing = async (phone, page) => {
     ['Insights', 'Development points'],
   ]) {
     await openTab(page, tab);
-    await expect(page.getByText(shown)).toBeVisible();
+    await expect(page.getByText(shown, {exact: true})).toBeVisible();
     await expect(page.getByRole('button', {name: EDITING})).toHaveCount(0);
     await expect(
       page.getByRole('button', {name: /Gridwork|^3 sessions a week/}),

@@ -6,13 +6,14 @@ import {useChosenHorse} from '../../contexts/StableContext';
 import {useStore} from '../../contexts/StoreContext';
 import {useLiveQuery} from '../../contexts/useLiveQuery';
 import type {ScreenProps} from '../../routes';
+import {linkPlan} from '../../store/planChanges';
 import {getPrecedent} from '../../store/precedent';
 import type {Precedent} from '../../store/precedent';
 import {saveSession} from '../../store/sessions';
 import {blankSession} from '../../training/entries/sessionEntry';
 import type {Horse} from '../../training/records/horse';
 import type {Session} from '../../training/records/session';
-import {usePlanLink} from '../schedule/usePlanLink';
+import {usePlanOffer} from '../schedule/usePlanOffer';
 import SessionForm from './SessionForm';
 
 const USUAL_DURATION_SEC = 45 * 60;
@@ -38,7 +39,7 @@ const ManualLog = ({
 }: ScreenProps<'ManualLog'>): ReactElement => {
   const store = useStore();
   const horse = useChosenHorse();
-  const linkToPlan = usePlanLink();
+  const offerPlan = usePlanOffer();
   const planId = route.params?.planId;
   const precedent = useLiveQuery(getPrecedent, horse.id, planId ?? null);
   const [draft, setDraft] = useState<Session>();
@@ -46,15 +47,25 @@ const ManualLog = ({
     setDraft(firstDraft(horse, precedent));
   }
 
+  const save = (session: Session): Promise<void> =>
+    store.write(async db => {
+      await saveSession(db, session);
+      if (planId) {
+        await linkPlan(db, planId, session.id);
+      }
+    });
+
   return draft ? (
     <SessionForm
       title="Log a session"
       horseName={horse.name}
       session={draft}
-      onSave={session => store.write(db => saveSession(db, session))}
+      onSave={save}
       onSaved={session => {
         navigation.replace('SessionDetail', {sessionId: session.id});
-        linkToPlan(session, planId);
+        if (!planId) {
+          offerPlan(session);
+        }
       }}
     />
   ) : (

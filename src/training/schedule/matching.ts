@@ -3,8 +3,6 @@ import type {DayRange} from '../days';
 import type {Plan} from '../records/plan';
 import type {Session} from '../records/session';
 
-export type Ridden = Pick<Session, 'day' | 'discipline' | 'durationSec'>;
-
 const MINUTES_PER_DAY = 1440;
 const LINK_WITHIN_DAYS = 6;
 
@@ -15,17 +13,20 @@ export const linkWindow = ({day}: Plan): DayRange => ({
 });
 
 /** Lower is closer. The day outweighs the discipline, which outweighs the duration. */
-const mismatch = (plan: Plan, session: Ridden): number =>
+const mismatch = (plan: Plan, session: Session): number =>
   2 * Math.abs(daysBetween(plan.day, session.day)) +
   Number(plan.discipline !== session.discipline) +
   Math.abs(plan.plannedMin - session.durationSec / 60) / MINUTES_PER_DAY;
 
 /** The plan that a session most likely fulfils. */
-export const closestPlan = (plans: Plan[], session: Ridden): Plan | undefined =>
+export const closestPlan = (
+  plans: Plan[],
+  session: Session,
+): Plan | undefined =>
   [...plans].sort((a, b) => mismatch(a, session) - mismatch(b, session))[0];
 
 /** The sessions, with the one that most likely fulfils the plan first. */
-export const closestFirst = <T extends Ridden>(
+export const closestFirst = <T extends Session>(
   sessions: T[],
   plan: Plan,
 ): T[] => [...sessions].sort((a, b) => mismatch(plan, a) - mismatch(plan, b));

@@ -9,7 +9,7 @@ import type {OpenRide} from '../../../tasks/recorder/OpenRide';
 import type {Horse} from '../../../training/records/horse';
 import type {Session} from '../../../training/records/session';
 import {rideSession} from '../../../training/ride/rideSession';
-import {usePlanLink} from '../../schedule/usePlanLink';
+import {usePlanOffer} from '../../schedule/usePlanOffer';
 import SessionForm from '../../session/SessionForm';
 import StorageBanner from '../StorageBanner';
 import DiscardRide from './DiscardRide';
@@ -22,7 +22,7 @@ type Props = {ride: OpenRide; horses: Horse[]};
 
 const ReviewForm = ({ride, horses}: Props): ReactElement => {
   const navigation = useNavigation<Navigation>();
-  const linkToPlan = usePlanLink();
+  const offerPlan = usePlanOffer();
   const state = useObserved(ride.state);
   const [pickedId, pick] = useState(ride.horseId);
   const horse = horses.find(({id}) => id === pickedId) ?? horses[0];
@@ -35,7 +35,7 @@ const ReviewForm = ({ride, horses}: Props): ReactElement => {
 
   const showSaved = (session: Session): void => {
     navigation.replace('SessionDetail', {sessionId: session.id});
-    linkToPlan(session);
+    offerPlan(session);
   };
 
   const above = (

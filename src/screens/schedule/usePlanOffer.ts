@@ -6,20 +6,13 @@ import {getOpenPlans} from '../../store/plans';
 import {showDuration} from '../../training/readouts';
 import type {Session} from '../../training/records/session';
 import {closestPlan} from '../../training/schedule/matching';
-import type {Ridden} from '../../training/schedule/matching';
 
-type Saved = Ridden & Pick<Session, 'id' | 'horseId'>;
-type PlanLink = (session: Saved, planId?: string) => Promise<void>;
-
-/**
- * For a session that was just saved: links the plan that it came from, or
- * offers to link one of its day. It never rejects, and outlives its screen.
- */
-export const usePlanLink = (): PlanLink => {
+/** Offers to link a newly saved session to a plan of its day. The question outlives the screen that asks it. */
+export const usePlanOffer = (): ((session: Session) => void) => {
   const store = useStore();
   const confirm = useConfirm();
 
-  const offer = async (session: Saved): Promise<string | null> => {
+  const offer = async (session: Session): Promise<void> => {
     const itsDay = {from: session.day, to: session.day};
     const plan = closestPlan(
       await store.read(db => getOpenPlans(db, session.horseId, itsDay)),
@@ -33,17 +26,12 @@ export const usePlanLink = (): PlanLink => {
         yes: 'Mark plan done',
         no: 'Leave it open',
       }));
-    return agreed ? plan.id : null;
+    if (agreed) {
+      await store.write(db => linkPlan(db, plan.id, session.id));
+    }
   };
 
-  return async (session, planId) => {
-    try {
-      const linked = planId ?? (await offer(session));
-      if (linked) {
-        await store.write(db => linkPlan(db, linked, session.id));
-      }
-    } catch (error) {
-      showProblem(error);
-    }
+  return session => {
+    offer(session).catch(showProblem);
   };
 };
