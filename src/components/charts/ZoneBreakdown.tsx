@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {colors, shades} from '../../theme';
+import {colors} from '../../theme';
 import {pulseBinsOf} from '../../training/analysis/pulseBins';
 import {showBriefDuration, showPercent} from '../../training/readouts';
 import type {BpmSeconds} from '../../training/records/session';
@@ -39,7 +39,6 @@ const zoneParts = ({bpmSeconds, durationSec, basis}: Props): Part[] => {
       ...timed(seconds),
       label: `Z${zone + 1}`,
       note: zoneRange(floors, zone),
-      color: shades[zone],
     })),
     {...timed(unmeasured), label: 'No heart rate', color: colors.edge},
   ];

@@ -25,7 +25,7 @@ const targetSentence = (samples: Samples, targetHr: number): string => {
   }
   return seconds === 0
     ? `At Finish the pulse was already down to ${target}.`
-    : `The pulse was down to ${target} after ${showStopwatch(seconds)}.`;
+    : `The pulse was down to ${target} after ${showStopwatch(seconds)} min.`;
 };
 
 const RecoveryCard = ({session, samples, targetHr}: Props): ReactNode => {

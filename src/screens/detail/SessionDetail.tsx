@@ -73,8 +73,8 @@ const SessionDetail = ({
       <LapsedBanner horse={horse} />
       <SummaryCard {...shown} />
       <RecordedParts {...shown} scrollTo={y => page.current?.scrollTo({y})} />
-      <IntensityCard {...shown} />
       <Impressions session={session} />
+      <IntensityCard {...shown} />
       <SessionComments session={session} />
       <SessionActions {...shown} />
     </Screen>

@@ -1,6 +1,6 @@
 import type {BpmSeconds} from '../records/session';
 
-const MOST_BINS = 16;
+const MOST_BINS = 20;
 
 /** Both ends are included. */
 type PulseBin = {fromBpm: number; toBpm: number; seconds: number};

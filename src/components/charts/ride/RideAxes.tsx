@@ -1,12 +1,11 @@
 import type {ReactElement} from 'react';
 import {G, Path, Text} from 'react-native-svg';
 import {chartColors, colors} from '../../../theme';
-import type {Traces} from '../../../training/analysis/traces';
 import {chartFont} from '../chartTheme';
 import {PLOT} from './rideScales';
-import type {RideScales} from './rideScales';
+import type {RideScales, Tick} from './rideScales';
 
-type Props = {traces: Traces; scales: RideScales; width: number};
+type Props = {scales: RideScales; width: number};
 
 const GAP = 5;
 const HALF_LETTER = chartFont.fontSize * 0.27;
@@ -17,35 +16,39 @@ const keptInside = (x: number, label: string, width: number): number => {
   return Math.min(width - half, Math.max(half, x));
 };
 
-const RideAxes = ({traces, scales, width}: Props): ReactElement => {
-  const {levels, times} = scales;
+const valueLabels = (ticks: Tick[], x: number): ReactElement[] =>
+  ticks.map(({at, label}) => (
+    <Text key={label} x={x} y={at + 4}>
+      {label}
+    </Text>
+  ));
+
+const RideAxes = ({scales, width}: Props): ReactElement => {
+  const {pulses, speeds, times} = scales;
   const [left, right] = scales.x.range();
-  const labels = (key: 'bpm' | 'speed', x: number): ReactElement[] =>
-    levels.map(level => (
-      <Text key={level.y} x={x} y={level.y + 4}>
-        {level[key]}
-      </Text>
-    ));
   return (
     <G {...chartFont}>
       <Path
-        d={levels.map(({y}) => `M${left},${y}H${right}`).join('')}
+        d={[...pulses, ...speeds]
+          .map(({at}) => `M${left},${at}H${right}`)
+          .join('')}
         stroke={colors.edge}
         strokeOpacity={0.25}
       />
       <Path
-        d={times.map(({x}) => `M${x},${PLOT.bottom}v${GAP}`).join('')}
+        d={times.map(({at}) => `M${at},${PLOT.bottom}v${GAP}`).join('')}
         stroke={colors.edge}
       />
       <G fill={chartColors.heart} textAnchor="end">
-        {traces.heart.length > 0 && labels('bpm', left - GAP)}
+        {valueLabels(pulses, left - GAP)}
       </G>
-      <G fill={chartColors.speed}>
-        {traces.speed.length > 0 && labels('speed', right + GAP)}
-      </G>
+      <G fill={chartColors.speed}>{valueLabels(speeds, right + GAP)}</G>
       <G fill={colors.muted} textAnchor="middle">
-        {times.map(({x, label}) => (
-          <Text key={x} x={keptInside(x, label, width)} y={PLOT.bottom + 18}>
+        {times.map(({at, label}) => (
+          <Text
+            key={label}
+            x={keptInside(at, label, width)}
+            y={PLOT.bottom + 18}>
             {label}
           </Text>
         ))}

@@ -58,7 +58,7 @@ const RideDrawing = (props: Props): ReactElement => {
           fill={chartColors.recovery}
         />
       )}
-      <RideAxes {...props} />
+      <RideAxes scales={props.scales} width={props.width} />
       {speed.length > 0 && (
         <>
           <Path
@@ -81,7 +81,7 @@ const RideDrawing = (props: Props): ReactElement => {
           testID="heart-line"
           d={linePath(heart, x, heartY)}
           stroke={chartColors.heart}
-          strokeWidth={2}
+          strokeWidth={1.7}
         />
       )}
     </Svg>

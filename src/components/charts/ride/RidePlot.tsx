@@ -1,20 +1,20 @@
 import {useMemo} from 'react';
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 import {chartSummary} from '../../../training/analysis/chartSummary';
-import type {Moment} from '../../../training/analysis/moment';
 import type {Traces} from '../../../training/analysis/traces';
 import type {Units} from '../../../training/records/profile';
 import type {Span} from '../../../training/ride/ridingTime';
-import CursorMark from './CursorMark';
 import RideDrawing from './RideDrawing';
 import {rideScales} from './rideScales';
+import type {RideScales} from './rideScales';
 import ScrubArea from './ScrubArea';
 import SpanMark from './SpanMark';
 
 export type PlotProps = {
   units: Units;
-  cursor?: Moment | null;
+  /** Views over the drawing, such as a cursor. */
+  renderOverlay?: (scales: RideScales) => ReactNode;
   /** Framed, with the rest veiled. */
   marked?: Span | null;
   onTouch?: (t: number) => void;
@@ -28,7 +28,7 @@ const RidePlot = ({
   traces,
   units,
   width,
-  cursor,
+  renderOverlay,
   marked,
   onTouch,
   onDrag,
@@ -43,7 +43,7 @@ const RidePlot = ({
     <View accessible role="img" aria-label={summary}>
       <RideDrawing traces={traces} scales={scales} width={width} />
       {marked && <SpanMark span={marked} x={scales.x} />}
-      {cursor && <CursorMark moment={cursor} scales={scales} />}
+      {renderOverlay?.(scales)}
       <ScrubArea
         onTouch={x => onTouch?.(secondAt(x))}
         onDrag={(fromX, toX) => onDrag?.(secondAt(fromX), secondAt(toX))}

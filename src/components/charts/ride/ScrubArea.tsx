@@ -43,6 +43,7 @@ const ScrubArea = ({onTouch, onDrag}: Props): ReactElement => {
       onMoveShouldSetResponderCapture={movesSideways}
       onResponderGrant={beginDrag}
       onResponderMove={drag}
+      onResponderRelease={drag}
       onResponderTerminationRequest={() => false}>
       <View
         style={StyleSheet.absoluteFill}

@@ -42,14 +42,16 @@ const SplitRow = ({
       style={styles.row}>
       <View style={[styles.bar, {width: `${percent}%`}]} />
       <View style={styles.words}>
-        <AppText variant="label">{name}</AppText>
+        <View style={styles.head}>
+          <AppText variant="label">{name}</AppText>
+          <AppText variant="strong" color={colors.navy}>
+            {time}
+          </AppText>
+        </View>
         <AppText variant="caption" color={colors.text}>
           {figures.join(' · ')}
         </AppText>
       </View>
-      <AppText variant="strong" color={colors.navy}>
-        {time}
-      </AppText>
       <Icon name="chevron-right" color={colors.edge} />
     </Touchable>
   );
@@ -71,7 +73,13 @@ const styles = StyleSheet.create({
     opacity: 0.5,
     backgroundColor: chartColors.speedArea,
   },
-  words: {flex: 1, paddingHorizontal: 10, paddingVertical: space.xs},
+  words: {flex: 1, paddingLeft: 10, paddingVertical: space.xs},
+  head: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
 });
 
 export default SplitRow;

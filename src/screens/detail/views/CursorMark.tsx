@@ -1,11 +1,12 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {PLOT} from '../../../components/charts/ride/rideScales';
+import type {RideScales} from '../../../components/charts/ride/rideScales';
+import {useObserved} from '../../../contexts/useObserved';
 import {chartColors, colors, disc} from '../../../theme';
-import type {Moment} from '../../../training/analysis/moment';
-import {PLOT} from './rideScales';
-import type {RideScales} from './rideScales';
+import type {Cursor} from './Cursor';
 
-type Props = {moment: Moment; scales: RideScales};
+type Props = {cursor: Cursor; scales: RideScales};
 
 const DOT = 12;
 
@@ -15,15 +16,22 @@ const dotAt = (translateY: number, backgroundColor: string): ReactElement => (
 
 /** Plain views over the drawing, moved by transforms, so that no SVG is drawn again. */
 const CursorMark = ({
-  moment: {t, bpm, speedKmh},
+  cursor,
   scales: {x, heartY, speedY},
-}: Props): ReactElement => (
-  <View style={[styles.cursor, {transform: [{translateX: x(t)}]}]}>
-    <View style={styles.line} />
-    {speedKmh !== null && dotAt(speedY(speedKmh), chartColors.speed)}
-    {bpm !== null && dotAt(heartY(bpm), chartColors.heart)}
-  </View>
-);
+}: Props): ReactNode => {
+  const moment = useObserved(cursor);
+  if (!moment) {
+    return null;
+  }
+  const {t, bpm, speedKmh} = moment;
+  return (
+    <View style={[styles.cursor, {transform: [{translateX: x(t)}]}]}>
+      <View style={styles.line} />
+      {speedKmh !== null && dotAt(speedY(speedKmh), chartColors.speed)}
+      {bpm !== null && dotAt(heartY(bpm), chartColors.heart)}
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
   cursor: {

@@ -1,41 +1,43 @@
 import {useMemo} from 'react';
-import type {ReactNode} from 'react';
+import type {ComponentProps, ReactElement, ReactNode} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import ColorKey from '../../../components/charts/ColorKey';
 import TrackMap from '../../../components/map/TrackMap';
+import {useObserved} from '../../../contexts/useObserved';
 import {paceColors, space} from '../../../theme';
 import {PACES} from '../../../training/analysis/paces';
 import type {PaceRun} from '../../../training/analysis/paces';
+import type {Stretch} from '../../../training/analysis/stretch';
 import {isPlaced} from '../../../training/map/trail';
 import {capitalised} from '../../../training/readouts';
 import type {Units} from '../../../training/records/profile';
 import type {Samples} from '../../../training/samples';
-import type {Stretch} from '../../../training/analysis/stretch';
+import type {Cursor} from './Cursor';
 
 type Props = {
   samples: Samples;
   runs: PaceRun[];
   stretch: Stretch | null;
-  cursorT: number | null;
+  cursor: Cursor;
   units: Units;
 };
 
-/** Leaves room for the chart under it, so that the marker shows while the cursor moves. */
-const SHARE_OF_WINDOW = 0.3;
-const MIN_HEIGHT = 180;
+type MarkedProps = ComponentProps<typeof TrackMap> & {
+  cursor: Cursor;
+  startT: number;
+};
+
+const MarkedMap = ({cursor, startT, ...map}: MarkedProps): ReactElement => {
+  const moment = useObserved(cursor);
+  return <TrackMap {...map} cursorT={moment && moment.t - startT} />;
+};
+
+/** On a lower window the map shrinks, so that its marker and the chart show together. */
+const TALL_WINDOW = 720;
 
 /** The track in the colours of its paces: of the stretch if that has one, or else of the ride. */
-const PaceMap = ({
-  samples,
-  runs,
-  stretch,
-  cursorT,
-  units,
-}: Props): ReactNode => {
-  const height = Math.max(
-    MIN_HEIGHT,
-    Math.round(useWindowDimensions().height * SHARE_OF_WINDOW),
-  );
+const PaceMap = ({samples, runs, stretch, cursor, units}: Props): ReactNode => {
+  const low = useWindowDimensions().height < TALL_WINDOW;
   const drawn = useMemo(() => {
     const part = [stretch, {samples, startT: 0}].find(each =>
       each?.samples.track.some(isPlaced),
@@ -57,13 +59,14 @@ const PaceMap = ({
   return (
     drawn && (
       <View style={styles.map}>
-        <TrackMap
+        <MarkedMap
           track={drawn.samples.track}
           pauses={drawn.samples.pauses}
           runs={drawn.colors}
-          cursorT={cursorT === null ? null : cursorT - drawn.startT}
+          cursor={cursor}
+          startT={drawn.startT}
           units={units}
-          style={{height}}
+          style={low && styles.low}
         />
         <ColorKey entries={drawn.paces} />
       </View>
@@ -71,6 +74,6 @@ const PaceMap = ({
   );
 };
 
-const styles = StyleSheet.create({map: {gap: space.s}});
+const styles = StyleSheet.create({map: {gap: space.s}, low: {height: 180}});
 
 export default PaceMap;

@@ -1,9 +1,11 @@
-import {useCallback, useMemo, useState} from 'react';
+import {useEffect, useState} from 'react';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import Card from '../../../components/Card';
 import RideChart from '../../../components/charts/RideChart';
+import {observed} from '../../../tasks/Observed';
 import {momentAt} from '../../../training/analysis/moment';
+import type {Moment} from '../../../training/analysis/moment';
 import type {PaceRun} from '../../../training/analysis/paces';
 import {wholeSpanOf} from '../../../training/analysis/spans';
 import {secondIn, spanBetween} from '../../../training/analysis/stretch';
@@ -12,6 +14,7 @@ import type {Discipline} from '../../../training/disciplines';
 import type {Units} from '../../../training/records/profile';
 import type {Span} from '../../../training/ride/ridingTime';
 import type {Samples} from '../../../training/samples';
+import CursorMark from './CursorMark';
 import CursorReadout from './CursorReadout';
 import PaceMap from './PaceMap';
 import StretchPanel from './StretchPanel';
@@ -26,36 +29,30 @@ type Props = {
   onZoom: (span: Span | null) => void;
 };
 
-/** The map and the chart, which share a cursor. Its state stays here so that moving it renders little. */
+/** The map and the chart, which share a cursor and a stretch. */
 const RideViews = (props: Props): ReactElement => {
   const {samples, stretch, discipline, units, onZoom} = props;
-  const [cursorT, setCursorT] = useState<number | null>(null);
+  const [cursor] = useState(() => observed<Moment | null>(null));
   const [marked, setMarked] = useState<Span | null>(null);
-  const [markedIn, setMarkedIn] = useState(stretch);
-  if (markedIn !== stretch) {
-    setMarkedIn(stretch);
-    setMarked(null);
-    setCursorT(null);
-  }
+  const view = stretch?.span ?? wholeSpanOf(samples);
 
-  const moment = cursorT === null ? null : momentAt(samples, cursorT);
-  const view = useMemo(
-    () => stretch?.span ?? wholeSpanOf(samples),
-    [samples, stretch],
-  );
-  const beginMarking = useCallback((): void => {
-    setCursorT(null);
+  useEffect(() => {
+    cursor.set(null);
+    setMarked(null);
+  }, [cursor, stretch]);
+
+  const point = (t: number): void => cursor.set(momentAt(samples, t));
+  const beginMarking = (): void => {
+    cursor.set(null);
     setMarked(spanBetween(secondIn(view, 0.25), secondIn(view, 0.75), view));
-  }, [view]);
-  const showWhole = useCallback(() => onZoom(null), [onZoom]);
+  };
 
   return (
     <>
-      <PaceMap {...props} cursorT={cursorT} />
+      <PaceMap {...props} cursor={cursor} />
       <Card tinted style={styles.card}>
         <CursorReadout
-          moment={moment}
-          units={units}
+          {...{cursor, samples, units}}
           hint={
             marked
               ? 'Drag across the chart to select'
@@ -66,11 +63,13 @@ const RideViews = (props: Props): ReactElement => {
           samples={samples}
           units={units}
           zoom={stretch?.span}
-          cursor={moment}
+          renderOverlay={scales => (
+            <CursorMark cursor={cursor} scales={scales} />
+          )}
           marked={marked}
-          onTouch={marked ? undefined : setCursorT}
+          onTouch={marked ? undefined : point}
           onDrag={(fromT, toT) =>
-            marked ? setMarked(spanBetween(fromT, toT, view)) : setCursorT(toT)
+            marked ? setMarked(spanBetween(fromT, toT, view)) : point(toT)
           }
         />
         {marked ? (
@@ -85,7 +84,7 @@ const RideViews = (props: Props): ReactElement => {
           <StretchPanel
             {...{stretch, discipline, units}}
             onSelect={beginMarking}
-            onClear={showWhole}
+            onClear={() => onZoom(null)}
           />
         )}
       </Card>

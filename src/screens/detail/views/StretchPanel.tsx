@@ -1,4 +1,4 @@
-import {memo} from 'react';
+import {useMemo} from 'react';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../../components/AppText';
@@ -20,7 +20,7 @@ const StretchFigures = ({
   discipline,
   units,
 }: FiguresProps): ReactElement => {
-  const figures = figuresOf(samples);
+  const figures = useMemo(() => figuresOf(samples), [samples]);
   return (
     <View role="region" aria-label="Selected stretch" style={styles.figures}>
       <AppText variant="label" role="heading" aria-live="polite" centred>
@@ -72,10 +72,10 @@ const StretchPanel = ({
 const styles = StyleSheet.create({
   figures: {
     gap: space.s,
-    padding: space.s,
+    padding: space.m,
     borderRadius: radius.segment,
     backgroundColor: colors.white,
   },
 });
 
-export default memo(StretchPanel);
+export default StretchPanel;

@@ -19,7 +19,7 @@ type Props = {
 };
 
 /** Steps of a second would take a screen reader hours to cross. */
-const SLIDER_STEPS = 100;
+const SLIDER_STEPS = 40;
 
 const StretchPicker = ({
   view,
