@@ -1,0 +1,155 @@
+import {steadyRoute} from '../../dev/routes/routes';
+import {shiftDay} from '../../src/training/days';
+import {samplesOf} from '../../src/training/ride/samplesOf';
+import {admin, newRider} from './support/riders';
+import {expect, test} from './support/test';
+import {logSession, notSynced, openSyncPage, shown} from './support/syncing';
+
+const sessionsOnServer = async ({id}) =>
+  (
+    await admin.firestore.collection('sessions').where('ownerId', '==', id).get()
+  ).docs.map(session => session.data());
+
+test('acceptance 8: a session saved offline shows "Not synced" until soon after reconnecting', async ({phone, page, context}) => {
+  const rider = await newRider();
+  await phone.openHorse(rider);
+  await context.setOffline(true);
+  await logSession(phone);
+  await expect(notSynced(page)).toBeVisible();
+  expect(await sessionsOnServer(rider)).toEqual([]);
+
+  await context.setOffline(false);
+  await expect(notSynced(page)).toBeHidden({timeout: 30_000});
+  expect(await sessionsOnServer(rider)).toHaveLength(1);
+});
+
+test('acceptance 8: the tag clears as soon after an outage in which the back-off reached 60 s', async ({phone, page, context}) => {
+  const rider = await newRider();
+  await page.clock.install();
+  await phone.restart();
+  await phone.openHorse(rider);
+  await context.setOffline(true);
+  await logSession(phone);
+  await page.evaluate(() => {
+    const {fetch} = window;
+    window.attempts = 0;
+    window.fetch = (url, options) =>
+      fetch(url, options).finally(() => {
+        window.attempts += Number(String(url).includes(':batchGet'));
+      });
+  });
+  const attempts = () => page.evaluate(() => window.attempts);
+  for (let retry = 0; retry < 6; retry += 1) {
+    const before = await attempts();
+    await expect(async () => {
+      await page.clock.fastForward(60_000);
+      await expect.poll(attempts, {timeout: 2000}).toBeGreaterThan(before);
+    }).toPass();
+  }
+  await expect(notSynced(page)).toBeVisible();
+
+  await context.setOffline(false);
+  await expect(notSynced(page)).toBeHidden({timeout: 30_000});
+  expect(await sessionsOnServer(rider)).toHaveLength(1);
+});
+
+test('the app opens with its log on a stalled network, and with none', async ({phone, page}) => {
+  await phone.openHorse(await newRider({horses: [{sessions: [{}]}]}));
+  const opensWithLog = async () => {
+    await phone.restart();
+    await page.getByRole('tab', {name: 'Log'}).click({timeout: 10_000});
+    await expect(page.getByRole('button', {name: /Dressage.*45 min/})).toBeVisible();
+  };
+  await openSyncPage(phone, 'All synced');
+  await phone.expectAccessible();
+  await phone.screenshot('synced');
+
+  await page.route(/googleapis|firestore|\/v1\/projects/, () => undefined);
+  await opensWithLog();
+  await phone.set({airplaneMode: true});
+  await opensWithLog();
+  await openSyncPage(phone, 'Not connected');
+  await phone.screenshot('offline');
+});
+
+test('a second phone shows its progress, downloads samples on opening, and follows the first live', async ({phone, page, secondPhone}) => {
+  const older = Array.from({length: 250}, (_, i) => ({day: shiftDay('2020-01-01', i)}));
+  const {samples} = samplesOf(steadyRoute());
+  const rider = await newRider({horses: [{sessions: [...older, {discipline: 'endurance', samples}]}]});
+  let release;
+  const released = new Promise(resolve => {
+    release = resolve;
+  });
+  await page.route(/:runQuery/, async route => {
+    const {orderBy, startAt} = route.request().postDataJSON().structuredQuery;
+    if (startAt && orderBy[0].field.fieldPath === 'startAt') {
+      await released;
+    }
+    await route.continue();
+  });
+  await phone.openHorse(rider);
+  await expect(shown(page, 'Downloading sessions: 200 of 251')).toBeVisible();
+  await phone.expectAccessible();
+  await phone.screenshot('downloading');
+  release();
+  await expect(shown(page, /Downloading sessions/)).toBeHidden();
+
+  await secondPhone.openHorse(rider);
+  await logSession(secondPhone);
+  await page.getByRole('tab', {name: 'Log'}).click();
+  await expect(page.getByRole('button', {name: /Today|Yesterday/})).toBeVisible();
+
+  const chart = page.getByRole('img', {name: /^Chart of/});
+  await phone.set({airplaneMode: true});
+  await page.getByRole('button', {name: /Endurance.*14 Sep/}).click();
+  await expect(shown(page, /No connection/)).toBeVisible();
+  await phone.set({airplaneMode: false});
+  await expect(chart).toBeVisible();
+});
+
+test('a session whose horse was deleted on another phone can be moved to another horse', async ({phone, page}) => {
+  const name = 'Midnight Serenade of the Western Downs';
+  const rider = await newRider({premium: true, horses: [{}, {name}]});
+  const [gone, kept] = rider.logs.map(({horse}) => horse.id);
+  await phone.openHorse(rider);
+  await phone.set({airplaneMode: true});
+  await logSession(phone);
+  await phone.tap('Back');
+  await admin.firestore.doc(`users/${rider.id}`).update({horseIds: [kept]});
+  await admin.firestore.doc(`horses/${gone}`).set({ownerId: rider.id, deleted: true, syncedAt: new Date()});
+
+  await phone.set({airplaneMode: false});
+  await expect(shown(page, /A horse is not on the server/)).toBeVisible();
+  await expect(page.getByRole('heading', {name: 'Horses'})).toBeVisible();
+  await phone.restart();
+  await openSyncPage(phone, '1 change refused');
+  await expect(page.getByRole('heading', {name: 'A deleted horse'})).toBeVisible();
+  await phone.expectAccessible();
+  await phone.screenshot('refused');
+  await phone.tap('Move to another horse');
+  await phone.expectAccessible();
+  await phone.screenshot('move');
+  await page.getByRole('dialog').getByRole('button', {name}).click();
+  await expect(page.getByRole('heading', {name: 'All synced'})).toBeVisible();
+  expect(await sessionsOnServer(rider)).toMatchObject([{horseId: kept}]);
+});
+
+test('a session refused after a lapse stays marked, and can be discarded', async ({phone, page}) => {
+  const rider = await newRider({premium: true, horses: [{}, {name: 'Comet'}]});
+  await phone.openHorse(rider, 'Comet');
+  await phone.set({airplaneMode: true});
+  await logSession(phone);
+  await admin.firestore.doc(`users/${rider.id}`).update({premiumUntil: new Date()});
+  await phone.set({airplaneMode: false});
+  await expect(shown(page, /some changes stay on this phone/)).toBeVisible();
+  await expect(notSynced(page)).toBeVisible();
+
+  await phone.restart();
+  await openSyncPage(phone, '1 change refused');
+  await phone.screenshot('lapsed');
+  await phone.tap('Discard');
+  await phone.screenshot('discard');
+  await page.getByRole('dialog').getByRole('button', {name: 'Discard'}).click();
+  await expect(page.getByRole('heading', {name: 'All synced'})).toBeVisible();
+  expect(await sessionsOnServer(rider)).toEqual([]);
+});
