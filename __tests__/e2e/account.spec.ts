@@ -3,7 +3,8 @@ import {admin, newRider} from './support/riders';
 import {logSession, notSynced, openSyncPage, shown} from './support/syncing';
 import {expect, test} from './support/test';
 
-const inDialog = (page, name) => page.getByRole('dialog').getByRole('button', {name, exact: true}).click();
+const inDialog = (page, name) =>
+  page.getByRole('dialog').getByRole('button', {name, exact: true}).click();
 
 const password = page => page.getByLabel('Password', {exact: true});
 
@@ -24,7 +25,10 @@ const phoneHolds = async (page, text) => {
   }, text);
 };
 
-test('sign-out says what is unsynced and keeps it, out of sight of the next account', async ({phone, page}) => {
+test('sign-out says what is unsynced and keeps it, out of sight of the next account', async ({
+  phone,
+  page,
+}) => {
   const rider = await newRider();
   await phone.openHorse(rider);
   await phone.set({airplaneMode: true});
@@ -32,7 +36,9 @@ test('sign-out says what is unsynced and keeps it, out of sight of the next acco
   await phone.tap('Back');
   await phone.tap('Settings');
   await phone.tap('Sign out');
-  await expect(shown(page, /^1 change has not reached the server/)).toBeVisible();
+  await expect(
+    shown(page, /^1 change has not reached the server/),
+  ).toBeVisible();
   await phone.expectAccessible();
   await phone.screenshot('sign-out');
   await inDialog(page, 'Sign out');
@@ -47,14 +53,19 @@ test('sign-out says what is unsynced and keeps it, out of sight of the next acco
   await expect(shown(page, 'Everything is synced.')).toBeVisible();
   await inDialog(page, 'Sign out');
 
-  const sessions = admin.firestore.collection('sessions').where('ownerId', '==', rider.id);
+  const sessions = admin.firestore
+    .collection('sessions')
+    .where('ownerId', '==', rider.id);
   expect((await sessions.get()).size).toBe(0);
   await phone.signIn(rider);
   await openSyncPage(phone, 'All synced');
   expect((await sessions.get()).size).toBe(1);
 });
 
-test('a ride under way blocks sign-out and account deletion', async ({phone, page}) => {
+test('a ride under way blocks sign-out and account deletion', async ({
+  phone,
+  page,
+}) => {
   await phone.openHorse(await newRider());
   await phone.tap('Start ride');
   await phone.tap('Start');
@@ -65,13 +76,22 @@ test('a ride under way blocks sign-out and account deletion', async ({phone, pag
   await expect(refusal).toBeVisible();
   await expect(page.getByRole('dialog')).toBeHidden();
   await phone.tap('Delete account');
-  await expect(page.getByRole('heading', {name: 'Delete account'})).toBeVisible();
+  await expect(
+    page.getByRole('heading', {name: 'Delete account'}),
+  ).toBeVisible();
   await expect(password(page)).toBeHidden();
 });
 
-test('deleting the account asks for the password, and leaves nothing on the server or either phone', async ({phone, page, secondPhone}) => {
+test('deleting the account asks for the password, and leaves nothing on the server or either phone', async ({
+  phone,
+  page,
+  secondPhone,
+}) => {
   const notes = 'Behind the mill';
-  const rider = await newRider({premium: true, horses: [{sessions: [{notes}]}]});
+  const rider = await newRider({
+    premium: true,
+    horses: [{sessions: [{notes}]}],
+  });
   await phone.openHorse(rider);
   await openSyncPage(phone, 'All synced');
   expect(await phoneHolds(page, notes)).toBe(true);
@@ -106,7 +126,10 @@ test('deleting the account asks for the password, and leaves nothing on the serv
   expect(await phoneHolds(secondPhone.page, notes)).toBe(false);
 });
 
-test('when the server ends the sign-in, the log stays open and syncs after the new password', async ({phone, page}) => {
+test('when the server ends the sign-in, the log stays open and syncs after the new password', async ({
+  phone,
+  page,
+}) => {
   const rider = await newRider();
   await phone.openHorse(rider);
   await admin.auth.updateUser(rider.id, {disabled: true});

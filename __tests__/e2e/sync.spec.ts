@@ -7,10 +7,17 @@ import {logSession, notSynced, openSyncPage, shown} from './support/syncing';
 
 const sessionsOnServer = async ({id}) =>
   (
-    await admin.firestore.collection('sessions').where('ownerId', '==', id).get()
+    await admin.firestore
+      .collection('sessions')
+      .where('ownerId', '==', id)
+      .get()
   ).docs.map(session => session.data());
 
-test('acceptance 8: a session saved offline shows "Not synced" until soon after reconnecting', async ({phone, page, context}) => {
+test('acceptance 8: a session saved offline shows "Not synced" until soon after reconnecting', async ({
+  phone,
+  page,
+  context,
+}) => {
   const rider = await newRider();
   await phone.openHorse(rider);
   await context.setOffline(true);
@@ -23,7 +30,11 @@ test('acceptance 8: a session saved offline shows "Not synced" until soon after 
   expect(await sessionsOnServer(rider)).toHaveLength(1);
 });
 
-test('acceptance 8: the tag clears as soon after an outage in which the back-off reached 60 s', async ({phone, page, context}) => {
+test('acceptance 8: the tag clears as soon after an outage in which the back-off reached 60 s', async ({
+  phone,
+  page,
+  context,
+}) => {
   const rider = await newRider();
   await page.clock.install();
   await phone.restart();
@@ -53,12 +64,17 @@ test('acceptance 8: the tag clears as soon after an outage in which the back-off
   expect(await sessionsOnServer(rider)).toHaveLength(1);
 });
 
-test('the app opens with its log on a stalled network, and with none', async ({phone, page}) => {
+test('the app opens with its log on a stalled network, and with none', async ({
+  phone,
+  page,
+}) => {
   await phone.openHorse(await newRider({horses: [{sessions: [{}]}]}));
   const opensWithLog = async () => {
     await phone.restart();
     await page.getByRole('tab', {name: 'Log'}).click({timeout: 10_000});
-    await expect(page.getByRole('button', {name: /Dressage.*45 min/})).toBeVisible();
+    await expect(
+      page.getByRole('button', {name: /Dressage.*45 min/}),
+    ).toBeVisible();
   };
   await openSyncPage(phone, 'All synced');
   await phone.expectAccessible();
@@ -72,10 +88,18 @@ test('the app opens with its log on a stalled network, and with none', async ({p
   await phone.screenshot('offline');
 });
 
-test('a second phone shows its progress, downloads samples on opening, and follows the first live', async ({phone, page, secondPhone}) => {
-  const older = Array.from({length: 250}, (_, i) => ({day: shiftDay('2020-01-01', i)}));
+test('a second phone shows its progress, downloads samples on opening, and follows the first live', async ({
+  phone,
+  page,
+  secondPhone,
+}) => {
+  const older = Array.from({length: 250}, (_, i) => ({
+    day: shiftDay('2020-01-01', i),
+  }));
   const {samples} = samplesOf(steadyRoute());
-  const rider = await newRider({horses: [{sessions: [...older, {discipline: 'endurance', samples}]}]});
+  const rider = await newRider({
+    horses: [{sessions: [...older, {discipline: 'endurance', samples}]}],
+  });
   let release;
   const released = new Promise(resolve => {
     release = resolve;
@@ -97,7 +121,9 @@ test('a second phone shows its progress, downloads samples on opening, and follo
   await secondPhone.openHorse(rider);
   await logSession(secondPhone);
   await page.getByRole('tab', {name: 'Log'}).click();
-  await expect(page.getByRole('button', {name: /Today|Yesterday/})).toBeVisible();
+  await expect(
+    page.getByRole('button', {name: /Today|Yesterday/}),
+  ).toBeVisible();
 
   const chart = page.getByRole('img', {name: /^Chart of/});
   await phone.set({airplaneMode: true});
@@ -107,7 +133,10 @@ test('a second phone shows its progress, downloads samples on opening, and follo
   await expect(chart).toBeVisible();
 });
 
-test('a session whose horse was deleted on another phone can be moved to another horse', async ({phone, page}) => {
+test('a session whose horse was deleted on another phone can be moved to another horse', async ({
+  phone,
+  page,
+}) => {
   const name = 'Midnight Serenade of the Western Downs';
   const rider = await newRider({premium: true, horses: [{}, {name}]});
   const [gone, kept] = rider.logs.map(({horse}) => horse.id);
@@ -116,14 +145,18 @@ test('a session whose horse was deleted on another phone can be moved to another
   await logSession(phone);
   await phone.tap('Back');
   await admin.firestore.doc(`users/${rider.id}`).update({horseIds: [kept]});
-  await admin.firestore.doc(`horses/${gone}`).set({ownerId: rider.id, deleted: true, syncedAt: new Date()});
+  await admin.firestore
+    .doc(`horses/${gone}`)
+    .set({ownerId: rider.id, deleted: true, syncedAt: new Date()});
 
   await phone.set({airplaneMode: false});
   await expect(shown(page, /A horse is not on the server/)).toBeVisible();
   await expect(page.getByRole('heading', {name: 'Horses'})).toBeVisible();
   await phone.restart();
   await openSyncPage(phone, '1 change refused');
-  await expect(page.getByRole('heading', {name: 'A deleted horse'})).toBeVisible();
+  await expect(
+    page.getByRole('heading', {name: 'A deleted horse'}),
+  ).toBeVisible();
   await phone.expectAccessible();
   await phone.screenshot('refused');
   await phone.tap('Move to another horse');
@@ -134,12 +167,17 @@ test('a session whose horse was deleted on another phone can be moved to another
   expect(await sessionsOnServer(rider)).toMatchObject([{horseId: kept}]);
 });
 
-test('a session refused after a lapse stays marked, and can be discarded', async ({phone, page}) => {
+test('a session refused after a lapse stays marked, and can be discarded', async ({
+  phone,
+  page,
+}) => {
   const rider = await newRider({premium: true, horses: [{}, {name: 'Comet'}]});
   await phone.openHorse(rider, 'Comet');
   await phone.set({airplaneMode: true});
   await logSession(phone);
-  await admin.firestore.doc(`users/${rider.id}`).update({premiumUntil: new Date()});
+  await admin.firestore
+    .doc(`users/${rider.id}`)
+    .update({premiumUntil: new Date()});
   await phone.set({airplaneMode: false});
   await expect(shown(page, /some changes stay on this phone/)).toBeVisible();
   await expect(notSynced(page)).toBeVisible();

@@ -18,6 +18,12 @@ export const samplesOf = finishT =>
 
 export const noSignal = () => Promise.reject(new PlainError('No signal.'));
 
+/** A network on which uploads arrive, and their replies do not. */
+export const losingReply = (name, request, [uploads]) =>
+  name === 'commit' && uploads.length > 0
+    ? request().then(noSignal)
+    : request();
+
 /** The sync engine on real SQLite and the emulators, with a network and a clock to tamper with. */
 export class SyncedPhone {
   /** Each request passes through here. */
@@ -95,6 +101,13 @@ export class SyncedPhone {
   all(type) {
     const table = RECORD_TABLES[type];
     return this.read(db => db.select().from(table).orderBy(table.id));
+  }
+
+  /** Resolves once the query's result passes the check. */
+  until(query, check) {
+    return new Promise((resolve, reject) =>
+      this.store.watch(query, result => check(result) && resolve(), reject),
+    );
   }
 
   waiting() {

@@ -56,13 +56,14 @@ export const createSync = (
   let running: Promise<void> | null = null;
   let asked = false;
   let thorough = false;
+  let stopped = false;
 
-  const nextLap = (): Promise<boolean> => {
+  const nextLap = async (): Promise<boolean> => {
     if (thorough) {
       puller.doubt();
     }
     asked = thorough = false;
-    return lap();
+    return !stopped && lap();
   };
 
   const runLaps = async (): Promise<void> => {
@@ -111,6 +112,7 @@ export const createSync = (
       keeper = keepInSync(link, phone, puller, {run, syncNow});
     },
     stop: () => {
+      stopped = true;
       keeper?.stop();
       keeper = undefined;
       link.server.close();
