@@ -97,7 +97,7 @@ test('a ride shows its figures, paces, splits, recovery and zones', async ({
   for (const words of [
     'Heart rate for 90% of the ride',
     'estimated from speed',
-    'down to the target of 64 bpm after 3:20',
+    'down to the target of 64 bpm after 3 min 20 s',
     'Score from heart rate',
   ]) {
     await expect(page.getByText(words)).toBeVisible();

@@ -22,6 +22,20 @@ describe('a trend', () => {
     expect(trendOf(weekly(values))).toMatchObject({way, early, late});
   });
 
+  test('shows through hard and easy rides that differ by more than it', () => {
+    const rides = Array.from({length: 42}, (_, index) => ({
+      day: shiftDay('2026-06-01', index),
+      value: 60 - Math.floor(index / 7) + (index % 2) * 6,
+    }));
+    const trend = trendOf(rides);
+    expect(trend).toMatchObject({way: 'down', weekly: true});
+    expect(trend.points).toHaveLength(6);
+    expect(trend.points[1]).toEqual({
+      day: '2026-06-08',
+      value: expect.closeTo(62.43),
+    });
+  });
+
   test('draws two rides of one day as their mean', () => {
     const rides = [{day: '2026-06-01', value: 18}, ...weekly([20, 22])];
     expect(trendOf(rides).points).toEqual([

@@ -3,7 +3,7 @@ import {BarChart} from 'react-native-chart-kit/v2';
 import type {BarChartRenderBarProps} from 'react-native-chart-kit/v2';
 import {Rect} from 'react-native-svg';
 import ChartBox from './ChartBox';
-import {chartTheme} from './chartTheme';
+import {chartFont, chartTheme} from './chartTheme';
 
 /** No two bars of a chart share a label. */
 export type Bar = {label: string; value: number; color?: string};
@@ -61,7 +61,9 @@ const BarsChart = ({
           onSelect: ({dataIndex}) => choice?.onChange(dataIndex),
         }}
         selectedBar={choice && {dataIndex: choice.index, seriesKey: 'value'}}
-        tooltip={!choice}
+        tooltip={
+          !choice && {fontFamily: chartFont.fontFamily, placement: 'top'}
+        }
         accessibilityLabel={summary}
       />
     )}

@@ -37,7 +37,13 @@ const ShareBars = ({parts}: {parts: Part[]}): ReactElement => {
             </AppText>
             <AppText variant="label">{figure}</AppText>
           </View>
-          <Meter label={label} share={whole && amount / whole} color={color} />
+          <View aria-hidden>
+            <Meter
+              label={label}
+              share={whole && amount / whole}
+              color={color}
+            />
+          </View>
         </View>
       ))}
     </View>

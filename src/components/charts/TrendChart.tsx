@@ -1,6 +1,7 @@
 import {format} from 'date-fns';
 import type {ReactElement} from 'react';
 import {LineChart} from 'react-native-chart-kit/v2';
+import {extent} from 'simple-statistics';
 import {dateOf} from '../../training/days';
 import type {Day} from '../../training/days';
 import ChartBox from './ChartBox';
@@ -17,6 +18,15 @@ type Props = {
 };
 
 const HEIGHT = 180;
+/** The axis reaches this share beyond the values, so that a tiny change looks tiny. */
+const MARGIN = 0.04;
+
+const axisFor = (
+  points: Props['points'],
+): {min: number; max: number; nice: true} => {
+  const [low, high] = extent(points.map(({value}) => value));
+  return {min: low * (1 - MARGIN), max: high * (1 + MARGIN), nice: true};
+};
 
 const TrendChart = ({
   points,
@@ -33,7 +43,8 @@ const TrendChart = ({
         width={width}
         height={HEIGHT}
         theme={chartTheme}
-        yDomain={{includeZero: false, nice: true}}
+        yDomain={axisFor(points)}
+        dots={{radius: 2.5, fill: 'series'}}
         showHorizontalGridLines
         labelStrategy="skip"
         formatXLabel={date => format(date, 'd MMM')}

@@ -3,13 +3,9 @@ import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import {chartColors, colors, disc, space} from '../../theme';
+import {showFineDuration} from '../../training/analysis/fineReadouts';
 import {wholeSpanOf} from '../../training/analysis/spans';
-import {
-  NO_FIGURE,
-  showBriefDuration,
-  showPulse,
-  showStopwatch,
-} from '../../training/readouts';
+import {NO_FIGURE, showBriefDuration, showPulse} from '../../training/readouts';
 import type {Figures} from '../../training/records/session';
 import {secondsToTarget} from '../../training/ride/recovery';
 import type {Samples} from '../../training/samples';
@@ -25,7 +21,7 @@ const targetSentence = (samples: Samples, targetHr: number): string => {
   }
   return seconds === 0
     ? `At Finish the pulse was already down to ${target}.`
-    : `The pulse was down to ${target} after ${showStopwatch(seconds)} min.`;
+    : `The pulse was down to ${target} after ${showFineDuration(seconds)}.`;
 };
 
 const RecoveryCard = ({session, samples, targetHr}: Props): ReactNode => {

@@ -24,8 +24,8 @@ const SessionActions = ({session, horse}: Omit<Shown, 'units'>): ReactNode => {
       destructive: true,
     });
     if (agreed) {
-      await store.write(db => deleteSessions(db, [session]));
       navigation.goBack();
+      await store.write(db => deleteSessions(db, [session]));
       showNotice('Session deleted');
     }
   };

@@ -1,4 +1,9 @@
 import type {Figure} from '../../components/FigureGrid';
+import {
+  showFineDistance,
+  showMetresAMinute,
+  usesMetresAMinute,
+} from '../../training/analysis/fineReadouts';
 import type {Discipline} from '../../training/disciplines';
 import {
   showDistance,
@@ -9,17 +14,6 @@ import {
 } from '../../training/readouts';
 import type {Units} from '../../training/records/profile';
 import type {Figures} from '../../training/records/session';
-import {fromMetres} from '../../training/units';
-
-/** Courses in these disciplines are timed in metres a minute. */
-export const usesMetresAMinute = (discipline: Discipline): boolean =>
-  discipline === 'eventing' || discipline === 'jumping';
-
-export const showMetresAMinute = (kmh: number): string =>
-  `${Math.round((kmh * 1000) / 60)} m/min`;
-
-export const showFineDistance = (metres: number, units: Units): string =>
-  `${fromMetres(metres, units).toFixed(2)} ${units}`;
 
 /** A stretch can be short, so it reads to the second and the hundredth. */
 const GRAIN = {

@@ -1,10 +1,10 @@
 import {useMemo} from 'react';
 import type {ReactElement} from 'react';
+import {showFineDistance} from '../../../training/analysis/fineReadouts';
 import {distanceSplitsOf} from '../../../training/analysis/splits';
 import type {Split} from '../../../training/analysis/splits';
 import type {Span} from '../../../training/ride/ridingTime';
 import {METRES_PER} from '../../../training/units';
-import {showFineDistance} from '../listedFigures';
 import type {ShownRide} from '../Shown';
 import SplitList from './SplitList';
 

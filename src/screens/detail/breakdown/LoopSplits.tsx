@@ -3,13 +3,13 @@ import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import AppText from '../../../components/AppText';
 import {space} from '../../../theme';
+import {showFineDuration} from '../../../training/analysis/fineReadouts';
 import {loopSplitsOf} from '../../../training/analysis/splits';
 import type {Split} from '../../../training/analysis/splits';
 import {
   showBriefDuration,
   showDistance,
   showPulse,
-  showStopwatch,
 } from '../../../training/readouts';
 import {secondsToTarget} from '../../../training/ride/recovery';
 import type {Span} from '../../../training/ride/ridingTime';
@@ -28,7 +28,7 @@ const pauseLine = (
   const seconds = secondsToTarget(heart, pause, targetHr);
   return seconds === null
     ? length
-    : `${length} · down to ${showPulse(targetHr)} after ${showStopwatch(seconds)}`;
+    : `${length} · down to ${showPulse(targetHr)} after ${showFineDuration(seconds)}`;
 };
 
 const LoopSplits = ({samples, ...props}: Props): ReactElement => {

@@ -4,9 +4,12 @@ import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import Touchable from '../../../components/Touchable';
 import {chartColors, colors, radius, space} from '../../../theme';
+import {
+  showMetresAMinute,
+  usesMetresAMinute,
+} from '../../../training/analysis/fineReadouts';
 import type {Split} from '../../../training/analysis/splits';
 import {showPulse, showSpeed, showStopwatch} from '../../../training/readouts';
-import {showMetresAMinute, usesMetresAMinute} from '../listedFigures';
 import type {Shown} from '../Shown';
 
 type Props = Shown & {

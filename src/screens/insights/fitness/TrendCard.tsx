@@ -51,7 +51,10 @@ const TrendCard = ({topic, season}: Props): ReactElement => {
         showValue={value => showNumber(value, 1)}
         summary={`${sentence} The latest was ${topic.show(rides[rides.length - 1].value)}.`}
       />
-      <AppText variant="small">{topic.meaning}</AppText>
+      <AppText variant="small">
+        {trend.weekly && 'Each point is a week’s average. '}
+        {topic.meaning}
+      </AppText>
     </Card>
   );
 };

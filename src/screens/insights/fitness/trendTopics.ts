@@ -26,7 +26,7 @@ export const speedTopic = (bpm: 140 | 200, units: Units): TrendTopic => ({
   title: `Speed at ${bpm} bpm (V${bpm})`,
   subject: `V${bpm}`,
   meaning:
-    'Higher means more speed for the same pulse. Going, hills and heat move it too.',
+    'Higher means more speed for the same pulse. Ground, hills and heat move it too.',
   counted: `rides with a V${bpm}`,
   howToMeasure: `Record rides with a heart rate sensor, and hold three different speeds for over 2 minutes each, the fastest near ${bpm} bpm.`,
   unit: SPEED_UNIT[units],
