@@ -133,6 +133,9 @@ export const addRow = (
   now: number,
 ): void =>
   addFinding(findings, `Row ${row.number}: `, () => {
+    if (row === log.table.cutRow) {
+      throw new PlainError('the file is cut off in this row.');
+    }
     checkWidth(row, log);
     return readRow(row.cells, log.mapping, log.dialect, now);
   });

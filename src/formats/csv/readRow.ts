@@ -100,7 +100,7 @@ const figuresIn = (cell: ReadCell, dialect: Dialect): Figures => {
     ) ?? missing('duration');
   const distanceM = cell('distance', 'a number from 0 to 2,000 km', text =>
     between(
-      Math.round(readAmount(text, METRES, dialect.distanceUnit) * 1000) / 1000,
+      Math.round(readAmount(text, METRES, dialect.distanceUnit) * 10) / 10,
       0,
       MAX_DISTANCE_M,
     ),

@@ -12,6 +12,8 @@ export type Table = {
   headings: string[];
   rows: Row[];
   separator: string;
+  /** The last row, if the file stops in the middle of it. */
+  cutRow?: Row;
 };
 
 const MAX_ROWS = 50_000;
@@ -124,5 +126,8 @@ export const readTable = (bytes: Uint8Array, encoding?: string): Table => {
   const headings = (names ?? first.cells).map((_, index) =>
     `${names?.[index].trim() ?? ''} ${units?.[index] ?? ''}`.trim(),
   );
-  return {headings, rows, separator};
+  const isShort = ({cells}: Row): boolean => cells.length < headings.length;
+  const cut =
+    !/[\r\n]/.test(text.slice(-1)) && rows.find(isShort) === rows.at(-1);
+  return {headings, rows, separator, cutRow: cut ? rows.at(-1) : undefined};
 };

@@ -39,7 +39,7 @@ const writtenColumns = ({units, decimalMark}: LogStyle): Written[] => {
       column: 'distance',
       unit: units,
       cell: ({distanceM}) =>
-        number(distanceM && fromMetres(distanceM, units), 3),
+        number(distanceM && fromMetres(distanceM, units), 4),
     },
     {column: 'effort', cell: ({effort}) => number(effort)},
     {column: 'notes', cell: ({notes}) => guarded(notes)},

@@ -11,7 +11,11 @@ const STANDSTILL_M_PER_MS = 0.0007;
 
 const dropFalsePosition = (reading: Reading): void => {
   const {lat, lon} = reading;
-  if (lat === null || lon === null || lat * lat > 8100 || lon * lon > 32_400) {
+  if (
+    lat === null ||
+    lon === null ||
+    !(lat >= -90 && lat <= 90 && lon >= -180 && lon <= 180)
+  ) {
     reading.lat = null;
     reading.lon = null;
   }

@@ -15,6 +15,26 @@ const AFTER_FINISH_MS = 600_000;
 const timeOf = (stamp: unknown): number =>
   stamp instanceof Date ? stamp.getTime() : NaN;
 
+/** An app's own field can bear a standard field's name and hold text or a list. */
+const numberOf = (field: unknown): number | null =>
+  typeof field === 'number' ? field : null;
+
+/** The library's checksum, a byte at a step. Called on a whole file it adds a quarter to the decoding. */
+const CHECKSUM_STEPS = Uint16Array.from({length: 256}, (_, byte) =>
+  FitEncoder.calculateCRC([byte]),
+);
+
+/* eslint-disable no-bitwise */
+const checksumOf = (bytes: Uint8Array, end: number): number => {
+  const steps = CHECKSUM_STEPS;
+  let sum = 0;
+  for (let index = 0; index < end; index += 1) {
+    sum = (sum >> 8) ^ steps[(sum ^ bytes[index]) & 0xff];
+  }
+  return sum;
+};
+/* eslint-enable no-bitwise */
+
 /** The library's strict mode checks these too, but refuses the odd fields that real watches write. */
 const checkWhole = (bytes: Uint8Array): void => {
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
@@ -25,10 +45,7 @@ const checkWhole = (bytes: Uint8Array): void => {
   }
   const checksum =
     bytes.length < end + CHECKSUM_BYTES ? 0 : view.getUint16(end, true);
-  if (
-    checksum !== 0 &&
-    checksum !== FitEncoder.calculateCRC(bytes.subarray(0, end))
-  ) {
+  if (checksum !== 0 && checksum !== checksumOf(bytes, end)) {
     throw damaged('its checksum does not match');
   }
 };
@@ -68,8 +85,8 @@ const takeOf = (fit: ParsedFit): Take => {
         lat: record.position_lat ?? null,
         lon: record.position_long ?? null,
         accuracyM: record.gps_accuracy ?? null,
-        bpm: record.heart_rate || null,
-        distanceM: record.distance ?? null,
+        bpm: numberOf(record.heart_rate) || null,
+        distanceM: numberOf(record.distance),
       }))
       .filter(reading => reading.at > 0),
     breaks: [],

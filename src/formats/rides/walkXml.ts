@@ -20,12 +20,13 @@ type Walk = {
 };
 
 const ELEMENTS_PER_STEP = 500;
+const LONGEST_EPILOGUE = 4096;
 const PREFIX = '(?:[\\w.-]+:)?';
 const SKIPPED = '<!--|<!\\[CDATA\\[|<!DOCTYPE[^<>[]*\\[';
 const SKIPPED_UP_TO: Record<string, string> = {'-': '-->', '[': ']]>', D: ']'};
 const AS_XML = {noChildNodes: []};
 /** txml reads these two as HTML, and never returns from one that is left open. */
-const HTML_ONLY = /<(?:script|style)[\s/>=]/;
+const HTML_ONLY = ['<script', '<style'];
 
 export const numberIn = (text: string | undefined): number | null => {
   const value = text ? Number(text.replace(',', '.')) : NaN;
@@ -33,8 +34,10 @@ export const numberIn = (text: string | undefined): number | null => {
 };
 
 /** NaN for no time. One without a zone is UTC, as both formats define it. */
-export const timeIn = (text: string | undefined): number =>
-  text ? parseJSON(text.replace(/(\.\d{3})\d+/, '$1')).getTime() : NaN;
+export const timeIn = (text: string = ''): number =>
+  text.endsWith('Z')
+    ? Date.parse(text)
+    : parseJSON(text.replace(/(\.\d{3})\d+/, '$1')).getTime();
 
 /** How far ahead of UTC a time is written, if it tells. */
 export const offsetIn = (text: string | undefined): number | null =>
@@ -76,9 +79,12 @@ export const walkXml = async (
   {root, opening, whole, aliases}: Walk,
   progress: Progress,
 ): Promise<void> => {
-  if (!new RegExp(`</${PREFIX}${root}\\s*>|<${root}[^<>]*/>`).test(text)) {
+  const closed = new RegExp(`</${PREFIX}${root}\\s*>|<${root}[^<>]*/>`);
+  const nearEnd = Math.max(0, text.lastIndexOf('>') - LONGEST_EPILOGUE);
+  if (!closed.test(text.slice(nearEnd))) {
     throw cutOff();
   }
+  const hazards = HTML_ONLY.filter(tag => text.includes(tag));
   const unreadableAt = (index: number, cause?: unknown): Error =>
     damaged(
       `line ${text.slice(0, index).split('\n').length} cannot be read`,
@@ -105,7 +111,7 @@ export const walkXml = async (
       continue;
     }
     const xml = text.slice(index, last + 1);
-    if (xml.includes(mark, 1) || HTML_ONLY.test(xml)) {
+    if (xml.includes(mark, 1) || hazards.some(hazard => xml.includes(hazard))) {
       throw unreadableAt(index);
     }
     try {

@@ -41,12 +41,12 @@ export function* writeGpx(
   title: string,
   start: SessionStart,
   samples: Samples,
-): Generator<string> {
+): Generator<{text: string; share: number}> {
   const {track, heart, pauses} = samples;
-  yield `${OPENING}\n<trk>\n${nameElement(title)}\n<type>horseback_riding</type>\n`;
-  yield `<extensions>${ownExtension(start, samples)}</extensions>\n<trkseg>\n`;
-
-  let lines: string[] = [];
+  let lines = [
+    `${OPENING}\n<trk>\n${nameElement(title)}\n<type>horseback_riding</type>\n`,
+    `<extensions>${ownExtension(start, samples)}</extensions>\n<trkseg>\n`,
+  ];
   let beats = 0;
   let resumed = 0;
   let segment: number | null = null;
@@ -65,9 +65,9 @@ export function* writeGpx(
     const fresh = beat && point.t - beat.t <= PULSE_LASTS_SEC;
     lines.push(pointElement(start.startAt, point, fresh ? beat.bpm : null));
     if (lines.length >= LINES_PER_PIECE) {
-      yield lines.join('');
+      yield {text: lines.join(''), share: point.t / samples.finishT};
       lines = [];
     }
   }
-  yield `${lines.join('')}</trkseg>\n</trk>\n</gpx>\n`;
+  yield {text: `${lines.join('')}</trkseg>\n</trk>\n</gpx>\n`, share: 1};
 }
