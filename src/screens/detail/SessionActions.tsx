@@ -7,6 +7,7 @@ import {useConfirm} from '../../contexts/DialogContext';
 import {useStore} from '../../contexts/StoreContext';
 import type {Navigation} from '../../routes';
 import {deleteSessions} from '../../store/sessions';
+import ExportGpxButton from '../transfer/ExportGpxButton';
 import type {Shown} from './Shown';
 
 const SessionActions = ({session, horse}: Omit<Shown, 'units'>): ReactNode => {
@@ -32,16 +33,19 @@ const SessionActions = ({session, horse}: Omit<Shown, 'units'>): ReactNode => {
 
   return (
     <>
-      {recorded && writable && (
+      {recorded && horse.share === null && (
         <Columns>
-          <Button
-            label="Trim"
-            icon="content-cut"
-            look="outlined"
-            onPress={() =>
-              navigation.navigate('TrimSession', {sessionId: session.id})
-            }
-          />
+          {writable && (
+            <Button
+              label="Trim"
+              icon="content-cut"
+              look="outlined"
+              onPress={() =>
+                navigation.navigate('TrimSession', {sessionId: session.id})
+              }
+            />
+          )}
+          <ExportGpxButton horse={horse} session={session} />
         </Columns>
       )}
       {writable && (

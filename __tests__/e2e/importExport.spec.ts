@@ -1,0 +1,184 @@
+import {strFromU8, unzipSync} from 'fflate';
+import {readFile} from 'node:fs/promises';
+import {csvOf} from '../../dev/files/csvFiles';
+import {fitOf} from '../../dev/files/fitFiles';
+import {gpxOf} from '../../dev/files/xmlFiles';
+import {steadyRoute} from '../../dev/routes/routes';
+import {samplesOf} from '../../src/training/ride/samplesOf';
+import {newRider} from './support/riders';
+import {expect, test} from './support/test';
+
+const ROUTE = steadyRoute();
+
+const open = async (phone, rider, screen) => {
+  await phone.openHorse(rider);
+  await openFromHome(phone, screen);
+};
+
+const openFromHome = async (phone, screen) => {
+  await phone.tap('Settings');
+  await phone.page
+    .getByRole('button', {name: new RegExp(`^${screen}`)})
+    .click();
+};
+
+const choose = async (phone, files) => {
+  const chooser = phone.page.waitForEvent('filechooser');
+  await phone.tap('Choose files');
+  const picked = Object.entries(files).map(([name, content]) => ({
+    name,
+    mimeType: 'application/octet-stream',
+    buffer: Buffer.from(content),
+  }));
+  await (await chooser).setFiles(picked);
+};
+
+const exported = async (phone, button) => {
+  const download = phone.page.waitForEvent('download');
+  await phone.tap(button);
+  return readFile(await (await download).path());
+};
+
+const look = async (phone, name) => {
+  await phone.screenshot(name);
+  await phone.expectAccessible();
+};
+
+const group = (page, name) => page.getByRole('group', {name});
+
+test('a ride is imported, opened, exported, and not imported twice', async ({
+  phone,
+  page,
+}) => {
+  await open(phone, await newRider(), 'Import');
+  await phone.set({airplaneMode: true});
+  await look(phone, 'choose');
+  await choose(phone, {
+    'Morning_hack_over_the_heath_20260912_080000.gpx': gpxOf(ROUTE),
+    'watch.fit': fitOf(ROUTE),
+    'cut.gpx': gpxOf(ROUTE).slice(0, 9000),
+  });
+  await expect(page.getByText('1 new session to import.')).toBeVisible();
+  await expect(group(page, 'watch.fit')).toContainText('20 min · 3.0 km');
+  await expect(group(page, 'Morning_hack')).toContainText('Duplicate');
+  await expect(group(page, 'cut.gpx')).toContainText('cut off');
+  await look(phone, 'preview');
+
+  await phone.tap('Import 1 session');
+  await expect(page.getByText('1 session added.')).toBeVisible();
+  await look(phone, 'result');
+  await group(page, 'watch.fit').getByRole('button').click();
+  await expect(group(page, 'Distance: 3.0 km')).toBeVisible();
+  const gpx = await exported(phone, 'Export GPX');
+  expect(String(gpx)).toContain('<gpxtpx:hr>');
+
+  await phone.tap('Back');
+  await phone.tap('Open the log');
+  await expect(page.getByRole('button', {name: /^Hacking/})).toHaveCount(1);
+  await phone.tap('Import');
+  await choose(phone, {'again.gpx': gpx});
+  await expect(page.getByText('Nothing new to import.')).toBeVisible();
+  await expect(group(page, 'again.gpx')).toContainText('20 min · 3.0 km');
+});
+
+test('a spreadsheet is explained, imported to another horse, and undone after a restart', async ({
+  phone,
+  page,
+}) => {
+  await open(
+    phone,
+    await newRider({premium: true, horses: [{}, {name: 'Comet'}]}),
+    'Import',
+  );
+  await choose(phone, {
+    'yard book.csv': `Yard book;;;
+When;How long;Miles;Diary
+03/04/2026;1:30;10;=1+1
+05/04/2026;0:45;;Calm in the wind
+06/04/2026;ages;;
+`,
+  });
+  await expect(page.getByText('No heading names the date')).toBeVisible();
+  await look(phone, 'asking');
+  await phone.tap('Answer');
+  const column = name => page.getByRole('combobox', {name, exact: true});
+  await expect(
+    page.getByText('Choose the column with the date.'),
+  ).toBeVisible();
+  await look(phone, 'columns');
+  await column('Date').selectOption({label: 'When'});
+  await column('Duration').selectOption({label: 'How long'});
+  await column('Notes').selectOption({label: 'Diary'});
+  await phone.tap('Continue');
+  await expect(page.getByText('Choose one to go on.')).toBeInViewport();
+  await page.getByRole('radio', {name: '3 April 2026'}).click();
+  await expect(page.getByText('1 h 30 min · 16.1 km')).toBeVisible();
+  await look(phone, 'question');
+  await phone.tap('Continue');
+
+  await expect(page.getByText('Row 5: Duration “ages”')).toBeVisible();
+  await column('Horse').selectOption({label: 'Comet'});
+  await column('Discipline').selectOption({label: 'Endurance'});
+  await look(phone, 'rows');
+  await phone.tap('Import 2 sessions');
+  await phone.tap('Open the log');
+  const rows = page.getByRole('button', {name: /^Endurance/});
+  await expect(rows).toHaveCount(2);
+  await expect(rows.filter({hasText: '3 Apr'})).toContainText('=1+1');
+
+  await phone.restart();
+  await openFromHome(phone, 'Import');
+  await expect(page.getByText('Today · Comet')).toBeVisible();
+  await look(phone, 'earlier');
+  await phone.tap('Undo the import of yard book.csv');
+  await look(phone, 'undo');
+  await phone.tap('Delete 2 sessions');
+  await expect(page.getByText('Earlier imports')).toBeHidden();
+  await phone.restart();
+  await expect(page.getByText('No sessions yet')).toBeVisible();
+});
+
+test('a long import shows its progress, and cancelled it leaves nothing', async ({
+  phone,
+  page,
+}) => {
+  await open(phone, await newRider(), 'Import');
+  await choose(phone, {'years.csv': csvOf(50_000)});
+  await phone.tap('Import 50000 sessions');
+  const meter = page.getByRole('progressbar', {name: 'Saving years.csv'});
+  await expect(meter).toHaveAttribute('aria-valuenow', /^[1-9]/);
+  await phone.screenshot('saving');
+  await phone.tap('Cancel');
+  await expect(page.getByText('Not imported: cancelled.')).toBeVisible();
+  await phone.restart();
+  await expect(page.getByText('No sessions yet')).toBeVisible();
+});
+
+test('a lapsed horse is exported, and the zip fetches its rides or says that it could not', async ({
+  phone,
+  page,
+}) => {
+  const sessions = [{notes: '=1+1', samples: samplesOf(ROUTE).samples}];
+  const name = 'Comet of the Long Meadow by the River';
+  await open(phone, await newRider({horses: [{}, {name, sessions}]}), 'Export');
+  await expect(page.getByText('CSV · 1 session')).toBeVisible();
+  await look(phone, 'export');
+  await phone.set({airplaneMode: true});
+  await page.getByRole('radio', {name: '12,5'}).click();
+  expect(String(await exported(phone, `Export the log of ${name}`))).toContain(
+    ";6;'=1+1;",
+  );
+
+  const partial = unzipSync(await exported(phone, 'Export everything'));
+  const lacking = `${name}: the recording of 14 Sep 2026, 10:00`;
+  expect(strFromU8(partial['missing.txt'])).toContain(lacking);
+  await expect(page.getByText(lacking)).toBeVisible();
+  await look(phone, 'missing');
+
+  await phone.set({airplaneMode: false});
+  const whole = unzipSync(await exported(phone, 'Export everything'));
+  expect(Object.keys(whole)).toContain(
+    `horses/${name}/2026-09-14 1000 dressage.gpx`,
+  );
+  await expect(page.getByText(lacking)).toBeHidden();
+});
