@@ -42,7 +42,7 @@ const areaPath = (trace: Trace, x: Scale, y: Scale): string => {
   return trace.map(piece => shape(piece)).join('');
 };
 
-/** All of the chart that stays still while the cursor moves. */
+/** All of the chart that stays still while a cursor or a marked span moves. */
 const RideDrawing = (props: Props): ReactElement => {
   const {heart, speed, pauses, recovery} = props.traces;
   const {x, heartY, speedY} = props.scales;

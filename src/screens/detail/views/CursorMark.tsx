@@ -42,6 +42,8 @@ const styles = StyleSheet.create({
     height: PLOT.bottom,
     paddingTop: PLOT.top,
     alignItems: 'center',
+    // In a browser this gives it a layer of its own, so the chart under it is not painted again.
+    backfaceVisibility: 'hidden',
   },
   line: {flex: 1, width: 1.5, backgroundColor: colors.text},
   dot: {
