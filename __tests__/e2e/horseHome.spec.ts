@@ -16,7 +16,15 @@ const LOG = {
       distanceM: 31_400,
     },
   ],
-  goals: [{}, {type: 'distanceKm', period: 'month', target: 30}],
+  goals: [
+    {},
+    {type: 'distanceKm', period: 'month', target: 30, startDay: '2026-09-01'},
+    ...[5, 10, 20].map(target => ({
+      type: 'distanceKm',
+      period: 'total',
+      target,
+    })),
+  ],
   plans: [
     {day: '2026-09-10'},
     {
@@ -82,6 +90,7 @@ test('Horse Home shows the week, plans, goals and insights, and a month that lea
     '1 overdue plan',
     '2 / 3 sessions',
     '31.4 / 30 km Achieved',
+    'See all 5 goals',
     'Top strength Rhythm 4.0 / 5 · 3 ratings',
     'Development point Straightness 2.0 / 5 · 3 ratings',
     '14 – 20 Sep: 2 training days, 3 h 15 min',

@@ -14,6 +14,13 @@ export const agendaOn = (day: Day, {plans, sessions}: Agenda): Agenda => ({
   sessions: sessions.filter(session => session.day === day),
 });
 
+/** Newest first. */
+export const getSessionsIn = (
+  db: Db,
+  horseId: string,
+  range: DayRange,
+): Promise<StoredSession[]> => findSessions(db, ofHorseIn(horseId, range));
+
 /** Oldest first. */
 export const getWeekAgenda = async (
   db: Db,
@@ -22,5 +29,5 @@ export const getWeekAgenda = async (
 ): Promise<Agenda & {week: DayRange}> => ({
   week,
   plans: await getPlans(db, horseId, week),
-  sessions: (await findSessions(db, ofHorseIn(horseId, week))).reverse(),
+  sessions: (await getSessionsIn(db, horseId, week)).reverse(),
 });

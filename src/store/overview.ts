@@ -11,18 +11,15 @@ import {getRunningGoals, trackGoals} from './goals';
 import type {TrackedGoal} from './goals';
 import {getRanking} from './insights';
 import {getNextPlans, getOpenPlans, getPlans} from './plans';
-import {findSessions} from './sessions';
-import type {StoredSession} from './sessions';
 import type {Db} from './Store';
-import {getDayTotals, getLastTrainingDay, ofHorseIn} from './totals';
+import {getDayTotals, getLastTrainingDay} from './totals';
 
 const NEXT_PLANS = 3;
 
 export type Overview = {
   /** Null for a horse with no sessions. */
   lastDay: Day | null;
-  /** This week's, newest first. */
-  sessions: StoredSession[];
+  /** This week's. */
   totals: RangeTotals;
   target: WeekTarget | null;
   nextPlans: LinkedPlan[];
@@ -31,7 +28,7 @@ export type Overview = {
   ranking: Ranking;
 };
 
-/** What Horse Home shows, read at once so that nothing moves under a thumb as it loads. */
+/** Horse Home's figures. Its list of sessions is read apart, since each upload refreshes that. */
 export const getOverview = async (
   db: Db,
   horseId: string,
@@ -46,7 +43,6 @@ export const getOverview = async (
   const goals = await getRunningGoals(db, horseId, today);
   return {
     lastDay: await getLastTrainingDay(db, horseId),
-    sessions: await findSessions(db, ofHorseIn(horseId, week)),
     totals: totalsIn(days, week),
     target: weekTarget(
       goals,

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import AppText from '../../components/AppText';
+import Button from '../../components/Button';
 import Columns from '../../components/Columns';
 import Icon from '../../components/Icon';
 import Ring from '../../components/Ring';
@@ -18,16 +19,23 @@ import {openTab} from '../frame/moves';
 import {GOAL_ICONS} from '../goals/goalIcons';
 import HomeTile from './HomeTile';
 
+const MOST_RINGS = 4;
+
 type Props = {goals: TrackedGoal[]; units: Units; writable: boolean};
 
 const GoalRings = ({goals, units, writable}: Props): ReactElement => {
   const navigation = useNavigation<Navigation>();
+  const openGoals = (): void => openTab(navigation, 'Goals');
+  const unmetFirst = [
+    ...goals.filter(({progress}) => progress.status !== 'achieved'),
+    ...goals.filter(({progress}) => progress.status === 'achieved'),
+  ];
 
-  const tiles = goals.map(({goal, progress}) => {
+  const tiles = unmetFirst.slice(0, MOST_RINGS).map(({goal, progress}) => {
     const achieved = progress.status === 'achieved';
     const color = achieved ? colors.green : colors.navy;
     return (
-      <HomeTile key={goal.id} onPress={() => openTab(navigation, 'Goals')}>
+      <HomeTile key={goal.id} onPress={openGoals}>
         <Ring
           size={72}
           label={`${Math.floor(progress.share * 100)}%`}
@@ -69,6 +77,13 @@ const GoalRings = ({goals, units, writable}: Props): ReactElement => {
             detail: 'Set one to work towards',
             onPress: () => navigation.navigate('GoalForm'),
           })}
+        />
+      )}
+      {goals.length > MOST_RINGS && (
+        <Button
+          label={`See all ${goals.length} goals`}
+          look="link"
+          onPress={openGoals}
         />
       )}
     </Section>

@@ -4,7 +4,9 @@ import Screen from '../../components/Screen';
 import {useChosenHorse} from '../../contexts/StableContext';
 import {useToday} from '../../contexts/TodayContext';
 import {useLiveQuery} from '../../contexts/useLiveQuery';
+import {getSessionsIn} from '../../store/agenda';
 import {getOverview} from '../../store/overview';
+import {weekOf} from '../../training/days';
 import type {StabledHorse} from '../../training/premium';
 import {capitalised} from '../../training/readouts';
 import TabActions from '../frame/TabActions';
@@ -24,6 +26,7 @@ const HorseHome = (): ReactElement => {
   const horse = useChosenHorse();
   const today = useToday();
   const overview = useLiveQuery(getOverview, horse.id, today);
+  const sessions = useLiveQuery(getSessionsIn, horse.id, weekOf(today));
   const writable = horse.access === 'write';
   return (
     <Screen
@@ -33,9 +36,13 @@ const HorseHome = (): ReactElement => {
       actions={<TabActions />}>
       <LapsedBanner horse={horse} />
       {writable && <StartButtons />}
-      {overview ? (
+      {overview && sessions ? (
         <>
-          <OverviewSections overview={overview} writable={writable} />
+          <OverviewSections
+            overview={overview}
+            sessions={sessions}
+            writable={writable}
+          />
           {overview.lastDay && <MonthGrid horseId={horse.id} today={today} />}
           {!horse.share && <HorseLinks horse={horse} />}
         </>

@@ -4,6 +4,7 @@ import EmptyState from '../../components/EmptyState';
 import {useStable} from '../../contexts/StableContext';
 import type {Navigation} from '../../routes';
 import type {Overview} from '../../store/overview';
+import type {StoredSession} from '../../store/sessions';
 import {openTab} from '../frame/moves';
 import GoalRings from './GoalRings';
 import NextPlans from './NextPlans';
@@ -11,9 +12,13 @@ import TopAspects from './TopAspects';
 import WeekSessions from './WeekSessions';
 import WeekSummary from './WeekSummary';
 
-type Props = {overview: Overview; writable: boolean};
+type Props = {overview: Overview; sessions: StoredSession[]; writable: boolean};
 
-const OverviewSections = ({overview, writable}: Props): ReactElement => {
+const OverviewSections = ({
+  overview,
+  sessions,
+  writable,
+}: Props): ReactElement => {
   const navigation = useNavigation<Navigation>();
   const {units} = useStable().profile;
   const {lastDay, totals, target} = overview;
@@ -39,7 +44,7 @@ const OverviewSections = ({overview, writable}: Props): ReactElement => {
       />
       {lastDay && (
         <WeekSessions
-          sessions={overview.sessions}
+          sessions={sessions}
           lastDay={lastDay}
           onOpenLog={() => openTab(navigation, 'Log')}
         />

@@ -37,7 +37,7 @@ const RankedAspects = ({ranking, discipline}: Props): ReactNode => {
       <EmptyState
         icon="star-half-full"
         title="Rate a few more sessions to see insights"
-        hint={`An aspect needs ${MIN_RATINGS} ratings in the last 8 weeks.`}
+        hint={`An aspect needs ${MIN_RATINGS} ratings${discipline ? ` from ${discipline}` : ''} in the last 8 weeks.`}
       />
     );
   }

@@ -27,6 +27,7 @@ const Schedule = ({
   const week = weekOf(day);
   const isThisWeek = isWithin(today, week);
   const agenda = useLiveQuery(getWeekAgenda, horse.id, week);
+  const writable = horse.access === 'write';
   const chosen = only ? day : undefined;
 
   const showWeekOf = (other: Day): void =>
@@ -55,7 +56,7 @@ const Schedule = ({
         </>
       }
       footer={
-        horse.access === 'write' && (
+        writable && (
           <Button label="Plan a session" icon="plus" onPress={addPlan} />
         )
       }>
@@ -69,6 +70,7 @@ const Schedule = ({
         <WeekAgenda
           agenda={agenda}
           today={today}
+          writable={writable}
           chosen={chosen}
           onChoose={choose}
         />

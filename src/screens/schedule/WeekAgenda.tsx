@@ -15,6 +15,7 @@ import WeekStrip from './WeekStrip';
 type Props = {
   agenda: Agenda & {week: DayRange};
   today: Day;
+  writable: boolean;
   /** The one day to list, in place of all seven. */
   chosen: Day | undefined;
   onChoose: (day: Day | undefined) => void;
@@ -23,7 +24,13 @@ type Props = {
 const hasEntries = ({plans, sessions}: Agenda): boolean =>
   plans.length + sessions.length > 0;
 
-const WeekAgenda = ({agenda, today, chosen, onChoose}: Props): ReactElement => {
+const WeekAgenda = ({
+  agenda,
+  today,
+  writable,
+  chosen,
+  onChoose,
+}: Props): ReactElement => {
   const days = daysIn(agenda.week);
   const listed = (chosen ? [chosen] : days).filter(day =>
     hasEntries(agendaOn(day, agenda)),
@@ -54,6 +61,11 @@ const WeekAgenda = ({agenda, today, chosen, onChoose}: Props): ReactElement => {
         <EmptyState
           icon="calendar-blank-outline"
           title={`Nothing planned this ${chosen ? 'day' : 'week'}`}
+          hint={
+            writable
+              ? 'Plan training, a rest day, the farrier or the vet.'
+              : undefined
+          }
         />
       )}
       {chosen && (
