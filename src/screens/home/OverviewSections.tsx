@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import EmptyState from '../../components/EmptyState';
 import {useStable} from '../../contexts/StableContext';
 import type {Navigation} from '../../routes';
 import type {Overview} from '../../store/overview';
@@ -8,6 +7,7 @@ import type {StoredSession} from '../../store/sessions';
 import {openTab} from '../frame/moves';
 import GoalRings from './GoalRings';
 import NextPlans from './NextPlans';
+import NoSessions from './NoSessions';
 import TopAspects from './TopAspects';
 import WeekSessions from './WeekSessions';
 import WeekSummary from './WeekSummary';
@@ -27,15 +27,7 @@ const OverviewSections = ({
       {lastDay ? (
         <WeekSummary totals={totals} target={target} units={units} />
       ) : (
-        <EmptyState
-          icon="horseshoe"
-          title="No sessions yet"
-          hint={
-            writable
-              ? 'Start a ride, or log one that you have done.'
-              : 'Sessions show here as the rider logs them.'
-          }
-        />
+        <NoSessions writable={writable} />
       )}
       <NextPlans
         plans={overview.nextPlans}
