@@ -34,7 +34,10 @@ test('sign-out says what is unsynced and keeps it, out of sight of the next acco
   await phone.set({airplaneMode: true});
   await logSession(phone);
   await phone.tap('Back');
-  await phone.tap('Settings');
+  await openSyncPage(phone, '1 change not synced');
+  await expect(shown(page, /^1 session$/)).toBeVisible();
+  await phone.screenshot('offline');
+  await phone.tap('Back');
   await phone.tap('Sign out');
   await expect(
     shown(page, /^1 change has not reached the server/),

@@ -84,8 +84,8 @@ test('the app opens with its log on a stalled network, and with none', async ({
   await opensWithLog();
   await phone.set({airplaneMode: true});
   await opensWithLog();
-  await openSyncPage(phone, 'Not connected');
-  await phone.screenshot('offline');
+  await openSyncPage(phone, 'Cannot sync now');
+  await phone.expectAccessible();
 });
 
 test('a second phone shows its progress, downloads samples on opening, and follows the first live', async ({

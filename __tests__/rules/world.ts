@@ -46,6 +46,7 @@ export const PART = {revision: 'one', bytes: bytes(3)};
 export const SESSION = stored(
   aSession({
     kind: 'competition',
+    notes: '🐴'.repeat(501),
     ratings: {rhythm: 4},
     distanceM: 3000.5,
     avgSpeedKmh: 4,

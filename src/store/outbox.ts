@@ -96,3 +96,13 @@ export const countUnsynced = async (db: Db): Promise<UnsyncedCounts> =>
       .select({total: count(), refused: count(outbox.refusal)})
       .from(outbox)
   )[0];
+
+export type TypeCount = {type: RecordType; count: number};
+
+/** The changes that only wait for their turn or for a network. */
+export const countWaiting = (db: Db): Promise<TypeCount[]> =>
+  db
+    .select({type: outbox.type, count: count()})
+    .from(outbox)
+    .where(READY)
+    .groupBy(outbox.type);

@@ -1,5 +1,6 @@
 import {and, count, desc, eq, isNotNull, sql} from 'drizzle-orm';
 import type {SQL} from 'drizzle-orm';
+import type {TypeCount} from './outbox';
 import type {Change} from './queue';
 import {getRecords} from './records';
 import type {RecordOf, RecordType} from './schema/records';
@@ -15,7 +16,7 @@ const subjectId = sql<string>`coalesce(${outbox.horseId}, ${outbox.id})`;
 /** Names the changes that were refused for one reason under one horse. */
 export type RefusedKey = {subjectId: string; refusal: Refusal};
 
-export type RefusedCount = RefusedKey & {type: RecordType; count: number};
+export type RefusedCount = RefusedKey & TypeCount;
 
 /** The record is null for a delete. */
 export type RefusedExample = {

@@ -36,7 +36,7 @@ const RefusedCard = ({work}: {work: RefusedWork}): ReactElement => {
   const discard = async (): Promise<void> => {
     const agreed = await confirm({
       title: 'Discard these changes?',
-      message: `What you changed here (${showContents(work)}) is lost for good. What the server has stays.`,
+      message: `What you changed here (${showContents(counts)}) is lost for good. What the server has stays.`,
       yes: 'Discard',
       destructive: true,
     });

@@ -6,22 +6,24 @@ import Banner from '../../components/Banner';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import IconDisc from '../../components/IconDisc';
+import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import {useSync, useSyncStatus} from '../../contexts/SyncContext';
 import {useToday} from '../../contexts/TodayContext';
 import {useLiveQuery} from '../../contexts/useLiveQuery';
 import type {ScreenProps} from '../../routes';
 import {getContact} from '../../store/contact';
-import {countUnsynced} from '../../store/outbox';
+import {countUnsynced, countWaiting} from '../../store/outbox';
 import type {UnsyncedCounts} from '../../store/outbox';
 import {getRefusedWork} from '../../store/refused';
 import {getSkipped} from '../../store/skipped';
 import {space} from '../../theme';
 import {dayOf} from '../../training/days';
-import {showCount, showDay} from '../../training/readouts';
+import {capitalised, showCount, showDay} from '../../training/readouts';
 import DownloadProgress from './DownloadProgress';
 import LostAccount from './LostAccount';
 import RefusedCard from './RefusedCard';
+import {showContents} from './refusedWords';
 import {headlineOf} from './syncWords';
 
 const Summary = ({unsynced}: {unsynced: UnsyncedCounts}): ReactElement => {
@@ -36,10 +38,7 @@ const Summary = ({unsynced}: {unsynced: UnsyncedCounts}): ReactElement => {
         {title}
       </AppText>
       {status.state === 'offline' && (
-        <AppText centred>
-          {status.failure} All that you save is kept on this phone and syncs by
-          itself.
-        </AppText>
+        <AppText centred>{status.failure}</AppText>
       )}
       {pulledAt ? (
         <AppText variant="small" centred>
@@ -55,6 +54,7 @@ const SyncStatus = ({navigation}: ScreenProps<'SyncStatus'>): ReactElement => {
   const sync = useSync();
   const {state} = useSyncStatus();
   const unsynced = useLiveQuery(countUnsynced);
+  const waiting = useLiveQuery(countWaiting) ?? [];
   const refused = useLiveQuery(getRefusedWork) ?? [];
   const skipped = useLiveQuery(getSkipped) ?? [];
   const lost = state === 'signedOut' || state === 'deleted';
@@ -71,11 +71,26 @@ const SyncStatus = ({navigation}: ScreenProps<'SyncStatus'>): ReactElement => {
       {refused.map(work => (
         <RefusedCard key={work.refusal + work.subjectId} work={work} />
       ))}
+      {waiting.length > 0 && (
+        <Row
+          icon="cloud-upload-outline"
+          tone="amber"
+          title="Waiting to upload"
+          detail={capitalised(showContents(waiting))}
+        />
+      )}
       {skipped.length > 0 && (
         <Banner
           message={`${showCount(skipped.length, 'record')} on the server could not be read. Updating Canterline may help.`}
           action={{label: 'Read again', onPress: sync.rereadSkipped}}
         />
+      )}
+      {!lost && (
+        <AppText variant="small" centred>
+          All that you save is kept on this phone first, and syncs by itself
+          when there is a signal. A ride from another phone downloads when you
+          first open it.
+        </AppText>
       )}
     </Screen>
   );

@@ -1,3 +1,4 @@
+import type {TypeCount} from '../../store/outbox';
 import type {RefusedExample, RefusedWork} from '../../store/refused';
 import {
   capitalised,
@@ -28,8 +29,12 @@ export const showReason = (
 };
 
 /** "2 sessions, 1 goal". */
-export const showContents = ({counts}: RefusedWork): string =>
-  counts.map(({type, count}) => showCount(count, type)).join(', ');
+export const showContents = (counts: TypeCount[]): string =>
+  counts
+    .map(({type, count}) =>
+      type === 'profile' ? 'settings' : showCount(count, type),
+    )
+    .join(', ');
 
 export const showExample = ({type, record}: RefusedExample): string => {
   if (record === null) {

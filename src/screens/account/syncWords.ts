@@ -23,7 +23,9 @@ export const headlineOf = (
   }
   if (state === 'offline') {
     const title =
-      total > 0 ? `${showCount(total, 'change')} not synced` : 'Not connected';
+      total > 0
+        ? `${showCount(total, 'change')} not synced`
+        : 'Cannot sync now';
     return {title, icon: 'cloud-off-outline', tone: 'amber'};
   }
   if (total > 0) {

@@ -1,5 +1,6 @@
 import {unlessDenied} from '../../cloud/Server';
 import {confirmChanges, isStillReady, refuseChange} from '../../store/outbox';
+import type {Change} from '../../store/queue';
 import {hasUnstampedChanges, stampChanges} from '../../store/stamps';
 import {PlainError} from '../../training/PlainError';
 import {measureClock} from './account';
@@ -63,33 +64,40 @@ export const createPush = (link: Link, puller: Puller): Push => {
     }
   };
 
-  const send = async (batch: Parcel[]): Promise<void> => {
-    try {
-      await server.commit(batch.map(({upload}) => upload));
-    } catch (error) {
-      unlessDenied(error);
-      return batch.length === 1 ? explain(batch[0]) : sendSingly(batch);
-    }
-    const sent = batch.map(({change}) => change);
-    await store.write(db => confirmChanges(db, sent));
-  };
-
-  const sendSingly = async (batch: Parcel[]): Promise<void> => {
-    for (const parcel of batch) {
-      if (await store.read(db => isStillReady(db, parcel.change))) {
-        await send([parcel]);
+  /** Notes in `sent` what the server took. A refused batch is sent again one change at a time. */
+  const send = async (batch: Parcel[], sent: Change[]): Promise<void> => {
+    const taken = await server
+      .commit(batch.map(({upload}) => upload))
+      .then(() => true, unlessDenied);
+    if (taken) {
+      sent.push(...batch.map(({change}) => change));
+    } else if (batch.length === 1) {
+      await explain(batch[0]);
+    } else {
+      for (const parcel of batch) {
+        if (await store.read(db => isStillReady(db, parcel.change))) {
+          await send([parcel], sent);
+        }
       }
     }
   };
 
   return async () => {
     const wave = await nextWave();
-    for (const batch of inBatches(wave)) {
-      await send(batch);
+    if (wave.length === 0) {
+      return false;
     }
-    if (wave[0]?.change.type === 'horse') {
+    const sent: Change[] = [];
+    try {
+      for (const batch of inBatches(wave)) {
+        await send(batch, sent);
+      }
+    } finally {
+      await store.write(db => confirmChanges(db, sent));
+    }
+    if (wave[0].change.type === 'horse') {
       puller.doubt([profileFeed(store.userId)]);
     }
-    return wave.length > 0;
+    return true;
   };
 };

@@ -8,10 +8,11 @@ import type {RecordType} from '../../store/schema/records';
 import type {Db} from '../../store/Store';
 import {KINDS, uploadOfDelete, uploadOfSave} from './kinds';
 
-const WAVE_SIZE = 100;
-
 /** Firestore lets the rules of one batch look up this many documents. */
 const LOOKUPS_PER_BATCH = 20;
+
+/** Screens read again each time changes are confirmed, so several batches are confirmed at once. */
+const LOOKUPS_PER_WAVE = 5 * LOOKUPS_PER_BATCH;
 
 /** A change as it was when read, with all that it writes. */
 export type Parcel = {change: Change; path: string; upload: Upload};
@@ -19,29 +20,6 @@ export type Parcel = {change: Change; path: string; upload: Upload};
 /** Deletes first, which may free the one place of a free account, and then the oldest horse. */
 const seniority = ({upload}: Parcel): number =>
   Number(upload.document?.fields.createdAt ?? -1);
-
-/** The next changes to upload, all of one type. */
-export const readWave = async (db: Db): Promise<Parcel[]> => {
-  for (const type of Object.keys(KINDS) as RecordType[]) {
-    const changes = await getReadyChanges(db, type, WAVE_SIZE);
-    if (changes.length === 0) {
-      continue;
-    }
-    const records = await getRecords(db, type, idsOf(changes));
-    const wave: Parcel[] = [];
-    for (const change of changes) {
-      const record = records.get(change.id);
-      const upload = record
-        ? await uploadOfSave(db, type, record, change)
-        : uploadOfDelete(db.userId, change);
-      wave.push({change, path: pathOf(type, record ?? change), upload});
-    }
-    return type === 'horse'
-      ? wave.sort((a, b) => seniority(a) - seniority(b))
-      : wave;
-  }
-  return [];
-};
 
 /** The most that its rules look up. A horse goes alone, as they admit one new horse at a time. */
 const lookupsOf = ({change, upload}: Parcel): number => {
@@ -52,6 +30,35 @@ const lookupsOf = ({change, upload}: Parcel): number => {
     (sum, {fields}) => sum + (fields?.bytes ? 2 : 1),
     change.type === 'comment' ? 3 : 1,
   );
+};
+
+/** The next changes to upload, all of one type. */
+export const readWave = async (db: Db): Promise<Parcel[]> => {
+  for (const type of Object.keys(KINDS) as RecordType[]) {
+    const changes = await getReadyChanges(db, type, LOOKUPS_PER_WAVE);
+    if (changes.length === 0) {
+      continue;
+    }
+    const records = await getRecords(db, type, idsOf(changes));
+    const wave: Parcel[] = [];
+    let room = type === 'horse' ? Infinity : LOOKUPS_PER_WAVE;
+    for (const change of changes) {
+      const record = records.get(change.id);
+      const upload = record
+        ? await uploadOfSave(db, type, record, change)
+        : uploadOfDelete(db.userId, change);
+      const parcel = {change, path: pathOf(type, record ?? change), upload};
+      wave.push(parcel);
+      room -= lookupsOf(parcel);
+      if (room <= 0) {
+        break;
+      }
+    }
+    return type === 'horse'
+      ? wave.sort((a, b) => seniority(a) - seniority(b))
+      : wave;
+  }
+  return [];
 };
 
 export const inBatches = (wave: Parcel[]): Parcel[][] => {
