@@ -1,5 +1,6 @@
 import {spotOf} from '../../src/training/map/mercator';
-import {isPlaced, outlineOf} from '../../src/training/map/trail';
+import {outlineOf} from '../../src/training/map/outline';
+import {isPlaced} from '../../src/training/map/trail';
 
 /** A point every 2 s at each `[lat, lon]`, `stepM` apart. */
 export const trackThrough = (places, stepM = 10) =>

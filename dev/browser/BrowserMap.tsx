@@ -31,6 +31,20 @@ const LineGroup = memo(
   },
 );
 
+const Mark = memo(
+  ({
+    view,
+    left,
+    top,
+  }: {
+    view: ReactElement;
+    left: number;
+    top: number;
+  }): ReactElement => (
+    <div style={{...styles.mark, translate: `${left}px ${top}px`}}>{view}</div>
+  ),
+);
+
 /** Stands in for react-native-maps, with the same tiles. */
 const BrowserMap = ({
   camera,
@@ -43,6 +57,7 @@ const BrowserMap = ({
   const gestures = useMapGestures(camera, onMove);
   const box = boxSeenBy(camera, size);
   const points = worldPoints(camera.zoom);
+  const anchor = marks[0]?.at ?? camera;
   const placed = ({x, y}: Spot, style: CSSProperties): CSSProperties => ({
     ...style,
     position: 'absolute',
@@ -73,11 +88,16 @@ const BrowserMap = ({
             </div>
           ),
       )}
-      {marks.map(({id, at, view}) => (
-        <div key={id} style={placed(at, styles.mark)}>
-          {view}
-        </div>
-      ))}
+      <div style={placed(anchor, styles.layer)}>
+        {marks.map(({id, at, view}) => (
+          <Mark
+            key={id}
+            view={view}
+            left={(at.x - anchor.x) * points}
+            top={(at.y - anchor.y) * points}
+          />
+        ))}
+      </div>
     </div>
   );
 };
@@ -93,7 +113,12 @@ const styles = {
   movable: {cursor: 'grab', touchAction: 'none'},
   layer: {willChange: 'translate'},
   lines: {display: 'block', overflow: 'visible'},
-  mark: {transform: 'translate(-50%, -50%)'},
+  mark: {
+    position: 'absolute',
+    width: 'max-content',
+    willChange: 'translate',
+    transform: 'translate(-50%, -50%)',
+  },
 } satisfies Record<string, CSSProperties>;
 
 export default BrowserMap;

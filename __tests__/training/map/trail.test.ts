@@ -3,11 +3,8 @@ import {landmarksOf} from '../../../src/training/map/landmarks';
 import {positionOf, spotOf} from '../../../src/training/map/mercator';
 import {strokesOf} from '../../../src/training/map/strokes';
 import {mapSummary} from '../../../src/training/map/summary';
-import {
-  outlineOf,
-  spotReaching,
-  stretchesNear,
-} from '../../../src/training/map/trail';
+import {outlineOf, passesThrough} from '../../../src/training/map/outline';
+import {spotReaching} from '../../../src/training/map/trail';
 import {
   eastward,
   trackThrough,
@@ -56,8 +53,28 @@ test('a 24 h track is drawn from a few thousand points, with both ends of each s
 
 test('zooming in on a long track brings back every point in view', () => {
   const box = boxAround([spotOf(A_DAY[20_010]), spotOf(A_DAY[20_509])]);
-  const spots = stretchesNear(wholeOutline(A_DAY), box).flat();
+  const spots = passesThrough(wholeOutline(A_DAY), box).flat();
   expect(spots.filter(spot => isInside(spot, box))).toHaveLength(500);
+  expect(spots.length).toBeLessThan(550);
+});
+
+test('a track that leaves the view and comes back is not joined across it', () => {
+  const track = trackThrough([
+    [0, -1],
+    [0, 1],
+    [1, 1],
+    [1, -1],
+    [0.01, -1],
+    [0.01, 1],
+  ]);
+  const box = boxAround([
+    spotOf({lat: -0.1, lon: -0.1}),
+    spotOf({lat: 0.1, lon: 0.1}),
+  ]);
+  expect(timesOf(passesThrough(wholeOutline(track), box))).toEqual([
+    [0, 2],
+    [8, 10],
+  ]);
 });
 
 test('a track across the date line stays short', () => {
@@ -97,14 +114,14 @@ describe('colours', () => {
     ]);
   });
 
-  test('thousands of runs give at most 201 strokes', () => {
+  test('thousands of runs give at most 151 strokes', () => {
     const runs = Array.from({length: 5000}, (_, index) => ({
       fromT: index * 17,
       color: `${index % 3}`,
     }));
     const strokes = strokesOf(wholeOutline(A_DAY).stretches, runs);
-    expect(strokes.length).toBeGreaterThan(150);
-    expect(strokes.length).toBeLessThanOrEqual(201);
+    expect(strokes.length).toBeGreaterThan(100);
+    expect(strokes.length).toBeLessThanOrEqual(151);
   });
 });
 

@@ -1,13 +1,19 @@
-import {useMemo, useState} from 'react';
+import {useMemo, useReducer} from 'react';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {StyleProp, ViewStyle} from 'react-native';
 import {colors, space, target} from '../../theme';
-import {boxAround, cameraOn, joinedBoxes} from '../../training/map/camera';
+import {
+  boxAround,
+  cameraOn,
+  following,
+  joinedBoxes,
+} from '../../training/map/camera';
 import type {Size} from '../../training/map/camera';
 import {spotOf} from '../../training/map/mercator';
 import type {Position} from '../../training/map/mercator';
-import {isPlaced, outlineOf, spotReaching} from '../../training/map/trail';
+import {outlineOf} from '../../training/map/outline';
+import {isPlaced, spotReaching} from '../../training/map/trail';
 import type {Units} from '../../training/records/profile';
 import type {Pause, TrackPoint} from '../../training/samples';
 import AppText from '../AppText';
@@ -25,7 +31,6 @@ type Ride = {
   here?: Position | null;
 };
 
-const FOLLOW_ZOOM = 15;
 /** A fix redraws only the tip of the track, which joins the rest on reaching this many points. */
 const TIP_POINTS = 64;
 
@@ -37,7 +42,7 @@ const Following = ({
   start: {lat, lon},
   size,
 }: Ride & {start: Position; size: Size}): ReactElement => {
-  const [whole, setWhole] = useState(false);
+  const [whole, toggleWhole] = useReducer(was => !was, false);
   const origin = useMemo(() => spotOf({lat, lon}), [lat, lon]);
   const settled = track.length - (track.length % TIP_POINTS);
   const outline = useMemo(
@@ -48,9 +53,11 @@ const Following = ({
   const horseAt = here
     ? spotOf(here, origin.x)
     : spotReaching(outline, 't', Infinity);
-  const camera = whole
-    ? cameraOn(joinedBoxes([outline.box, tip.box, boxAround([horseAt])]), size)
-    : {...horseAt, zoom: FOLLOW_ZOOM};
+  const overview = cameraOn(
+    joinedBoxes([outline.box, tip.box, boxAround([horseAt])]),
+    size,
+  );
+  const camera = whole ? overview : following(horseAt, overview);
   return (
     <>
       <MapSheet {...{outline, tip, horseAt, units, camera, size}} />
@@ -58,7 +65,7 @@ const Following = ({
         icon={whole ? 'crosshairs-gps' : 'map-outline'}
         label={whole ? 'Follow the horse' : 'Show the whole ride'}
         size={target.glove}
-        onPress={() => setWhole(!whole)}
+        onPress={toggleWhole}
       />
     </>
   );

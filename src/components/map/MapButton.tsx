@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {colors, disc, shadow, target} from '../../theme';
@@ -29,4 +30,4 @@ const styles = StyleSheet.create({
   button: {...shadow, backgroundColor: colors.white},
 });
 
-export default MapButton;
+export default memo(MapButton);

@@ -1,11 +1,12 @@
-import {useMemo, useState} from 'react';
+import {useMemo, useReducer} from 'react';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import type {StyleProp, ViewStyle} from 'react-native';
 import {cameraOn} from '../../training/map/camera';
 import {spotOf} from '../../training/map/mercator';
 import type {ColorRun} from '../../training/map/strokes';
-import {isPlaced, outlineOf, spotReaching} from '../../training/map/trail';
+import {outlineOf} from '../../training/map/outline';
+import {isPlaced, spotReaching} from '../../training/map/trail';
 import type {Units} from '../../training/records/profile';
 import type {Pause, TrackPoint} from '../../training/samples';
 import FullMap from './FullMap';
@@ -32,7 +33,7 @@ const TrackMap = ({
   cursorT = null,
   style,
 }: Props): ReactElement | null => {
-  const [full, setFull] = useState(false);
+  const [full, toggleFull] = useReducer(was => !was, false);
   const outline = useMemo(() => {
     const first = track.find(isPlaced);
     return (
@@ -57,9 +58,9 @@ const TrackMap = ({
           <MapButton
             icon="arrow-expand"
             label="Enlarge map"
-            onPress={() => setFull(true)}
+            onPress={toggleFull}
           />
-          {full && <FullMap content={content} onClose={() => setFull(false)} />}
+          {full && <FullMap content={content} onClose={toggleFull} />}
         </>
       )}
     </MapGround>

@@ -7,8 +7,8 @@ import type {Spot} from '../../training/map/mercator';
 import {gridOver} from '../../training/map/scale';
 import {strokesOf} from '../../training/map/strokes';
 import type {ColorRun} from '../../training/map/strokes';
-import {stretchesNear} from '../../training/map/trail';
-import type {Outline} from '../../training/map/trail';
+import {passesThrough} from '../../training/map/outline';
+import type {Outline} from '../../training/map/outline';
 
 /** How far a simplified line may stray, in points. */
 const TOLERANCE = 0.5;
@@ -20,7 +20,7 @@ export const trackLines = (
   {box, zoom}: {box: Box; zoom: number},
   runs?: readonly ColorRun[],
 ): MapLine[] => {
-  const stretches = stretchesNear(outline, box);
+  const stretches = passesThrough(outline, box);
   const casings = stretches.map<MapLine>(spots => ({
     spots,
     color: colors.white,

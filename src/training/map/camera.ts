@@ -61,6 +61,12 @@ export const cameraOn = (box: Box, {width, height}: Size): Camera => {
   };
 };
 
+/** Centred on the horse: close while the ride keeps to an arena, and some 500 m wide out hacking. */
+export const following = (horseAt: Spot, overview: Camera): Camera => ({
+  ...horseAt,
+  zoom: Math.max(15, Math.floor(overview.zoom) - 1),
+});
+
 export const boxSeenBy = ({x, y, zoom}: Camera, size: Size): Box => {
   const halfWidth = size.width / worldPoints(zoom) / 2;
   const halfHeight = size.height / worldPoints(zoom) / 2;

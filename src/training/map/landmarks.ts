@@ -18,7 +18,7 @@ type View = {box: Box; zoom: number; units: Units};
 /** In points on screen. */
 const CLEARANCE = 26;
 const WIDEST_SPACING = 170;
-const MOST_DISTANCES = 100;
+const MOST_DISTANCES = 15;
 /** Distances say nothing about laps of an arena, so none is marked this near the start. */
 const YARD_M = 150;
 
@@ -31,18 +31,22 @@ const distancesAlong = (
 ): Landmark[] => {
   const world = worldMetres(trail.origin);
   const pointsPerUnit = (METRES_PER[units] / world) * worldPoints(zoom);
-  const step = roundDown(
-    Math.max(1, WIDEST_SPACING / pointsPerUnit, ridden / MOST_DISTANCES),
-  );
-  return Array.from({length: Math.floor(ridden / step)}, (_, index) => {
-    const sign = (index + 1) * step;
-    return {
-      sign,
-      at: spotReaching(trail, 'distanceM', sign * METRES_PER[units]),
-    };
-  }).filter(
-    ({at}) => isInside(at, box) && apart(at, trail.origin) * world > YARD_M,
-  );
+  const every = (step: number): Landmark[] => {
+    const marks = Array.from(
+      {length: Math.floor(ridden / step)},
+      (_, index) => {
+        const sign = (index + 1) * step;
+        return {
+          sign,
+          at: spotReaching(trail, 'distanceM', sign * METRES_PER[units]),
+        };
+      },
+    ).filter(
+      ({at}) => isInside(at, box) && apart(at, trail.origin) * world > YARD_M,
+    );
+    return marks.length > MOST_DISTANCES ? every(roundDown(step * 2.5)) : marks;
+  };
+  return every(roundDown(Math.max(1, WIDEST_SPACING / pointsPerUnit)));
 };
 
 /** The ends and round distances of a trail, leaving out each that would cover an earlier one. */

@@ -1,5 +1,5 @@
 import type {Spot} from './mercator';
-import type {TimedSpot} from './trail';
+import type {TrackSpot} from './outline';
 
 /** The track has this colour from `fromT` until the next run begins. */
 export type ColorRun = {fromT: number; color: string};
@@ -7,11 +7,11 @@ export type ColorRun = {fromT: number; color: string};
 export type Stroke = {color: string; spots: Spot[]};
 
 /** Each stroke is a native view, so colours that change faster than this allows are sampled. */
-const STROKE_BUDGET = 200;
+const STROKE_BUDGET = 150;
 
 /** Cuts the stretches where the colour changes. Neighbouring strokes share a spot. */
 export const strokesOf = (
-  stretches: TimedSpot[][],
+  stretches: TrackSpot[][],
   runs: readonly ColorRun[],
 ): Stroke[] => {
   const total = stretches.reduce((sum, spots) => sum + spots.length, 0);
