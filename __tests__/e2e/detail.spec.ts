@@ -40,6 +40,7 @@ const expectFigures = async (scope, names) => {
   }
 };
 
+const mapOn = page => page.getByRole('img', {name: /^Map of/});
 const chartOn = page => page.getByRole('img', {name: /^Chart of/});
 
 /** Gives where each second of RIDE is on the screen. */
@@ -83,7 +84,7 @@ test('a ride shows its figures, paces, splits, recovery and zones', async ({
   await expect(chartOn(page)).toHaveAccessibleName(
     'Chart of heart rate and speed over 40 min. Heart rate from 58 to 160 bpm. 1 gap in heart rate. Speed up to 24.0 km/h. 1 pause. 10 min of recovery.',
   );
-  await expect(page.getByRole('img', {name: /^Map of the ride/})).toBeVisible();
+  await expect(mapOn(page)).toBeVisible();
   await expectFigures(page, [
     'Duration: 20 min',
     'Distance: 4.6 km',
@@ -132,8 +133,10 @@ test('a finger reads the chart, selects a stretch, and still scrolls the page', 
   let at = await placesOnChart(page);
   await page.touchscreen.tap(at(150).x, at(150).y);
   await expect(readout).toHaveText(/^2:\d\d70 bpm3\.7 mph$/);
+  const mapBefore = await mapOn(page).innerHTML();
   await dragFinger(page, at(150), at(1650));
   await expect(readout).toHaveText(/^27:\d\d160 bpm14\.9 mph$/);
+  expect(await mapOn(page).innerHTML()).not.toBe(mapBefore);
 
   await phone.tap('Select a stretch');
   await phone.expectAccessible();
@@ -204,7 +207,7 @@ test('an indoor ride waits offline for its recording, then charts the pulse alon
 
   await phone.set({airplaneMode: false});
   await expect(chartOn(page)).toHaveAccessibleName(/^Chart of heart rate over/);
-  await expect(page.getByRole('img', {name: /^Map/})).toHaveCount(0);
+  await expect(mapOn(page)).toHaveCount(0);
   await expect(page.getByText('estimated from speed')).toHaveCount(0);
   await phone.screenshot('detail-indoors');
 });
