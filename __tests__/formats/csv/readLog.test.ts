@@ -108,6 +108,14 @@ test('does not take a last row that stops inside a number', async () => {
   expect(problems).toEqual(['Row 3: the file is cut off in this row.']);
 });
 
+test('heeds a heading that names UTC, or another scale of effort', async () => {
+  const text = 'Date,Start (UTC),Minutes,Effort (1-5)\n2026-07-01,10:00,45,4';
+  expect(await sessionsIn(text)).toMatchObject([
+    {startAt: Date.parse('2026-07-01T10:00Z'), effort: null},
+  ]);
+  expect((await findIn(text)).unusedHeadings).toEqual(['Effort (1-5)']);
+});
+
 test('starts a row with no time at noon, and never in the future', async () => {
   expect(
     await sessionsIn('Date,Minutes\n2026-11-30,45\n2026-12-01,45'),

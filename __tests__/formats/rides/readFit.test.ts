@@ -30,6 +30,16 @@ test('gives the device’s own total, with its first strides after Start and Res
   ]);
 });
 
+test('counts from Start when the first record comes late', async () => {
+  const file = activity(
+    timer(0, 'start'),
+    records(40, 100, t => ({distanceM: 3 * t})),
+  );
+  expect(await sessionsIn(file)).toMatchObject([
+    {durationSec: 100, distanceM: 300},
+  ]);
+});
+
 test('joins legs whose distance starts again into one ride', async () => {
   const file = activity(
     records(0, 100, t => ({distanceM: 3 * t})),
@@ -94,6 +104,11 @@ test('reads past padding, and with no checksum', async () => {
 
 test.each([
   ['a course', fitFile([fileId('course'), ...records(0, 90)]), 'planned route'],
+  [
+    'a clock that was never set',
+    activity(records(0, 90, t => ({at: Date.UTC(1990, 0, 1, 0, 0, t)}))),
+    'clock',
+  ],
   ['settings', fitFile([fileId('settings')]), 'not a recorded activity'],
   [
     'a changed byte',

@@ -69,6 +69,22 @@ test('takes a new lap for no pause', async () => {
   ]);
 });
 
+test('makes a session of each activity, and one of the legs of an event', async () => {
+  const two = tcxOf({segments: [stretch(0, 60), stretch(62, 150)]}).replace(
+    /<\/Track>\s+<Track>/,
+    '</Track></Lap></Activity><Activity><Lap><Track>',
+  );
+  const legs = two.replace(
+    /<Activity [^]*<\/Activity>/,
+    '<MultiSportSession>$&</MultiSportSession>',
+  );
+  expect(await sessionsIn(two)).toMatchObject([
+    {durationSec: 60},
+    {durationSec: 88},
+  ]);
+  expect(await sessionsIn(legs)).toMatchObject([{durationSec: 150}]);
+});
+
 describe('a silence of ten minutes', () => {
   const ride = movedM => [
     ...stretch(0, 60, t => ({...INDOORS, distanceM: 3 * t})),

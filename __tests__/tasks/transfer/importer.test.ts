@@ -70,6 +70,14 @@ test('writes nothing until saved, then adds to the chosen horse and discipline',
   ]);
 });
 
+test('previews for the horse chosen last', async () => {
+  await importInto(store, [RIDE]);
+  const importer = createImporter(store, () => NOW);
+  await importer.read([RIDE], 'storm');
+  await Promise.all([importer.preview('storm'), importer.preview('comet')]);
+  expect(importer.get().files[0].expected).toEqual({added: 1, repeated: 0});
+});
+
 test('a bad file stops no other, and one that is too large is not even read', async () => {
   const large = {name: 'film.gpx', size: 60e6, read: jest.fn()};
   const gone = {

@@ -110,7 +110,8 @@ export const matchHeadings = (headings: string[]): Mapping => {
   const mapping: Mapping = {};
   headings.forEach((heading, index) => {
     const {column} = meaningOf(heading);
-    if (column) {
+    const otherScale = column === 'effort' && /[2-9]|100/.test(heading);
+    if (column && !otherScale) {
       mapping[column] ??= index;
     }
   });

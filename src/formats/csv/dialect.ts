@@ -25,6 +25,8 @@ import {disciplineIn} from './words';
 /** How one log writes things. It is settled for the whole file, never row by row. */
 export type Dialect = {
   dateOrder: DateOrder;
+  /** Whether a heading says that its times are UTC. */
+  inUtc: boolean;
   durationUnit: Unit;
   clockStyle: ClockStyle;
   distanceUnit: Unit;
@@ -179,6 +181,9 @@ export const dialectOf = (
   const duration = column('duration');
   return {
     dateOrder: dateOrderOf(column('date'), ask),
+    inUtc: [mapping.date, mapping.time].some((index = -1) =>
+      /(utc|gmt)(?! ?[+-])/i.test(headings[index] ?? ''),
+    ),
     durationUnit: durationUnitOf(duration, ask),
     clockStyle: clockStyleOf(duration, ask),
     distanceUnit: unitOf(

@@ -56,7 +56,7 @@ const startOn = (
 
 const startOf = (
   cell: ReadCell,
-  {dateOrder}: Dialect,
+  {dateOrder, inUtc}: Dialect,
   now: number,
 ): Pick<FoundSession, 'start' | 'timed'> => {
   const {date, written} =
@@ -72,7 +72,9 @@ const startOf = (
       text => readTime(text) ?? readDate(text)?.time,
     ) ?? written.time;
   const utcOffsetMin =
-    time?.utcOffsetMin ?? cell('zone', 'one such as UTC+02:00', readOffset);
+    time?.utcOffsetMin ??
+    cell('zone', 'one such as UTC+02:00', readOffset) ??
+    (inUtc ? 0 : null);
   const earliest = startOn(date, {seconds: time?.seconds ?? 0, utcOffsetMin});
   if (earliest.startAt > now) {
     throw new PlainError('the date or start time is in the future.');
@@ -122,10 +124,10 @@ const effortIn = (text: string): number | null => {
 };
 
 /** An export, told by its offset column, comes back to the letter. Typed notes are tidied. */
-const notesIn = (cells: string[], {notes, zone}: Mapping): string => {
-  const cell = cells[notes ?? -1] ?? '';
+const notesIn = (cells: string[], {notes = -1, zone = -1}: Mapping): string => {
+  const cell = cells[notes] ?? '';
   const text = unguarded(
-    zone !== undefined
+    zone > notes
       ? cell
       : cell
           .normalize()

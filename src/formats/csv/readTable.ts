@@ -17,6 +17,8 @@ export type Table = {
 };
 
 const MAX_ROWS = 50_000;
+/** A spreadsheet may write all its empty rows, and this is how many it has. */
+const MAX_LINES = 2 ** 20;
 const MAX_COLUMNS = 500;
 /** How far down the headings may stand. */
 const TOP_ROWS = 40;
@@ -45,6 +47,9 @@ const splitRows = (
     newline,
     fastMode: false,
     step: ({data: cells, errors}, parser) => {
+      if (number > MAX_LINES) {
+        throw tooManyRows();
+      }
       number += 1;
       if (errors.length > 0) {
         brokenAt ??= number;

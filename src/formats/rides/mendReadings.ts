@@ -6,6 +6,7 @@ export const EARLIEST_AT = Date.UTC(1995, 0, 1);
 
 const SHORTEST_PAUSE_MS = 10_000;
 const FIRST_STRIDES_M = 25;
+const CANTER_M_PER_MS = 0.007;
 const STANDSTILL_M = 50;
 const STANDSTILL_M_PER_MS = 0.0007;
 
@@ -45,16 +46,22 @@ export const inOrder = (readings: Reading[]): Reading[] => {
   return ordered;
 };
 
+const lengthOf = ({from, to}: Break): number => to - from;
+
 /**
  * Some files leave a pause unmarked. It shows as a silence in which the device
  * counted no distance, and as that much less time on the device's timer.
  */
 export const unmarkedPauses = (
   readings: Reading[],
+  marked: Break[],
   timerSec: number,
 ): Break[] => {
-  const spanMs = readings[readings.length - 1].at - readings[0].at;
-  let untimedMs = spanMs - timerSec * 1000;
+  const finish = marked.find(({to}) => to === Infinity)?.from;
+  const spanMs = (finish ?? readings[readings.length - 1].at) - readings[0].at;
+  const pauses = marked.filter(({from, to}) => from < to && to < Infinity);
+  const pausedMs = pauses.reduce((ms, pause) => ms + lengthOf(pause), 0);
+  let untimedMs = spanMs - pausedMs - timerSec * 1000;
   if (untimedMs < SHORTEST_PAUSE_MS) {
     return [];
   }
@@ -71,8 +78,10 @@ export const unmarkedPauses = (
       silences.push({from: before.at, to: after.at});
     }
   }
-  const lengthOf = ({from, to}: Break): number => to - from;
   return silences
+    .filter(
+      ({from, to}) => !marked.some(pause => pause.from < to && from < pause.to),
+    )
     .sort((a, b) => lengthOf(b) - lengthOf(a))
     .filter(silence => {
       const fits = lengthOf(silence) < untimedMs + SHORTEST_PAUSE_MS;
@@ -91,7 +100,8 @@ export const countFirstStrides = (segments: Reading[][]): void => {
     const counted = segment.filter(reading => reading.distanceM !== null);
     const aheadM = (counted.at(0)?.distanceM ?? 0) - reachedM;
     const lastM = counted.at(-1)?.distanceM ?? reachedM;
-    if (aheadM > 0 && aheadM <= FIRST_STRIDES_M) {
+    const waitedMs = (counted.at(0) ?? segment[0]).at - segment[0].at;
+    if (aheadM > 0 && aheadM <= FIRST_STRIDES_M + waitedMs * CANTER_M_PER_MS) {
       segment[0].distanceM = reachedM;
     }
     reachedM = lastM;

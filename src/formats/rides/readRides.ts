@@ -40,9 +40,14 @@ export const readRides = async (
   content: FileContent,
   progress: Progress,
 ): Promise<FileRide[]> => {
-  const all = (await takesIn(content, progress)).flatMap(ridesOf);
+  const takes = await takesIn(content, progress);
+  const all = takes.flatMap(ridesOf);
   if (all.length === 0) {
-    throw new PlainError('This file is empty: it has no points with times.');
+    throw new PlainError(
+      takes.some(take => take.readings.length > 0)
+        ? 'This ride has no real times: the clock of the device was not set.'
+        : 'This file is empty: it has no points with times.',
+    );
   }
   const rides = all.filter(ride => !isScrap(ride));
   return rides.length > 0 ? rides : [all[0]];

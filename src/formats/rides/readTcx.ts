@@ -13,7 +13,7 @@ const blankLap = (startAt: number): StatedTotals => ({
   maxHr: null,
 });
 
-/** One take for each activity. A new track within a lap follows a pause; a new lap does not. */
+/** One take for each activity with all its legs. A new track within a lap follows a pause; a new lap does not. */
 export const readTcx = async (
   text: string,
   progress: Progress,
@@ -22,24 +22,33 @@ export const readTcx = async (
   let take = blankTake();
   let lap = blankLap(NaN);
   let courses = 0;
+  let inLegs = false;
   let lastInLap: number | null = null;
   let pausedAt: number | null = null;
 
+  const startTake = (): void => {
+    take = blankTake();
+    takes.push(take);
+  };
+  const startLap = ({StartTime}: Fields): void => {
+    lap = blankLap(timeIn(StartTime));
+    take.laps.push(lap);
+    take.utcOffsetMin ??= offsetIn(StartTime);
+    lastInLap = null;
+  };
   const opening = {
-    Activity: (): void => {
-      take = blankTake();
-      takes.push(take);
+    // The format puts these after all single activities.
+    MultiSportSession: (): void => {
+      inLegs = true;
+      startTake();
     },
+    Activity: (): void => (inLegs ? undefined : startTake()),
     Course: (): void => {
       take = blankTake();
       courses += 1;
     },
-    Lap: ({StartTime}: Fields): void => {
-      lap = blankLap(timeIn(StartTime));
-      take.laps.push(lap);
-      take.utcOffsetMin ??= offsetIn(StartTime);
-      lastInLap = null;
-    },
+    Lap: startLap,
+    Transition: startLap,
     Track: (): void => {
       pausedAt = lastInLap;
     },

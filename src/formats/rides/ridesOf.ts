@@ -84,10 +84,10 @@ export const ridesOf = (take: Take): FileRide[] => {
 
   const outings = outingsIn(readings);
   const stated = outings.length === 1 ? totals : null;
-  const marked = take.breaks.some(({from, to}) => from < to && to < Infinity);
   return outings.map(outing => {
-    const unmarked =
-      stated && !marked ? unmarkedPauses(outing, stated.durationSec) : [];
+    const unmarked = stated
+      ? unmarkedPauses(outing, take.breaks, stated.durationSec)
+      : [];
     const breaks = [...take.breaks, ...unmarked];
     return {...cutAt(outing, breaks), utcOffsetMin, stated, kept};
   });

@@ -87,6 +87,13 @@ export const createImporter = (
   const {get, set, subscribe} = observed(idle());
   let running = new AbortController();
 
+  /** Newer work makes older work stale. */
+  const begin = (): AbortSignal => {
+    running.abort();
+    running = new AbortController();
+    return running.signal;
+  };
+
   const show = (change: Partial<ImportState>): void =>
     set({...get(), ...change});
   const note = (key: number, change: Partial<ImportFile>): void =>
@@ -105,8 +112,7 @@ export const createImporter = (
       progress: Progress,
     ) => Promise<Partial<ImportFile>>,
   ): Promise<boolean> => {
-    running = new AbortController();
-    const {signal} = running;
+    const signal = begin();
     const paced = pacer(signal);
     for (let done = 0; done < files.length && !signal.aborted; done += 1) {
       const {key} = files[done];
@@ -139,11 +145,12 @@ export const createImporter = (
   });
 
   const preview: Importer['preview'] = async horseId => {
+    const signal = begin();
     const {files} = get();
     const ready = inSavingOrder(files);
     const found = ready.map(({findings}) => findings?.sessions ?? []);
     const tallies = await store.read(db => tallyFound(db, horseId, found));
-    if (get().files === files && get().stage !== 'saving') {
+    if (signal === running.signal) {
       show({
         stage: 'preview',
         working: null,
@@ -155,7 +162,10 @@ export const createImporter = (
     }
   };
 
-  const reset = (): void => set(idle());
+  const reset = (): void => {
+    begin();
+    set(idle());
+  };
 
   return {
     get,
