@@ -15,7 +15,12 @@ const NEED_EMULATORS = [
   '\\.emulator\\.test\\.ts$',
 ];
 
+const transforming = packages => ({
+  transformIgnorePatterns: [`node_modules/(?!(${packages.join('|')})/)`],
+});
+
 const inNode = {
+  ...transforming(ES_MODULES),
   roots: ['<rootDir>/__tests__'],
   testEnvironment: 'node',
   setupFiles: ['<rootDir>/__tests__/support/jest/environment.ts'],
@@ -28,9 +33,14 @@ const inNode = {
         presets: [['@babel/preset-env', {targets: {node: 'current'}}]],
       },
     ],
-    '\\.[jt]sx?$': 'babel-jest',
+    '\\.m?[jt]sx?$': 'babel-jest',
   },
-  transformIgnorePatterns: [`node_modules/(?!(${ES_MODULES.join('|')})/)`],
+};
+
+const withEmulators = {
+  ...inNode,
+  globalSetup: '<rootDir>/__tests__/support/jest/startEmulators.ts',
+  globalTeardown: '<rootDir>/__tests__/support/jest/stopEmulators.ts',
 };
 
 module.exports = {
@@ -42,12 +52,13 @@ module.exports = {
       testRegex: '\\.test\\.ts$',
       testPathIgnorePatterns: NEED_EMULATORS,
     },
+    {...withEmulators, displayName: 'emulators', testRegex: NEED_EMULATORS},
     {
-      ...inNode,
-      displayName: 'emulators',
-      testRegex: NEED_EMULATORS,
-      globalSetup: '<rootDir>/__tests__/support/jest/startEmulators.ts',
-      globalTeardown: '<rootDir>/__tests__/support/jest/stopEmulators.ts',
+      ...withEmulators,
+      ...transforming([...ES_MODULES, '@?react-na[^/]*', '@shopify']),
+      displayName: 'react-native',
+      preset: '@react-native/jest-preset',
+      testRegex: '\\.test\\.tsx$',
     },
   ],
 };

@@ -1,4 +1,8 @@
-import {newRider} from './support/riders';
+import {HOST} from '../../dev/emulators/addresses';
+import {TEST_PORTS} from '../../dev/node/ports';
+import {documentOf, putDocuments} from '../../dev/server/documents';
+import {admin, newRider} from './support/riders';
+import {logSession, notSynced} from './support/syncing';
 import {expect, test} from './support/test';
 
 test('a second tab says why it cannot open the log, and opens it once the first is closed', async ({
@@ -20,4 +24,86 @@ test('a second tab says why it cannot open the log, and opens it once the first 
   await expect(
     secondTab.getByRole('heading', {name: /^(Horses|Storm)$/}),
   ).toBeVisible();
+});
+
+test('airplane mode lets nothing out or in, across a restart too', async ({
+  phone,
+  page,
+}) => {
+  const rider = await newRider();
+  await phone.openHorse(rider);
+  await phone.set({airplaneMode: true});
+  const requests = [];
+  page.on('request', request => {
+    const {hostname, port} = new URL(request.url());
+    if (hostname === HOST && Number(port) !== TEST_PORTS.preview) {
+      requests.push(request.url());
+    }
+  });
+  const renamed = {
+    ...rider.logs[0].horse,
+    name: 'Comet',
+    updatedAt: Date.now(),
+  };
+  await putDocuments(admin, [documentOf('horse', renamed)]);
+
+  await logSession(phone);
+  await phone.restart();
+  await expect(notSynced(page)).toBeVisible();
+  await expect(page.getByRole('heading', {name: 'Storm'})).toBeVisible();
+  expect(requests).toEqual([]);
+
+  await phone.set({airplaneMode: false});
+  await expect(page.getByRole('heading', {name: 'Comet'})).toBeVisible();
+  expect(requests).not.toEqual([]);
+});
+
+test("one browser holds more accounts' logs than SQLite's pool starts with room for", async ({
+  phone,
+  page,
+}) => {
+  for (const name of ['Ash', 'Birch', 'Cedar', 'Elm', 'Fir', 'Oak', 'Yew']) {
+    await phone.signIn(await newRider({horses: [{name}]}));
+    await expect(
+      page
+        .getByRole('button', {name: `Edit ${name}`})
+        .or(page.getByRole('heading', {name})),
+    ).toBeVisible();
+    await phone.tap('Settings');
+    await page.getByRole('button', {name: /^Sign out/}).click();
+    await page
+      .getByRole('dialog')
+      .getByRole('button', {name: 'Sign out'})
+      .click();
+  }
+});
+
+test('the panel loads a ride from a file, refuses any other, and keeps its settings', async ({
+  page,
+}) => {
+  const load = text =>
+    page
+      .getByLabel('Load a GPX file')
+      .setInputFiles({
+        name: 'ride.gpx',
+        mimeType: 'text/xml',
+        buffer: Buffer.from(text),
+      });
+  const point = minute =>
+    `<trkpt lat="50.88${minute}" lon="-1.68"><time>2026-09-12T08:0${minute}:00Z</time></trkpt>`;
+  const route = page.getByRole('combobox', {name: /^Route/});
+  await page.goto('/');
+
+  await load('date,minutes\n2026-09-12,45');
+  await expect(page.getByRole('alert')).toHaveText(
+    'This is not a GPX, TCX or FIT file.',
+  );
+  await expect(route).toHaveValue('steady');
+
+  await load(`<gpx><trk><trkseg>${point(0)}${point(2)}</trkseg></trk></gpx>`);
+  await expect(route).toHaveValue('file');
+  await page.getByLabel('Airplane mode').check();
+  await page.reload();
+  await expect(route).toHaveValue('file');
+  await expect(page.getByLabel('Airplane mode')).toBeChecked();
 });

@@ -38,7 +38,8 @@ export const goalsOf = (season: Season, sketches: GoalSketch[]): Goal[] => {
 
 /** The programme as a schedule of the weeks around today, linked to the sessions that were ridden. */
 export const plansOf = (season: Season, sessions: Session[]): Plan[] => {
-  const first = shiftDay(dayOf(season.now), -PLANNED_DAYS.before);
+  const today = dayOf(season.now);
+  const first = shiftDay(today, -PLANNED_DAYS.before);
   const seriesIds = season.programme.week.map(() => randomUUID());
   const daysOff = [...DAYS_OFF];
 
@@ -46,6 +47,7 @@ export const plansOf = (season: Season, sessions: Session[]): Plan[] => {
     const day = shiftDay(first, dayNumber);
     const work = workOn(season, day);
     const session = sessions.find(ridden => ridden.day === day);
+    const unridden = work && day < today ? 'skipped' : 'planned';
     return {
       ...newRecordIn(season),
       ...(work
@@ -54,7 +56,7 @@ export const plansOf = (season: Season, sessions: Session[]): Plan[] => {
       day,
       discipline: work?.discipline ?? null,
       plannedMin: work?.minutes ?? 0,
-      status: session ? 'done' : 'planned',
+      status: session ? 'done' : unridden,
       sessionId: session?.id ?? null,
       seriesId: work && seriesIds[dayNumber % 7],
     };

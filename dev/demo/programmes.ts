@@ -125,11 +125,11 @@ export const EVENTER: Programme = {
     HACK,
   ],
   scores: {
-    rhythm: [3.6, 4.8],
+    rhythm: [3.7, 5],
     calmness: [4, 4.6],
     fitness: [2.8, 4.2],
-    straightness: [1.6, 2.8],
-    'take-off': [3.2, 2.4],
+    straightness: [1.6, 3.1],
+    'take-off': [3.6, 2],
   },
   v140Kmh: [19, 21.5],
 };

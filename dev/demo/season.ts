@@ -31,6 +31,9 @@ type NewRecord = {
 };
 
 const MIDDLING: [number, number] = [3.1, 3.7];
+/** Three weeks that build, and an easy one. */
+const WEEK_LOADS = [0.95, 1.1, 1.25, 0.75];
+const MISSED_EVERY_DAYS = 17;
 const UNTACKING_MIN = 30;
 const SETTLING_SEC: [number, number] = [620, 300];
 
@@ -53,14 +56,18 @@ const sessionOf = (
   const {programme, weeks} = season;
   const seed = season.seed * 1000 + dayNumber;
   const chance = seededChance(seed);
-  const reached = ([from, to]: [number, number]): number =>
-    from + ((to - from) * dayNumber) / (weeks * 7);
+  const reached = (
+    [from, to]: [number, number],
+    lateness: number = 1,
+  ): number => from + (to - from) * (dayNumber / (weeks * 7)) ** lateness;
   const scoreNear = (usual: number, highest: number): number =>
     Math.max(1, Math.min(highest, Math.round(usual + chance.normal() * 0.5)));
 
   const startMin = season.hour * 60 + 5 * Math.round(chance.between(0, 18));
   const startAt = addMinutes(dateOf(day), startMin).getTime();
-  const minutes = 5 * Math.round((work.minutes * chance.between(0.8, 1.2)) / 5);
+  const load = WEEK_LOADS[Math.floor(dayNumber / 7) % WEEK_LOADS.length];
+  const minutes =
+    5 * Math.round((work.minutes * load * chance.between(0.9, 1.1)) / 5);
   const route = work.route?.(minutes, {
     seed,
     v140Kmh: reached(programme.v140Kmh) + chance.normal() * 0.25,
@@ -82,7 +89,7 @@ const sessionOf = (
     ratings: Object.fromEntries(
       aspectsOf(work.discipline).map(aspect => [
         aspect,
-        scoreNear(reached(programme.scores[aspect] ?? MIDDLING), 5),
+        scoreNear(reached(programme.scores[aspect] ?? MIDDLING, 3), 5),
       ]),
     ),
     notes: work.notes[dayNumber % work.notes.length],
@@ -95,7 +102,8 @@ export const sessionsOf = (season: Season): SeededSession[] => {
   return Array.from({length: days + 1}, (_, dayNumber) => {
     const day = shiftDay(dayOf(season.now), dayNumber - days);
     const work = workOn(season, day);
-    return work ? [sessionOf(season, work, day, dayNumber)] : [];
+    const missed = (dayNumber + season.seed) % MISSED_EVERY_DAYS === 5;
+    return work && !missed ? [sessionOf(season, work, day, dayNumber)] : [];
   })
     .flat()
     .filter(({updatedAt}) => updatedAt < season.now);

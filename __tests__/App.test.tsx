@@ -1,0 +1,110 @@
+import {
+  fireEvent,
+  render,
+  screen,
+  userEvent,
+  configure,
+} from '@testing-library/react-native';
+import {View} from 'react-native';
+import {logOf, OWN_HORSES} from '../dev/demo/horses';
+import {TEST_PASSWORD} from '../dev/logins';
+import {memorySqlFile} from '../dev/node/sqlFiles';
+import {USUAL_CONDITIONS} from '../dev/standIns/conditions';
+import {standInsUnder} from '../dev/standIns/standIns';
+import App from '../src/App';
+import {connectCloud} from '../src/cloud/Cloud';
+import NativeGradient from '../src/device/native/NativeGradient';
+import NativeMomentInput from '../src/device/native/NativeMomentInput';
+import {newRider} from './e2e/support/riders';
+import {closeClients, newClient} from './support/clients';
+
+configure({asyncUtilTimeout: 30_000});
+afterAll(closeClients);
+
+const memoryPreferences = (values = new Map()) => ({
+  getItem: async key => values.get(key) ?? null,
+  setItem: async (key, value) => values.set(key, value),
+  removeItem: async key => values.delete(key),
+  getAllKeys: async () => [...values.keys()],
+});
+
+const neverFires = () => () => {};
+
+const startApp = () => {
+  const services = {
+    ...standInsUnder(USUAL_CONDITIONS),
+    openSqlFile: memorySqlFile,
+    preferences: memoryPreferences(),
+    cloud: connectCloud(newClient()),
+    phone: {
+      watchOnline: neverFires,
+      onForeground: neverFires,
+      keepRunning: neverFires,
+      vibrate: () => {},
+    },
+    views: {
+      Gradient: NativeGradient,
+      MomentInput: NativeMomentInput,
+      MapCanvas: View,
+    },
+  };
+  render(<App services={services} />);
+  fireEvent(screen.root, 'insetsChange', {
+    nativeEvent: {
+      insets: {top: 47, right: 0, bottom: 34, left: 0},
+      frame: {x: 0, y: 0, width: 390, height: 844},
+    },
+  });
+};
+
+/** A browser shows text that stands outside a `<Text>`. A phone crashes on it. */
+const strayText = ({type, children}) =>
+  type === 'Text'
+    ? []
+    : (children ?? []).flatMap(child =>
+        typeof child === 'string' ? [child] : strayText(child),
+      );
+
+const see = async text => {
+  await screen.findAllByText(text);
+  expect([screen.toJSON()].flat().flatMap(strayText)).toEqual([]);
+};
+
+const press = async (name, role = 'button') =>
+  userEvent.press((await screen.findAllByRole(role, {name}))[0]);
+
+test("React Native's own components draw a rider's screens", async () => {
+  const errors = jest.spyOn(console, 'error');
+  const {horse, ...log} = logOf({...OWN_HORSES[0], weeks: 6}, '', Date.now());
+  const rider = await newRider({
+    premium: true,
+    horses: [{name: horse.name, ...log}],
+  });
+  startApp();
+
+  fireEvent.changeText(await screen.findByLabelText('Email'), rider.email);
+  fireEvent.changeText(screen.getByLabelText('Password'), TEST_PASSWORD);
+  await press('Sign in');
+  await press(/^Storm/);
+  await see('Goal progress');
+
+  await press('Log manually');
+  await see('Effort');
+  await press('Back');
+
+  await press('Log', 'tab');
+  await press(/^Eventing/);
+  await see('Select a stretch');
+  await press('Back');
+
+  await press('Schedule', 'tab');
+  await see('Plan a session');
+  await press('Goals', 'tab');
+  await see('In progress');
+  await press('Insights', 'tab');
+  await see('Speed at 140 bpm (V140)');
+  await press('Settings');
+  await see('Sign out');
+
+  expect(errors).not.toHaveBeenCalled();
+}, 180_000);
