@@ -9,8 +9,8 @@ import {View} from 'react-native';
 import {logOf, OWN_HORSES} from '../dev/demo/horses';
 import {TEST_PASSWORD} from '../dev/logins';
 import {memorySqlFile} from '../dev/node/sqlFiles';
-import {USUAL_CONDITIONS} from '../dev/standIns/conditions';
-import {standInsUnder} from '../dev/standIns/standIns';
+import {fakeBilling} from '../dev/standIns/billing';
+import {steppedRig} from '../dev/standIns/steppedRig';
 import App from '../src/App';
 import {connectCloud} from '../src/cloud/Cloud';
 import NativeGradient from '../src/device/native/NativeGradient';
@@ -21,27 +21,15 @@ import {closeClients, newClient} from './support/clients';
 configure({asyncUtilTimeout: 30_000});
 afterAll(closeClients);
 
-const memoryPreferences = (values = new Map()) => ({
-  getItem: async key => values.get(key) ?? null,
-  setItem: async (key, value) => values.set(key, value),
-  removeItem: async key => values.delete(key),
-  getAllKeys: async () => [...values.keys()],
-});
-
 const neverFires = () => () => {};
 
 const startApp = () => {
   const services = {
-    ...standInsUnder(USUAL_CONDITIONS),
+    ...steppedRig(Date.now()),
+    billing: fakeBilling(),
     openSqlFile: memorySqlFile,
-    preferences: memoryPreferences(),
     cloud: connectCloud(newClient()),
-    phone: {
-      watchOnline: neverFires,
-      onForeground: neverFires,
-      keepRunning: neverFires,
-      vibrate: () => {},
-    },
+    phone: {watchOnline: neverFires, onForeground: neverFires},
     views: {
       Gradient: NativeGradient,
       MomentInput: NativeMomentInput,
@@ -88,6 +76,12 @@ test("React Native's own components draw a rider's screens", async () => {
   await press(/^Storm/);
   await see('Goal progress');
 
+  await press('Start ride');
+  await see('Sensor');
+  await press('Back');
+  await press(/^Sharing/);
+  await see(/invite/i);
+  await press('Back');
   await press('Log manually');
   await see('Effort');
   await press('Back');

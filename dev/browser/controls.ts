@@ -17,5 +17,8 @@ export const storedConditions = (): Conditions => ({
   ...JSON.parse(localStorage.getItem(STORED) ?? '{}'),
 });
 
-export const storeConditions = (conditions: Conditions): void =>
+export const storeChanges = (changes: Partial<Conditions>): Conditions => {
+  const conditions = {...storedConditions(), ...changes};
   localStorage.setItem(STORED, JSON.stringify(conditions));
+  return conditions;
+};

@@ -12,7 +12,7 @@ import {standInsUnder} from '../standIns/standIns';
 import BrowserGradient from './BrowserGradient';
 import BrowserMap from './BrowserMap';
 import BrowserMomentInput from './BrowserMomentInput';
-import {storeConditions, storedConditions} from './controls';
+import {storeChanges, storedConditions} from './controls';
 import {browserFiles} from './files';
 import {switchableNetwork} from './network';
 import {browserPhone} from './phone';
@@ -24,9 +24,7 @@ const {controls, ...standIns} = standInsUnder(conditions.get());
 window.standIns = {
   ...controls,
   set: changes => {
-    const next = {...conditions.get(), ...changes};
-    storeConditions(next);
-    conditions.set(next);
+    conditions.set(storeChanges(changes));
     controls.set(changes);
   },
 };

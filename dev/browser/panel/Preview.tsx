@@ -1,7 +1,7 @@
 import {useRef, useState} from 'react';
 import type {ReactElement} from 'react';
 import type {Controls} from '../../standIns/standIns';
-import {storedConditions} from '../controls';
+import {storeChanges, storedConditions} from '../controls';
 import BillingControls from './BillingControls';
 import Choice from './Choice';
 import Logins from './Logins';
@@ -19,8 +19,9 @@ const Preview = (): ReactElement => {
 
   const phone = (): Window | null | undefined => frame.current?.contentWindow;
   const set: Controls['set'] = changes => {
+    // A phone that is still starting will find them stored.
+    setConditions(storeChanges(changes));
     phone()?.standIns?.set(changes);
-    setConditions(storedConditions());
   };
 
   return (

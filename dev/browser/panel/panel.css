@@ -80,6 +80,10 @@ button {
   font: inherit;
 }
 
+input[type='file'] {
+  font-size: 11px;
+}
+
 input[type='checkbox'] {
   width: 18px;
   height: 18px;
