@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {fakeReceipt} from '../../dev/standIns/fakeReceipts';
-import {dailyLapse, verifyPurchase} from '../../functions/src';
+import {dailyUpkeep, verifyPurchase} from '../../functions/src';
 import {recordPurchase} from '../../functions/src/premium/purchases';
 import {accountTokenOf} from '../../src/training/accountToken';
 import {closeClients} from '../support/clients';
@@ -180,30 +180,34 @@ describe('a lapse', () => {
     const {owner, marks} = await sharingOwner();
     const user = db.doc(`users/${owner.id}`);
     await owner.call('verifyPurchase', fakeReceipt(NOW + DAY));
-    await dailyLapse.run({});
+    await dailyUpkeep.run({});
     expect(await marks()).toEqual(RUNNING);
     expect((await user.get()).get('lapseDueAt').toMillis()).toBe(NOW + DAY);
 
     await user.update({premiumUntil: new Date(NOW), lapseDueAt: new Date(NOW)});
-    await dailyLapse.run({});
+    await dailyUpkeep.run({});
     expect(await marks()).toEqual(LAPSED);
     expect((await user.get()).get('lapseDueAt')).toBeUndefined();
   });
 });
 
-test('the daily job removes expired invites, however many pages they fill', async () => {
+test('the daily job removes invites a week after they expire, however many pages they fill', async () => {
   const ownerId = randomUUID();
   const batch = db.batch();
-  for (const expiresAt of [...Array(205).fill(NOW), NOW + DAY, null]) {
+  for (const expiresAt of [
+    ...Array(205).fill(NOW - 7 * DAY),
+    NOW - 6 * DAY,
+    null,
+  ]) {
     batch.set(db.collection('shares').doc(), {ownerId, expiresAt});
   }
   await batch.commit();
-  await dailyLapse.run({});
+  await dailyUpkeep.run({});
   const left = await db
     .collection('shares')
     .where('ownerId', '==', ownerId)
     .get();
   expect(new Set(left.docs.map(share => share.get('expiresAt')))).toEqual(
-    new Set([NOW + DAY, null]),
+    new Set([NOW - 6 * DAY, null]),
   );
 });

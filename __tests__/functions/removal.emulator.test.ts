@@ -1,5 +1,6 @@
 import {FieldValue} from 'firebase-admin/firestore';
 import {fakeReceipt} from '../../dev/standIns/fakeReceipts';
+import {dailyUpkeep} from '../../functions/src/endpoints';
 import {removeAccount} from '../../functions/src/removal/account';
 import {admin} from '../e2e/support/riders';
 import {closeClients} from '../support/clients';
@@ -47,7 +48,14 @@ const existing = async paths =>
 const ownerOfTwoLogs = async () => {
   const owner = await newOwner({horses: [FULL_LOG, FULL_LOG]});
   const batch = db.batch();
-  owner.logs.flatMap(childPaths).forEach(path => batch.set(db.doc(path), {}));
+  for (const log of owner.logs) {
+    const fields = {
+      ownerId: owner.id,
+      horseId: log.horse.id,
+      syncedAt: new Date(),
+    };
+    childPaths(log).forEach(path => batch.set(db.doc(path), fields));
+  }
   await batch.commit();
   return owner;
 };
@@ -152,13 +160,17 @@ test('deleting an account needs a sign-in of the last 5 minutes, and can be repe
   expect(await read(`horses/${horseId}`)).toBeUndefined();
 });
 
-test('an account whose deletion has begun gets nothing new', async () => {
-  const {id, call} = await newViewer();
-  await bury(`users/${id}`, {horseIds: []});
+test('a half-deleted account gets nothing new, and the daily job finishes it', async () => {
+  const {id, call, horseId} = await newOwner();
+  await bury(`users/${id}`, {horseIds: [], removing: true});
   expect(
     await reasonOf(call('verifyPurchase', fakeReceipt(Date.now() + DAY))),
   ).toBe('account-deleted');
   expect(await reasonOf(call('joinShare', {code: '22222222'}))).toBe(
     'account-deleted',
   );
+
+  await dailyUpkeep.run({});
+  expect(await read(`horses/${horseId}`)).toBeUndefined();
+  expect(await read(`users/${id}`)).not.toHaveProperty('removing');
 });

@@ -23,6 +23,8 @@ export type UserDocument = Synced &
     premiumUntil?: Timestamp | null;
     /** `premiumUntil` until the lapse has been marked, so that the daily job finds each one once. */
     lapseDueAt?: Timestamp;
+    /** Set on a deleted account until all its data has gone. */
+    removing?: true;
   };
 type HorseDocument = Synced & Omit<Horse, 'id'> & {readOnly?: boolean};
 export type ShareDocument = Synced & Omit<Share, 'id'>;

@@ -3,12 +3,11 @@ import type {Change, QueryDocumentSnapshot} from 'firebase-functions/firestore';
 import {onSchedule} from 'firebase-functions/scheduler';
 import {z} from 'zod';
 import {callable} from './callable';
-import {database, horses, shares, users} from './documents';
-import {deleteFound} from './pages';
+import {database, horses, users} from './documents';
 import {applyPremium, markLapses} from './premium/lapse';
-import {removeAccount} from './removal/account';
-import {removeChildren, removeLog} from './removal/children';
-import {invite, inviteInput} from './sharing/invite';
+import {finishRemovals, removeAccount} from './removal/account';
+import {removeUnderHorse, removeUnderSession} from './removal/records';
+import {invite, inviteInput, removeStaleInvites} from './sharing/invite';
 import {join, joinInput} from './sharing/join';
 import {copyName} from './sharing/names';
 import {revoke, revokeInput} from './sharing/revoke';
@@ -25,20 +24,22 @@ export const joinShare = callable(joinInput, join);
 export const revokeShare = callable(revokeInput, revoke);
 export const deleteAccount = callable(z.unknown(), removeAccount, LONG_RUN);
 
-export const dailyLapse = onSchedule(
+export const dailyUpkeep = onSchedule(
   {schedule: 'every day 03:00', retryCount: 3, ...LONG_RUN},
   async () => {
+    const db = database();
     const now = Date.now();
-    await markLapses(database(), now);
-    await deleteFound(shares(database()).where('expiresAt', '<=', now));
+    await markLapses(db, now);
+    await removeStaleInvites(db, now);
+    await finishRemovals(db);
   },
 );
 
 export const sessionUpdated = onDocumentUpdated(
   {document: 'sessions/{id}', retry: true},
-  async ({data, document}) => {
+  async ({data, params: {id}}) => {
     if (data?.after.get('deleted')) {
-      await removeChildren(database().doc(document));
+      await removeUnderSession(database(), id);
     }
   },
 );
@@ -49,10 +50,10 @@ export const horseUpdated = onDocumentUpdated(
   async ({data, params: {id}}) => {
     const db = database();
     if (data?.after.get('deleted')) {
+      const ownerId = data.after.get('ownerId');
       // The next horse may have become the free one.
-      await applyPremium(db, data.after.get('ownerId'), Date.now());
-      await removeLog(db, 'horseId', id);
-      await removeChildren(horses(db).doc(id));
+      await applyPremium(db, ownerId, Date.now());
+      await removeUnderHorse(db, ownerId, id);
     } else if (changed(data, 'name')) {
       await copyName(horses(db).doc(id), 'horse', Date.now());
     }

@@ -8,7 +8,7 @@ import {
   updateShares,
   users,
 } from '../documents';
-import {forEachFound} from '../pages';
+import {forEachPage} from '../pages';
 
 /** Brings an account's shares and horses into line with its `premiumUntil`. */
 export const applyPremium = (
@@ -43,7 +43,7 @@ export const applyPremium = (
 
 /** Reads only the accounts that have lapsed since the last run. */
 export const markLapses = (db: Firestore, now: number): Promise<void> =>
-  forEachFound(
+  forEachPage(
     users(db).where('lapseDueAt', '<=', Timestamp.fromMillis(now)),
-    ({id}) => applyPremium(db, id, now),
+    page => Promise.all(page.map(({id}) => applyPremium(db, id, now))),
   );

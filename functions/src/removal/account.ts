@@ -1,13 +1,14 @@
 import {millisecondsInMinute} from 'date-fns/constants';
 import {getAuth} from 'firebase-admin/auth';
-import type {QueryDocumentSnapshot} from 'firebase-admin/firestore';
+import {FieldValue} from 'firebase-admin/firestore';
+import type {Firestore, QueryDocumentSnapshot} from 'firebase-admin/firestore';
 import type {Caller} from '../callable';
-import {horses, shares, SYNCED, users} from '../documents';
-import {deleteFound, forEachFound} from '../pages';
+import {shares, SYNCED, users} from '../documents';
+import {deleteFound, forEachPage} from '../pages';
 import {purchases} from '../premium/purchases';
 import {refusal} from '../refusal';
 import {joinAttempts} from '../sharing/join';
-import {removeLog, removeWhole} from './children';
+import {removeOwned} from './records';
 
 const FRESH_LOGIN_MS = 5 * millisecondsInMinute;
 
@@ -17,7 +18,26 @@ const buryComment = (comment: QueryDocumentSnapshot): Promise<unknown> => {
   return comment.ref.set({ownerId, horseId, deleted: true, ...SYNCED});
 };
 
-/** The sign-in goes last, so that the rider can run this again after a failure. */
+/** The sign-in goes after the data, so that the rider can ask again after a failure. */
+const removeData = async (db: Firestore, userId: string): Promise<void> => {
+  await deleteFound(shares(db).where('viewerId', '==', userId));
+  await removeOwned(db, userId);
+  await forEachPage(
+    db.collectionGroup('comments').where('authorId', '==', userId),
+    page => Promise.all(page.map(buryComment)),
+  );
+  await deleteFound(purchases(db).where('userId', '==', userId));
+  await joinAttempts(db).doc(userId).delete();
+  await getAuth()
+    .deleteUser(userId)
+    .catch((error: {code?: string}) => {
+      if (error.code !== 'auth/user-not-found') {
+        throw error;
+      }
+    });
+  await users(db).doc(userId).update({removing: FieldValue.delete()});
+};
+
 export const removeAccount = async ({
   db,
   userId,
@@ -30,21 +50,12 @@ export const removeAccount = async ({
   // Without a tombstone, a phone whose token is still good would create the account's log again.
   await users(db)
     .doc(userId)
-    .set({deleted: true, horseIds: [], ...SYNCED});
-  await deleteFound(shares(db).where('viewerId', '==', userId));
-  await removeLog(db, 'ownerId', userId);
-  await forEachFound(horses(db).where('ownerId', '==', userId), removeWhole);
-  await forEachFound(
-    db.collectionGroup('comments').where('authorId', '==', userId),
-    buryComment,
-  );
-  await deleteFound(purchases(db).where('userId', '==', userId));
-  await joinAttempts(db).doc(userId).delete();
-  await getAuth()
-    .deleteUser(userId)
-    .catch((error: {code?: string}) => {
-      if (error.code !== 'auth/user-not-found') {
-        throw error;
-      }
-    });
+    .set({deleted: true, removing: true, horseIds: [], ...SYNCED});
+  await removeData(db, userId);
 };
+
+/** Completes the deletions that failed midway and were not asked for again. */
+export const finishRemovals = (db: Firestore): Promise<void> =>
+  forEachPage(users(db).where('removing', '==', true), page =>
+    Promise.all(page.map(({id}) => removeData(db, id))),
+  );

@@ -1,5 +1,5 @@
 import {randomInt, randomUUID} from 'node:crypto';
-import {millisecondsInDay} from 'date-fns/constants';
+import {millisecondsInDay, millisecondsInWeek} from 'date-fns/constants';
 import type {Firestore, Transaction} from 'firebase-admin/firestore';
 import {z} from 'zod';
 import {
@@ -13,6 +13,7 @@ import {name} from '../../../src/training/records/fields';
 import {documentId} from '../callable';
 import type {Caller} from '../callable';
 import {horses, premiumEnd, readCaller, shares, SYNCED} from '../documents';
+import {deleteFound} from '../pages';
 import {refusal} from '../refusal';
 
 const MAX_OPEN_INVITES = 10;
@@ -93,3 +94,7 @@ export const invite = (
     });
     return made;
   });
+
+/** An expired invite stays for a week, so that whoever enters its code is told why it fails. */
+export const removeStaleInvites = (db: Firestore, now: number): Promise<void> =>
+  deleteFound(shares(db).where('expiresAt', '<=', now - millisecondsInWeek));
