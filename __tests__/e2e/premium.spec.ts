@@ -75,7 +75,7 @@ test('acceptance 11: a lapse makes the second horse read-only and pauses shares,
 
   await phone.tap('Horses');
   await expect(button(phone, /^Comet/)).toContainText(
-    /dressage, 45 min.*Read-only/,
+    /dressage, 45\smin.*Read-only/,
   );
   await phone.expectAccessible();
   await phone.screenshot('horses-lapsed');
@@ -138,7 +138,7 @@ test('a receipt that missed the server is sent again after a restart', async ({
   await page.route('**/verifyPurchase', route => route.abort());
   await phone.tap('Buy Premium');
   await expect(
-    shown(phone, /^Your purchase could not be confirmed yet/),
+    shown(phone, /^Your purchase is not confirmed yet/),
   ).toBeVisible();
   await expect(button(phone, 'Buy Premium')).toBeHidden();
   await expect(shown(phone, FREE)).toBeVisible();

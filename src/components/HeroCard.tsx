@@ -11,29 +11,26 @@ type Props = {icon: IconName; title: string; message: string};
 const HeroCard = ({icon, title, message}: Props): ReactElement => (
   <View style={styles.card}>
     <IconDisc icon={icon} tone="teal" size={50} />
-    <AppText
-      variant="heading"
-      role="heading"
-      color={colors.white}
-      style={styles.words}>
-      {title}
-    </AppText>
-    <AppText color={colors.aqua} style={styles.words}>
-      {message}
-    </AppText>
+    <View style={styles.words}>
+      <AppText variant="heading" role="heading" color={colors.white}>
+        {title}
+      </AppText>
+      <AppText color={colors.aqua}>{message}</AppText>
+    </View>
   </View>
 );
 
 const styles = StyleSheet.create({
   card: {
     ...shadow,
-    alignItems: 'center',
-    gap: space.s,
-    padding: space.gutter,
+    flexDirection: 'row',
+    gap: space.m,
+    paddingHorizontal: space.card,
+    paddingVertical: space.gutter,
     borderRadius: radius.input,
     backgroundColor: colors.teal,
   },
-  words: {alignSelf: 'stretch', textAlign: 'center'},
+  words: {flex: 1, gap: space.xs},
 });
 
 export default HeroCard;

@@ -10,12 +10,12 @@ const BENEFITS: {icon: IconName; title: string; detail: string}[] = [
   {
     icon: 'horse-variant',
     title: 'All your horses',
-    detail: 'A log, goals and a schedule for each',
+    detail: 'A log and goals for each',
   },
   {
     icon: 'account-multiple-outline',
     title: 'Share with your instructor',
-    detail: 'They read and comment for free',
+    detail: 'They join for free',
   },
   {
     icon: 'chart-bar',

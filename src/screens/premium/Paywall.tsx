@@ -38,14 +38,6 @@ const Paywall = ({navigation, route}: ScreenProps<'Paywall'>): ReactElement => {
           onPress={() => navigation.replace('HorseForm')}
         />
       )}
-      {offer !== null && (
-        <Button
-          label="Restore purchase"
-          look="link"
-          tone="teal"
-          onPress={restore}
-        />
-      )}
     </>
   );
 
@@ -61,6 +53,14 @@ const Paywall = ({navigation, route}: ScreenProps<'Paywall'>): ReactElement => {
         message={status}
       />
       <Benefits />
+      {offer !== null && (
+        <Button
+          label="Restore purchase"
+          look="link"
+          tone="teal"
+          onPress={restore}
+        />
+      )}
       <Terms />
     </Screen>
   );

@@ -18,7 +18,7 @@ const SETBACKS: Record<Exclude<BillingOutcome, 'active'>, string> = {
 };
 
 const UNCONFIRMED =
-  'Your purchase could not be confirmed yet. It is saved on this phone and will be sent again.';
+  'Your purchase is not confirmed yet. It is saved on this phone and will be sent again.';
 
 type Checkout = {
   buy: () => Promise<void>;

@@ -27,7 +27,7 @@ const InviteCard = ({invite}: {invite: OpenInvite}): ReactElement => {
         {code}
       </AppText>
       <AppText variant="small" centred>
-        For one person. Expires: {showMoment(invite.expiresAt, useToday())}
+        Expires: {showMoment(invite.expiresAt, useToday())}
       </AppText>
       <Columns minWidth={100}>
         <Button

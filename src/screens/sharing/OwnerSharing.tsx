@@ -5,12 +5,13 @@ import type {ScrollView} from 'react-native';
 import AppText from '../../components/AppText';
 import Banner from '../../components/Banner';
 import Button from '../../components/Button';
+import Card from '../../components/Card';
 import HeroCard from '../../components/HeroCard';
 import Screen from '../../components/Screen';
 import Section from '../../components/Section';
 import {useStable} from '../../contexts/StableContext';
 import type {Navigation} from '../../routes';
-import {openInvitesOf} from '../../training/invites';
+import {INVITE_DAYS, openInvitesOf} from '../../training/invites';
 import {viewersOf} from '../../training/premium';
 import type {Horse} from '../../training/records/horse';
 import InviteButton from './InviteButton';
@@ -23,6 +24,7 @@ const OwnerSharing = ({horse}: {horse: Horse}): ReactElement => {
   const scroller = useRef<ScrollView>(null);
   const viewers = viewersOf(shares, horse.id);
   const invites = openInvitesOf(shares, horse.id, Date.now());
+  const isPrivate = viewers.length + invites.length === 0;
 
   const footer = premium ? (
     <InviteButton
@@ -45,38 +47,48 @@ const OwnerSharing = ({horse}: {horse: Horse}): ReactElement => {
       onBack={navigation.goBack}
       scrollRef={scroller}
       footer={footer}>
-      {!premium && viewers.length + invites.length > 0 && (
+      {isPrivate && (
+        <HeroCard
+          icon="account-multiple-outline"
+          title="Only you see this log"
+          message="Invite an instructor or a fellow rider to follow it."
+        />
+      )}
+      {!isPrivate && !premium && (
         <Banner
           icon="pause-circle-outline"
           message="Sharing is paused because Premium has ended. It resumes when you renew."
         />
-      )}
-      {invites.length === 0 ? (
-        <HeroCard
-          icon="account-multiple-outline"
-          title="Invite an instructor or a fellow rider"
-          message="They see this horse's sessions, charts, goals and plans, and can comment. They cannot change anything."
-        />
-      ) : (
-        <Section title="Open invites">
-          {invites.map(invite => (
-            <InviteCard key={invite.id} invite={invite} />
-          ))}
-        </Section>
       )}
       <Banner
         tone="teal"
         icon="map-marker-alert-outline"
         message="GPS tracks reveal where your horse is kept. Invite only people you trust."
       />
-      <Section title="Viewers">
-        {viewers.length === 0 && (
-          <AppText variant="small">Nobody else can see this log.</AppText>
-        )}
-        {viewers.map(share => (
-          <ViewerRow key={share.id} share={share} paused={!premium} />
-        ))}
-      </Section>
+      {invites.length > 0 && (
+        <Section title="Open invites">
+          {invites.map(invite => (
+            <InviteCard key={invite.id} invite={invite} />
+          ))}
+        </Section>
+      )}
+      {viewers.length > 0 && (
+        <Section title="Viewers">
+          {viewers.map(share => (
+            <ViewerRow key={share.id} share={share} paused={!premium} />
+          ))}
+        </Section>
+      )}
+      <Card tinted title="How sharing works">
+        <AppText variant="small">
+          A code lets one person join within {INVITE_DAYS} days, with a free
+          account.
+        </AppText>
+        <AppText variant="small">
+          Viewers see this horse's sessions, charts, goals and plans, and can
+          comment. They cannot change anything, or see your other horses.
+        </AppText>
+      </Card>
     </Screen>
   );
 };

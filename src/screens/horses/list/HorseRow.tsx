@@ -21,9 +21,11 @@ import type {Session} from '../../../training/records/session';
 import {startOver} from '../../frame/moves';
 import HorsePhoto from '../HorsePhoto';
 
+const unbroken = (words: string): string => words.replace(/ /g, '\u00a0');
+
 const showLast = (session: Session | null, today: Day): string =>
   session
-    ? `${showDay(session.day, today)}: ${session.discipline}, ${showDuration(session.durationSec)}`
+    ? `${showDay(session.day, today)}: ${session.discipline}, ${unbroken(showDuration(session.durationSec))}`
     : 'Nothing logged yet';
 
 const HorseRow = ({horse}: {horse: StabledHorse}): ReactElement => {
