@@ -28,7 +28,8 @@ test('acceptance 4: a GPS ride of 3 km in 20 min shows its figures and track', a
   await expect(figure(page, 'GPS: Ready')).toBeVisible();
   await lookAt(phone, 'before-start');
 
-  await phone.tap('Start');
+  await page.getByRole('button', {name: 'Start'}).dblclick();
+  await expectScreen(page, 'Recording');
   await rideUntil(phone, 1200);
   await finishRide(phone);
   await expectScreen(page, 'Review ride');

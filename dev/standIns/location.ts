@@ -53,6 +53,9 @@ export const replayLocation = (clock: Clock): ReplayLocation => {
     watch: (onFix, onLost) => {
       const watch = {onFix, onLost, since: clock.steady(), played: 0};
       watches = [...watches, watch];
+      if (access !== 'granted') {
+        onLost(access);
+      }
       const stop = clock.every(1000, () => play(watch));
       return () => {
         stop();

@@ -109,6 +109,20 @@ test('a pause counts nothing, keeps the pulse, and times its fall', async () => 
   expect(session.distanceM).toBeCloseTo(500, -1.4);
 });
 
+test('riding on with the ride still paused is told once', async () => {
+  const phone = await recordingPhone();
+  const ride = phone.start();
+  ride.pause();
+  await phone.pass(100);
+  expect(phone.vibrations).toEqual([]);
+  await phone.pass(100);
+  expect(ride.live.get().strayed).toBe(true);
+  expect(phone.vibrations).toEqual([TROUBLE]);
+  ride.resume();
+  await phone.pass(2);
+  expect(ride.live.get().strayed).toBe(false);
+});
+
 test('Finish in a pause counts the recovery from the start of the pause', async () => {
   const phone = await recordingPhone();
   const ride = phone.start();

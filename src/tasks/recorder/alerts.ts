@@ -7,32 +7,21 @@ export const TROUBLE = [0, 1200];
 /** A pulse that stays over the ceiling, or hovers around it, is told again this often. */
 const REMINDER_SEC = 60;
 
-export type Vitals = {
-  t: number;
-  overCeiling: boolean;
-  sensorLost: boolean;
-  locationLost: boolean;
-  storageFull: boolean;
-};
+/** `troubles` lists the same things in the same order each time. */
+type Alert = (t: number, overCeiling: boolean, troubles: boolean[]) => void;
 
-/** Vibrates for what a rider with the phone in a pocket must know. */
-export const alertsOn = (
-  phone: Pick<Phone, 'vibrate'>,
-): ((vitals: Vitals) => void) => {
-  let before: Vitals | null = null;
+/** Vibrates for what a rider with the phone in a pocket must know. A trouble is told once, as it begins. */
+export const alertsOn = (phone: Pick<Phone, 'vibrate'>): Alert => {
+  let before: boolean[] = [];
   let toldT = -Infinity;
-  return vitals => {
-    if (vitals.overCeiling && vitals.t - toldT >= REMINDER_SEC) {
-      toldT = vitals.t;
+  return (t, overCeiling, troubles) => {
+    if (overCeiling && t - toldT >= REMINDER_SEC) {
+      toldT = t;
       phone.vibrate(OVER_CEILING);
     }
-    if (
-      (vitals.sensorLost && !before?.sensorLost) ||
-      (vitals.locationLost && !before?.locationLost) ||
-      (vitals.storageFull && !before?.storageFull)
-    ) {
+    if (troubles.some((present, index) => present && !before[index])) {
       phone.vibrate(TROUBLE);
     }
-    before = vitals;
+    before = troubles;
   };
 };

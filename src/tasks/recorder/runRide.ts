@@ -99,13 +99,12 @@ export const runRide = (
     onSecond: () => {
       advance();
       publish();
-      alert({
-        t,
-        overCeiling: live.get().overCeiling,
-        sensorLost: link.state.get().status === 'lost',
-        locationLost: location !== 'granted',
-        storageFull: journal.failing.get(),
-      });
+      alert(t, live.get().overCeiling, [
+        link.state.get().status === 'lost',
+        location !== 'granted',
+        journal.failing.get(),
+        live.get().strayed,
+      ]);
     },
     onFix: ({lat, lon, accuracyM}, ageMs) => {
       const fix = {t: advance() - ageMs / 1000, lat, lon, accuracyM};

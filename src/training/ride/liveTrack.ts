@@ -1,6 +1,6 @@
 import type {Pause, TrackPoint} from '../samples';
 import {shownSpeedAt} from './speed';
-import {SHORTEST_STEP_SEC} from './steps';
+import {SHORTEST_STEP_SEC, stepBetween} from './steps';
 import type {TimedFix} from './steps';
 import {trackFold} from './trackFold';
 
@@ -8,6 +8,8 @@ import {trackFold} from './trackFold';
 const SIGNAL_LOST_SEC = 20;
 /** Steps that the filter has doubted for this long are most likely a halt. */
 const HALTED_SEC = 7;
+/** Further than a horse is led around a vet gate. */
+const STRAYED_M = 300;
 
 export type TrackReadout = {
   /** The same array for the whole ride. It grows at its end. */
@@ -18,6 +20,8 @@ export type TrackReadout = {
   speedKmh: number | null;
   /** There was a signal, and it has gone. */
   signalLost: boolean;
+  /** The horse has left the place where the ride was paused, so Resume may have been forgotten. */
+  strayed: boolean;
 };
 
 export type LiveTrack = {
@@ -47,6 +51,8 @@ export const liveTrack = (earlier: TimedFix[], pauses: Pause[]): LiveTrack => {
 
   let takenT = earlier.at(-1)?.t ?? -Infinity;
   let newest: TimedFix | null = null;
+  let restPlace: TimedFix | null = null;
+  let strayed = false;
 
   const speedAt = ({t}: TimedFix): number =>
     t - (track.at(-1)?.t ?? -Infinity) > HALTED_SEC
@@ -56,6 +62,10 @@ export const liveTrack = (earlier: TimedFix[], pauses: Pause[]): LiveTrack => {
   return {
     add: (fix, ridingSince) => {
       newest = fix;
+      restPlace = ridingSince === null ? (restPlace ?? fix) : null;
+      strayed =
+        restPlace !== null &&
+        (strayed || stepBetween(restPlace, fix).metres > STRAYED_M);
       const due =
         Math.round(fix.t) >= (ridingSince ?? Infinity) &&
         fix.t >= 0 &&
@@ -75,6 +85,7 @@ export const liveTrack = (earlier: TimedFix[], pauses: Pause[]): LiveTrack => {
         here,
         speedKmh: here && speedAt(here),
         signalLost: here !== newest,
+        strayed,
       };
     },
   };

@@ -33,7 +33,7 @@ const FinishDialog = ({ride, onClose}: Props): ReactElement => {
       <AppText centred>
         {short
           ? 'A ride this short cannot be saved.'
-          : 'You can resume it until you save it.'}
+          : 'You can resume until you save.'}
       </AppText>
       <Button
         label={short ? 'Discard' : 'Finish ride'}

@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, useWindowDimensions} from 'react-native';
-import {CircularProgress} from 'react-native-circular-progress';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
+import Ring from '../../../components/Ring';
 import type {Live} from '../../../tasks/recorder/OpenRide';
 import {colors, space} from '../../../theme';
-import {showStopwatch} from '../../../training/readouts';
+import {showPulse, showStopwatch} from '../../../training/readouts';
 import {RECOVERY_SEC} from '../../../training/ride/recovery';
 import type {RidePhase} from '../../../training/ride/ride';
 import LiveFigure from './LiveFigure';
@@ -31,16 +31,12 @@ const LargePulse = ({live, phase, unit}: Props): ReactElement => {
   return (
     <Card style={styles.card}>
       {recovering ? (
-        <CircularProgress
+        <Ring
           size={ring}
-          width={space.m}
-          rotation={0}
-          lineCap="round"
-          fill={(leftSec / RECOVERY_SEC) * 100}
-          tintColor={colors.navy}
-          backgroundColor={colors.track}>
-          {() => pulse}
-        </CircularProgress>
+          share={leftSec / RECOVERY_SEC}
+          label={`Heart rate: ${showPulse(live.bpm)}`}>
+          {pulse}
+        </Ring>
       ) : (
         pulse
       )}
@@ -54,12 +50,23 @@ const LargePulse = ({live, phase, unit}: Props): ReactElement => {
           <TargetNote targetHr={live.targetHr} targetSec={live.targetSec} />
         </>
       )}
+      {recovering && (
+        <AppText variant="small" centred>
+          Leave the sensor on and stay close.
+        </AppText>
+      )}
     </Card>
   );
 };
 
 const styles = StyleSheet.create({
-  card: {flexGrow: 1, alignItems: 'center', justifyContent: 'center'},
+  card: {
+    flexGrow: 1,
+    gap: space.xs,
+    paddingVertical: space.s,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   timer: {fontVariant: ['tabular-nums']},
 });
 

@@ -15,6 +15,8 @@ type Props = {
   indoor: boolean;
   /** Adds the pulse and speed of this moment to the totals. */
   moving: boolean;
+  /** With no map and no pulse, the stopwatch fills the screen. */
+  alone: boolean;
   pulseUnit: string;
 };
 
@@ -23,13 +25,15 @@ const LiveFigures = ({
   units,
   indoor,
   moving,
+  alone,
   pulseUnit,
 }: Props): ReactElement => {
-  const fontSize = saddleSizes(useWindowDimensions()).figure;
+  const fontSize =
+    saddleSizes(useWindowDimensions()).figure * (alone ? 1.5 : 1);
   const distance = fromMetres(live.distanceM, units);
   const wide = live.durationSec < 3600 ? 1 : 1.5;
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, alone && styles.alone]}>
       <View style={styles.line}>
         <LiveFigure
           label="Time"
@@ -72,6 +76,7 @@ const LiveFigures = ({
 
 const styles = StyleSheet.create({
   card: {paddingHorizontal: 0, paddingVertical: space.s},
+  alone: {flexGrow: 1, justifyContent: 'center'},
   line: {flexDirection: 'row'},
 });
 

@@ -3,14 +3,15 @@ import Banner from '../../../components/Banner';
 import {useServices} from '../../../contexts/ServicesContext';
 import type {Live, OpenRide} from '../../../tasks/recorder/OpenRide';
 import type {LinkState} from '../../../tasks/sensor/sensorLink';
+import type {RidePhase} from '../../../training/ride/ride';
 import StorageBanner from '../StorageBanner';
 import {SENSOR_LOST} from '../strapWords';
 import BluetoothBanner from './BluetoothBanner';
 
-type Props = {ride: OpenRide; live: Live; link: LinkState; tracking: boolean};
+type Props = {ride: OpenRide; live: Live; link: LinkState; phase: RidePhase};
 
 /** What has gone wrong during a ride, if anything. */
-const RideBanners = ({ride, live, link, tracking}: Props): ReactElement => {
+const RideBanners = ({ride, live, link, phase}: Props): ReactElement => {
   const {phone, location} = useServices();
   const allowed = live.location === 'granted';
   return (
@@ -21,6 +22,12 @@ const RideBanners = ({ride, live, link, tracking}: Props): ReactElement => {
           tone="green"
           icon="shield-check"
           message="Canterline was closed, and your ride is safe. Resume it or finish it."
+        />
+      )}
+      {phase === 'paused' && live.strayed && (
+        <Banner
+          icon="horse-human"
+          message="You are on the move, and the ride is still paused."
         />
       )}
       {live.overCeiling && (
@@ -41,7 +48,7 @@ const RideBanners = ({ride, live, link, tracking}: Props): ReactElement => {
           }
         />
       )}
-      {allowed && tracking && live.signalLost && (
+      {allowed && phase === 'riding' && live.signalLost && (
         <Banner
           icon="satellite-variant"
           message="No GPS signal – still recording"

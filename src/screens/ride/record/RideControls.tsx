@@ -23,7 +23,7 @@ const RideControls = ({ride, phase}: Props): ReactElement => {
       <RoundControl
         label="Resume"
         icon="play"
-        tone="green"
+        tone={phase === 'paused' ? 'green' : undefined}
         main
         onPress={ride.resume}
       />

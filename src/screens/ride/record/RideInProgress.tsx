@@ -34,14 +34,15 @@ const RideInProgress = ({ride}: {ride: OpenRide}): ReactElement => {
   }, [over, ride, navigation]);
 
   const riding = phase === 'riding';
-  const tracking = riding && !indoor;
   const atGate = phase === 'paused' && !live.interrupted;
   const pulseLeads =
     phase === 'recovery' || (link.strap !== null && (indoor || atGate));
-  const pulseUnit =
+  const awaited = link.strap !== null && link.status === 'awaited';
+  const zone =
     riding && horse && live.bpm !== null
-      ? `bpm · Z${zoneOf(live.bpm, zoneFloors(horse)) + 1}`
-      : 'bpm';
+      ? ` · Z${zoneOf(live.bpm, zoneFloors(horse)) + 1}`
+      : '';
+  const pulseUnit = awaited ? 'No pulse yet' : `bpm${zone}`;
 
   return (
     <Screen
@@ -49,7 +50,7 @@ const RideInProgress = ({ride}: {ride: OpenRide}): ReactElement => {
       subtitle={horse?.name}
       onBack={navigation.goBack}
       footer={<RideControls ride={ride} phase={phase} />}>
-      <RideBanners ride={ride} live={live} link={link} tracking={tracking} />
+      <RideBanners ride={ride} live={live} link={link} phase={phase} />
       {pulseLeads && <LargePulse live={live} phase={phase} unit={pulseUnit} />}
       {!pulseLeads && !indoor && (
         <LiveMap
@@ -64,7 +65,8 @@ const RideInProgress = ({ride}: {ride: OpenRide}): ReactElement => {
         live={live}
         units={profile.units}
         indoor={indoor}
-        moving={tracking}
+        moving={riding && !indoor}
+        alone={indoor && !pulseLeads}
         pulseUnit={pulseUnit}
       />
     </Screen>

@@ -1,3 +1,4 @@
+import {useEffect, useState} from 'react';
 import type {ReactElement} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import AppText from '../../../components/AppText';
@@ -8,6 +9,9 @@ import type {PressHandler} from '../../../components/usePress';
 import {colors, disc, shadow, space, tones} from '../../../theme';
 import type {Tone} from '../../../theme';
 import {saddleSizes} from './saddleSizes';
+
+/** Start becomes Pause in the same place, so a glove's double tap must not press both. */
+const SETTLING_MS = 500;
 
 type Props = {
   label: string;
@@ -29,8 +33,16 @@ const RoundControl = ({
   const {control, mainControl} = saddleSizes(useWindowDimensions());
   const size = main ? mainControl : control;
   const backgroundColor = tone ? tones[tone].ink : colors.white;
+  const [armedFor, arm] = useState<string>();
+  useEffect(() => {
+    const timer = setTimeout(() => arm(label), SETTLING_MS);
+    return () => clearTimeout(timer);
+  }, [label]);
   return (
-    <Touchable aria-label={label} onPress={onPress} style={styles.control}>
+    <Touchable
+      aria-label={label}
+      onPress={onPress}
+      style={[styles.control, armedFor !== label && styles.settling]}>
       <View style={disc(mainControl)}>
         <View style={[disc(size), shadow, {backgroundColor}]}>
           <Icon
@@ -48,6 +60,7 @@ const RoundControl = ({
 };
 
 const styles = StyleSheet.create({
+  settling: {pointerEvents: 'none'},
   control: {alignItems: 'center', gap: space.xs},
 });
 

@@ -1,12 +1,25 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
-import {showProblem} from '../../../components/notices';
+import {AppState} from 'react-native';
 import {useServices} from '../../../contexts/ServicesContext';
+import {useObserved} from '../../../contexts/useObserved';
+import {systemClock} from '../../../device/Clock';
 import type {Fix, LocationAccess} from '../../../device/Location';
+import type {Observed} from '../../../tasks/Observed';
 import {gpsFeed} from '../../../tasks/recorder/gpsFeed';
 
 /** A phone's first fix may be one that it kept from earlier. */
 const CACHED_MS = 10_000;
+/** Location can be switched on from the status bar, of which the app hears nothing. */
+const RECHECK_MS = 2000;
+
+const ON_SCREEN: Observed<boolean> = {
+  get: () => AppState.currentState !== 'background',
+  subscribe: listener => {
+    const subscription = AppState.addEventListener('change', listener);
+    return () => subscription.remove();
+  },
+};
 
 export type WarmGps = {
   /** Null until the phone has said. */
@@ -17,18 +30,20 @@ export type WarmGps = {
 
 /** Lets the receiver find its satellites before Start. Nothing is recorded, and no question is shown unasked. */
 export const useWarmGps = (wanted: boolean): WarmGps => {
-  const {location, phone, rideClock} = useServices();
+  const {location, rideClock} = useServices();
   const [access, setAccess] = useState<LocationAccess | null>(null);
   const [fix, setFix] = useState<Fix | null>(null);
-  const watching = useIsFocused() && wanted && access === 'granted';
+  const focused = useIsFocused();
+  const inView = useObserved(ON_SCREEN) && focused;
+  const watching = inView && wanted && access === 'granted';
 
   useEffect(() => {
     const look = (): void => {
-      location.access().then(setAccess, showProblem);
+      location.access().then(setAccess, () => setAccess('off'));
     };
     look();
-    return phone.onForeground(look);
-  }, [location, phone]);
+    return inView ? systemClock.every(RECHECK_MS, look) : undefined;
+  }, [location, inView]);
 
   useEffect(() => {
     setFix(null);
