@@ -30,7 +30,10 @@ test('acceptance 4: a GPS ride of 3 km in 20 min shows its figures and track', a
 
   await page.getByRole('button', {name: 'Start'}).dblclick();
   await expectScreen(page, 'Recording');
+  await phone.tap('Finish');
+  await expectScreen(page, 'Under a minute');
   await rideUntil(phone, 1200);
+  await expect(page.getByRole('dialog')).toBeHidden();
   await finishRide(phone);
   await expectScreen(page, 'Review ride');
   await lookAt(phone, 'review');

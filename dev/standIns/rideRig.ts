@@ -21,7 +21,7 @@ export type RideRig = {
 const FRESH_MS = 10_000;
 
 /** The route's own pulse, which settles as a horse's does once the route breaks off. */
-export const pulseOfRoute = (
+const pulseOfRoute = (
   location: ReplayLocation,
   clock: Clock,
 ): (() => number) => {

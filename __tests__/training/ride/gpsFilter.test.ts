@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import {seededChance} from '../../../dev/routes/chance';
 import {circleOf} from '../../../dev/routes/paths';
 import {simulateRoute} from '../../../dev/routes/simulateRoute';
 import {figuresOf} from '../../../src/training/ride/figuresOf';
@@ -34,6 +35,13 @@ test.each([
   ['nothing wrong', TROT],
   ['a first fix 500 m off', changed(0, 0, north(500))],
   ['the first 20 s 500 m off', changed(0, 20, north(500))],
+  ['a first fix 30 m off', changed(0, 0, north(30))],
+  [
+    'a first fix after a gap 500 m off',
+    changed(200, 260, (fix, second) =>
+      second < 260 ? {lat: null} : north(500)(fix),
+    ),
+  ],
   ['a start at 0,0', changed(0, 5, () => ({lat: 0, lon: 0}))],
   ['a minute at 0,0', changed(300, 360, () => ({lat: 0, lon: 0}))],
   ['fixes off the globe', changed(300, 310, () => ({lat: NaN, lon: 400}))],
@@ -76,6 +84,13 @@ test.each([
   expectNear(maxSpeedKmh, 10, 12);
 });
 
+test('a first fix far off adds nothing, though the next comes so late that the leap looks possible', () => {
+  const late = changed(0, 39, (fix, second) =>
+    second ? {lat: null} : north(500)(fix),
+  );
+  expectNear(measure(late).distanceM, 1400, 1);
+});
+
 test('a point is kept every 2 s, at an accuracy of up to 30 m', () => {
   const {track} = samplesOf({
     segments: [changed(0, 600, () => ({accuracyM: 30}))],
@@ -95,6 +110,16 @@ test.each([1.2, 3, 5])(
     });
   },
 );
+
+test('a standing receiver that leaps by metres at each fix adds under 100 m in 40 minutes', () => {
+  const {normal} = seededChance(5);
+  const leaping = readingsOf([[0, 2400]]).map(fix => ({
+    ...fix,
+    ...north(normal() * 3)(fix),
+    lon: fix.lon + (normal() * 5) / METRES_PER_DEGREE,
+  }));
+  expect(measure(leaping).distanceM).toBeLessThan(100);
+});
 
 test('the first strides out of each halt count', () => {
   const legs = Array(40)

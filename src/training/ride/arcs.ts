@@ -1,4 +1,4 @@
-import {bendBetween} from './steps';
+import {bendBetween, FASTEST_KMH} from './steps';
 import type {Step} from './steps';
 
 /** Over a longer step, the bends at its ends say nothing of the way between them. */
@@ -23,6 +23,8 @@ export const arcFactors = (): ((step: Step) => number) => {
         : 0;
     previous = step;
     previousBend = bend;
-    return half === 0 ? 1 : half / Math.sin(half);
+    return half === 0
+      ? 1
+      : Math.min(half / Math.sin(half), FASTEST_KMH / step.kmh);
   };
 };

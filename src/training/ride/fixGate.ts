@@ -11,6 +11,8 @@ const ACCELERATION_KMH = 9;
 const PATIENCE_SEC = 8;
 /** A fix this many times vaguer than the last, and worse than satellites give, is likely from Wi-Fi or a mast. */
 const VAGUER = {times: 2, overM: 10};
+/** A silence this long, and this many times the step before it, is a gap in the signal. */
+const GAP = {seconds: 20, times: 5};
 
 export type TrustedFixes = {
   /** A line starts here, with no known way from the last fix. */
@@ -33,14 +35,26 @@ const bringsNoNews = (fix: TimedFix, last: TimedFix): boolean =>
     fix.accuracyM > VAGUER.overM &&
     fix.accuracyM > (last.accuracyM ?? Infinity) * VAGUER.times);
 
+/** The steps that still agree once another is added. A leap followed by calm was a bad fix. */
+const agreeing = (steps: Step[], next: Step | null): Step[] => {
+  if (next === null || next.kmh > FASTEST_KMH) {
+    return [];
+  }
+  return steps.some(step => step.kmh > next.kmh + ACCELERATION_KMH)
+    ? [next]
+    : [...steps, next];
+};
+
 /**
  * Passes on the fixes of one unpaused stretch that a horse could have made.
  * Refused fixes form a rival line, which takes over once enough of them agree.
+ * So do the first fixes of a ride and those after a gap, which are often far off.
  */
 export const fixGate = (trusted: TrustedFixes): ((fix: TimedFix) => void) => {
   let seen: TimedFix | null = null;
   let kept: TimedFix | null = null;
   let keptKmh = 0;
+  let keptSeconds = 0;
   let rivalEnd: TimedFix | null = null;
   let rivalSteps: Step[] = [];
 
@@ -49,8 +63,12 @@ export const fixGate = (trusted: TrustedFixes): ((fix: TimedFix) => void) => {
     fix.t - seen.t >= PATIENCE_SEC ||
     (fix.t - seen.t >= SHORTEST_STEP_SEC && !bringsNoNews(fix, seen));
 
+  const isGap = ({seconds}: Step): boolean =>
+    seconds >= GAP.seconds && seconds >= keptSeconds * GAP.times;
+
   // As time passes any jump looks slow enough, so a much calmer rival is believed first.
   const carriesOn = (step: Step, rival: Step | null): boolean =>
+    !isGap(step) &&
     step.kmh <= FASTEST_KMH &&
     step.kmh <= keptKmh + ACCELERATION_KMH * step.seconds &&
     (rival === null || step.kmh <= rival.kmh + ACCELERATION_KMH);
@@ -58,8 +76,19 @@ export const fixGate = (trusted: TrustedFixes): ((fix: TimedFix) => void) => {
   const keep = (step: Step): void => {
     kept = step.to;
     keptKmh = step.kmh;
+    keptSeconds = step.seconds;
     rivalEnd = null;
     trusted.step(step);
+  };
+
+  const takeOver = (steps: Step[]): void => {
+    const bridge = kept && stepBetween(kept, steps[0].from);
+    if (bridge && isGap(bridge) && bridge.kmh <= FASTEST_KMH) {
+      keep(bridge);
+    } else {
+      trusted.anchor(steps[0].from);
+    }
+    steps.forEach(keep);
   };
 
   return fix => {
@@ -73,11 +102,9 @@ export const fixGate = (trusted: TrustedFixes): ((fix: TimedFix) => void) => {
       return keep(step);
     }
     rivalEnd = fix;
-    rivalSteps =
-      rival && rival.kmh <= FASTEST_KMH ? [...rivalSteps, rival] : [];
+    rivalSteps = agreeing(rivalSteps, rival);
     if (rivalSteps.length === AGREEING_FIXES - 1) {
-      trusted.anchor(rivalSteps[0].from);
-      rivalSteps.forEach(keep);
+      takeOver(rivalSteps);
     }
   };
 };

@@ -6,6 +6,8 @@ import type {Step} from './steps';
 const PROOF_SEC = 5;
 /** To end a halt they must also leave the fix's circle of error, which is never taken to be smaller. */
 const LEAST_ERROR_M = 8;
+/** Nor smaller than this many of the latest steps that doubled back, whatever accuracy the fix claims. */
+const JITTER = {times: 4, learning: 0.15, fading: 0.03};
 /** A step that nothing has proved by then was drift. */
 const LONGEST_DOUBT_SEC = 20;
 /** From this length on, a step is a gap in the signal or a sparse recording, and speaks for itself. */
@@ -21,9 +23,6 @@ export type HaltFilter = {
   settle(): void;
 };
 
-const clearsError = ({metres, to}: Step): boolean =>
-  metres >= LEAST_ERROR_M && metres >= (to.accuracyM ?? 0);
-
 /**
  * Tells riding from the drift of a standing receiver, and reports each step
  * once, in order. Drift is slow or keeps doubling back, while a horse leads
@@ -38,6 +37,10 @@ export const haltFilter = (
   let previousBend = 0;
   let moving = false;
   let onwardSec = 0;
+  let jitterM = 0;
+
+  const clearsError = ({metres, to}: Step): boolean =>
+    metres >= Math.max(LEAST_ERROR_M, to.accuracyM ?? 0, jitterM * JITTER.times);
 
   const noteDirection = (step: Step): boolean => {
     const brisk = step.kmh >= HALT_BELOW_KMH;
@@ -47,6 +50,7 @@ export const haltFilter = (
       brisk &&
       Math.abs(bend) <= (even ? SHARPEST_BEND.circle : SHARPEST_BEND.corner);
     onwardSec = (onward ? onwardSec : 0) + (brisk ? step.seconds : 0);
+    jitterM += onward || step.seconds >= SPARSE_SEC ? -jitterM * JITTER.fading : (step.metres - jitterM) * JITTER.learning;
     previous = step;
     previousBend = bend;
     return onward;
@@ -56,7 +60,7 @@ export const haltFilter = (
     (step.seconds >= SPARSE_SEC && clearsError(step)) ||
     (onward &&
       onwardSec >= PROOF_SEC &&
-      (moving ||
+      ((moving && onwardSec * 2 >= step.to.t - doubted[0].from.t) ||
         onwardSec >= LONGEST_DOUBT_SEC ||
         clearsError(stepBetween(doubted[0].from, step.to))));
 

@@ -1,10 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import Dialog from '../../../components/Dialog';
+import {useObserved} from '../../../contexts/useObserved';
 import type {Navigation} from '../../../routes';
 import type {OpenRide} from '../../../tasks/recorder/OpenRide';
 import {target} from '../../../theme';
@@ -14,8 +15,14 @@ type Props = {ride: OpenRide; onClose: () => void};
 
 const FinishDialog = ({ride, onClose}: Props): ReactElement => {
   const navigation = useNavigation<Navigation>();
-  // Settled on opening, so that a button never changes its meaning under the thumb.
-  const [short] = useState(ride.live.get().durationSec < MIN_DURATION_SEC);
+  const stillShort = useObserved(ride.live).durationSec < MIN_DURATION_SEC;
+  const [short] = useState(stillShort);
+  // Left open in a pocket, it must not go on offering to discard what has become a ride.
+  useEffect(() => {
+    if (short && !stillShort) {
+      onClose();
+    }
+  }, [short, stillShort, onClose]);
 
   const finish = (): void => {
     onClose();

@@ -31,15 +31,12 @@ const LiveFigures = ({
   const fontSize =
     saddleSizes(useWindowDimensions()).figure * (alone ? 1.5 : 1);
   const distance = fromMetres(live.distanceM, units);
-  const wide = live.durationSec < 3600 ? 1 : 1.5;
+  const time = showStopwatch(live.durationSec);
+  const wide = Math.max(1, time.length / 5.4);
   return (
     <Card style={[styles.card, alone && styles.alone]}>
       <View style={styles.line}>
-        <LiveFigure
-          label="Time"
-          value={showStopwatch(live.durationSec)}
-          {...{fontSize, flex: wide}}
-        />
+        <LiveFigure label="Time" value={time} {...{fontSize, flex: wide}} />
         {!indoor && (
           <LiveFigure
             label="Distance"

@@ -40,7 +40,7 @@ const RideBanners = ({ride, live, link, phase}: Props): ReactElement => {
       {!allowed && (
         <Banner
           icon="map-marker-off-outline"
-          message="No access to location. Time and heart rate still record."
+          message="No access to location. The ride goes on."
           action={
             live.location === 'askable'
               ? {label: 'Allow', onPress: () => location.askAccess()}

@@ -35,6 +35,7 @@ export const useWarmGps = (wanted: boolean): WarmGps => {
   const [fix, setFix] = useState<Fix | null>(null);
   const focused = useIsFocused();
   const inView = useObserved(ON_SCREEN) && focused;
+  const waiting = inView && wanted && access !== 'granted';
   const watching = inView && wanted && access === 'granted';
 
   useEffect(() => {
@@ -42,8 +43,8 @@ export const useWarmGps = (wanted: boolean): WarmGps => {
       location.access().then(setAccess, () => setAccess('off'));
     };
     look();
-    return inView ? systemClock.every(RECHECK_MS, look) : undefined;
-  }, [location, inView]);
+    return waiting ? systemClock.every(RECHECK_MS, look) : undefined;
+  }, [location, inView, waiting]);
 
   useEffect(() => {
     setFix(null);

@@ -3,8 +3,10 @@ import {useMemo, useState} from 'react';
 import type {ReactElement} from 'react';
 import Banner from '../../../components/Banner';
 import PickerField from '../../../components/form/PickerField';
+import {useLiveQuery} from '../../../contexts/useLiveQuery';
 import {useObserved} from '../../../contexts/useObserved';
 import type {Navigation} from '../../../routes';
+import {getLastRecordedDiscipline} from '../../../store/precedent';
 import type {OpenRide} from '../../../tasks/recorder/OpenRide';
 import type {Horse} from '../../../training/records/horse';
 import type {Session} from '../../../training/records/session';
@@ -26,7 +28,9 @@ const ReviewForm = ({ride, horses}: Props): ReactElement => {
   const state = useObserved(ride.state);
   const [pickedId, pick] = useState(ride.horseId);
   const horse = horses.find(({id}) => id === pickedId) ?? horses[0];
-  const {id: horseId, ownerId, mainDiscipline: discipline} = horse;
+  const {id: horseId, ownerId} = horse;
+  const discipline =
+    useLiveQuery(getLastRecordedDiscipline, horseId) ?? horse.mainDiscipline;
 
   const measured = useMemo(
     () => rideSession(state, ride.samples(), {horseId, ownerId, discipline}),
