@@ -40,7 +40,8 @@ export const haltFilter = (
   let jitterM = 0;
 
   const clearsError = ({metres, to}: Step): boolean =>
-    metres >= Math.max(LEAST_ERROR_M, to.accuracyM ?? 0, jitterM * JITTER.times);
+    metres >=
+    Math.max(LEAST_ERROR_M, to.accuracyM ?? 0, jitterM * JITTER.times);
 
   const noteDirection = (step: Step): boolean => {
     const brisk = step.kmh >= HALT_BELOW_KMH;
@@ -50,7 +51,10 @@ export const haltFilter = (
       brisk &&
       Math.abs(bend) <= (even ? SHARPEST_BEND.circle : SHARPEST_BEND.corner);
     onwardSec = (onward ? onwardSec : 0) + (brisk ? step.seconds : 0);
-    jitterM += onward || step.seconds >= SPARSE_SEC ? -jitterM * JITTER.fading : (step.metres - jitterM) * JITTER.learning;
+    jitterM +=
+      onward || step.seconds >= SPARSE_SEC
+        ? -jitterM * JITTER.fading
+        : (step.metres - jitterM) * JITTER.learning;
     previous = step;
     previousBend = bend;
     return onward;

@@ -11,6 +11,7 @@ import type {Navigation} from '../../../routes';
 import {MAX_DURATION_SEC} from '../../../training/records/session';
 import type {Measured} from '../../../training/ride/rideSession';
 import RideSummary from '../RideSummary';
+import TrimButton from '../TrimButton';
 
 /** What was recorded, with the two ways to mend it. */
 const RideRecap = ({session, samples}: Measured): ReactElement => {
@@ -40,14 +41,7 @@ const RideRecap = ({session, samples}: Measured): ReactElement => {
           look="outlined"
           onPress={() => navigation.replace('RecordRide', {resume: true})}
         />
-        <Button
-          label="Trim"
-          icon="content-cut"
-          look="outlined"
-          onPress={() =>
-            navigation.navigate('TrimSession', {sessionId: session.id})
-          }
-        />
+        <TrimButton sessionId={session.id} />
       </Columns>
     </>
   );
