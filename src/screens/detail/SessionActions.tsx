@@ -7,6 +7,7 @@ import {useConfirm} from '../../contexts/DialogContext';
 import {useStore} from '../../contexts/StoreContext';
 import type {Navigation} from '../../routes';
 import {deleteSessions} from '../../store/sessions';
+import TrimButton from '../ride/TrimButton';
 import ExportGpxButton from '../transfer/ExportGpxButton';
 import type {Shown} from './Shown';
 
@@ -35,16 +36,7 @@ const SessionActions = ({session, horse}: Omit<Shown, 'units'>): ReactNode => {
     <>
       {recorded && horse.share === null && (
         <Columns>
-          {writable && (
-            <Button
-              label="Trim"
-              icon="content-cut"
-              look="outlined"
-              onPress={() =>
-                navigation.navigate('TrimSession', {sessionId: session.id})
-              }
-            />
-          )}
+          {writable && <TrimButton sessionId={session.id} />}
           <ExportGpxButton horse={horse} session={session} />
         </Columns>
       )}
