@@ -101,6 +101,9 @@ test('Horse Home shows the week, plans, goals and insights, and a month that lea
   await phone.expectAccessible();
   await phone.screenshot('home');
 
+  await phone.tap('Previous month');
+  await expect(page.getByRole('heading', {name: 'August 2026'})).toBeVisible();
+  await phone.tap('Next month');
   await phone.tap('7 – 13 Sep: 1 training day, 45 min');
   await expect(page.getByRole('group', {name: 'Tue 8 Sep'})).toContainText(
     'Dressage',

@@ -1,3 +1,4 @@
+import {shades} from '../../src/theme';
 import {logSession, openOnThursday, openTab} from './support/planning';
 import {expect, test} from './support/test';
 
@@ -96,10 +97,12 @@ test('Premium charts 12 weeks of hours, the zones, and each intensity scale by i
   await expect(group(page, 'Effort score: 135')).toBeVisible();
   await phone.expectAccessible();
 
-  const back = page.getByRole('button', {name: 'Previous week'});
-  await back.first().click();
+  const earlierWeeks = page
+    .getByLabel(/^Training hours in each/)
+    .locator(`rect[fill="${shades[2]}"]`);
+  await earlierWeeks.last().click({force: true});
   await expect(group(page, 'Weekly total')).toContainText('1.5 h');
-  await back.last().click();
+  await page.getByRole('button', {name: 'Previous week'}).last().click();
   await expect(group(page, 'Effort score: 140')).toBeVisible();
   await page.getByRole('radio', {name: 'By heart rate'}).click();
   await expect(group(page, 'Heart rate score: 30')).toBeVisible();

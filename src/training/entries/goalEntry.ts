@@ -20,7 +20,7 @@ export type GoalChoices = Pick<
 >;
 
 /** What the form does not decide. A new goal has no target yet. */
-export type GoalBase = Omit<Goal, keyof GoalEntry> & {target?: number};
+type GoalBase = Omit<Goal, keyof GoalEntry> & {target?: number};
 
 export const BLANK_GOAL_ENTRY: GoalEntry = {
   type: 'sessionsPerWeek',
