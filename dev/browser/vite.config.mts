@@ -43,6 +43,7 @@ export default defineConfig(({command}) => ({
   },
   build: {
     emptyOutDir: true,
+    // Readable names in a failed test's stack and in a profile.
     minify: false,
     reportCompressedSize: false,
     chunkSizeWarningLimit: Infinity,

@@ -92,7 +92,7 @@ const sessionOf = (
         scoreNear(reached(programme.scores[aspect] ?? MIDDLING, 3), 5),
       ]),
     ),
-    notes: work.notes[dayNumber % work.notes.length],
+    notes: work.notes[(dayNumber + season.seed) % work.notes.length],
   };
 };
 
