@@ -82,13 +82,11 @@ test('the panel loads a ride from a file, refuses any other, and keeps its setti
   page,
 }) => {
   const load = text =>
-    page
-      .getByLabel('Load a GPX file')
-      .setInputFiles({
-        name: 'ride.gpx',
-        mimeType: 'text/xml',
-        buffer: Buffer.from(text),
-      });
+    page.getByLabel('Load a GPX file').setInputFiles({
+      name: 'ride.gpx',
+      mimeType: 'text/xml',
+      buffer: Buffer.from(text),
+    });
   const point = minute =>
     `<trkpt lat="50.88${minute}" lon="-1.68"><time>2026-09-12T08:0${minute}:00Z</time></trkpt>`;
   const route = page.getByRole('combobox', {name: /^Route/});
