@@ -122,6 +122,11 @@ test('a comment written offline reaches the owner as unread, and the reply comes
   await expect(button(owner, /^Dressage/)).toContainText('New comment');
   await owner.screenshot('log-unread');
   await button(owner, /^Dressage/).click();
+  await expect(shown(owner, 'New comment from Instructor')).toBeVisible();
+  await owner.screenshot('comment-new');
+  await owner.page.setViewportSize({width: 320, height: 568});
+  await expect(shown(owner, 'Ride more transitions.')).not.toBeInViewport();
+  await owner.tap('Read');
   await expect(shown(owner, 'Ride more transitions.')).toBeInViewport();
   await expect(shown(owner, 'New')).toBeVisible();
   await comment(owner, 'Will do.');

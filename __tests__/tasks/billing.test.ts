@@ -55,6 +55,15 @@ test('a purchase is tied to the account and verified', async () => {
   expect(kept.get()).toEqual([]);
 });
 
+test('a restore tells a running subscription from one that has ended', async () => {
+  const {restore, stop} = await launch();
+  stop();
+  await billing.purchase(accountTokenOf('rider'));
+  expect(await restore()).toBe('active');
+  await settle(32 * 86_400_000);
+  expect(await restore()).toBe('ended');
+});
+
 test('a purchase that is cancelled, pending or failed sends nothing', async () => {
   const {buy, restore} = await launch();
   expect(await restore()).toBe('notFound');

@@ -13,6 +13,7 @@ import {getSession} from '../../store/sessions';
 import {startTimeOf} from '../../training/days';
 import {capitalised, showDay} from '../../training/readouts';
 import LapsedBanner from '../horses/LapsedBanner';
+import NewCommentBanner from '../sharing/NewCommentBanner';
 import SessionComments from '../sharing/SessionComments';
 import Impressions from './Impressions';
 import IntensityCard from './IntensityCard';
@@ -71,6 +72,10 @@ const SessionDetail = ({
         )
       }>
       <LapsedBanner horse={horse} />
+      <NewCommentBanner
+        sessionId={sessionId}
+        onRead={() => page.current?.scrollToEnd()}
+      />
       <SummaryCard {...shown} />
       <RecordedParts {...shown} scrollTo={y => page.current?.scrollTo({y})} />
       <Impressions session={session} />
