@@ -50,7 +50,8 @@ const SessionDetail = ({
 
   if (!session || !horse || paused) {
     return (
-      <Screen title="Session" onBack={navigation.goBack}>
+      // In a browser a ScrollView takes its ref only when it mounts, which is here.
+      <Screen title="Session" onBack={navigation.goBack} scrollRef={page}>
         {session === undefined ? <Loading /> : <Unavailable paused={paused} />}
       </Screen>
     );
