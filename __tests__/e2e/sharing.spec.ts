@@ -180,15 +180,15 @@ test("an instructor's feed marks what pupils logged since joining", async ({
 
   await button(phone, /^Feed/).click();
   await expect(button(phone, /45 min/)).toHaveText([
-    /Hacking.*Comet.*New/,
-    /Jumping.*Storm.*New/,
+    /Comet.*Pupil 2.*Hacking.*New/,
+    /Storm · Pupil 1.*Jumping.*New/,
     /Dressage/,
     /Dressage/,
   ]);
   await expect(shown(phone, 'New')).toHaveCount(2);
   await phone.expectAccessible();
   await phone.screenshot('feed');
-  await button(phone, /^Hacking/).click();
+  await button(phone, /Hacking/).click();
   await expect(heading(phone, 'Comments')).toBeVisible();
   await phone.tap('Back');
   await expect(shown(phone, 'New')).toHaveCount(1);

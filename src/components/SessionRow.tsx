@@ -25,24 +25,28 @@ type Props = {
   units: Units;
   /** For lists that mix horses. */
   horseName?: string;
+  /** Heads the row, and the discipline moves under the date. */
+  title?: string;
   onOpen: (sessionId: string) => unknown;
   /** More tags. */
   children?: ReactNode;
 };
+
+const showWork = ({discipline, kind}: Session): string =>
+  [capitalised(discipline), kind].filter(Boolean).join(' · ');
 
 const SessionRow = ({
   session,
   today,
   units,
   horseName,
+  title,
   onOpen,
   children,
 }: Props): ReactElement => (
   <Row
     icon={DISCIPLINE_ICONS[session.discipline]}
-    title={[capitalised(session.discipline), session.kind]
-      .filter(Boolean)
-      .join(' · ')}
+    title={title ?? showWork(session)}
     detail={`${showDay(session.day, today)}, ${startTimeOf(session)}`}
     onPress={() => onOpen(session.id)}
     trailing={
@@ -60,6 +64,9 @@ const SessionRow = ({
         )}
       </View>
     }>
+    {title !== undefined && (
+      <AppText variant="label">{showWork(session)}</AppText>
+    )}
     {horseName !== undefined && (
       <AppText variant="label" numberOfLines={1}>
         {horseName}

@@ -71,7 +71,7 @@ const Feed = ({navigation}: ScreenProps<'Feed'>): ReactElement => {
       )}
       <List
         horseIds={horseIds}
-        nameOf={horseId => horses.find(({id}) => id === horseId)?.name}
+        horseOf={horseId => horses.find(({id}) => id === horseId)}
         onOpen={open}
       />
     </Screen>

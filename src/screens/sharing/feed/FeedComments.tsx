@@ -9,7 +9,7 @@ import type {FeedTabProps} from './FeedTab';
 
 const FeedComments = ({
   horseIds,
-  nameOf,
+  horseOf,
   onOpen,
 }: FeedTabProps): ReactElement => (
   <FeedList
@@ -17,7 +17,7 @@ const FeedComments = ({
     renderRow={comment => (
       <CommentRow
         comment={comment}
-        horseName={nameOf(comment.horseId)}
+        horseName={horseOf(comment.horseId)?.name}
         onPress={() => onOpen(comment.sessionId)}
       />
     )}

@@ -6,12 +6,16 @@ import {useToday} from '../../../contexts/TodayContext';
 import {useLiveQuery} from '../../../contexts/useLiveQuery';
 import {getFeedSessions} from '../../../store/feed';
 import {NEWS_WEEKS} from '../../../training/news';
+import type {StabledHorse} from '../../../training/premium';
 import FeedList from './FeedList';
 import type {FeedTabProps} from './FeedTab';
 
+const withRider = (horse: StabledHorse | undefined): string =>
+  [horse?.name, horse?.share?.ownerName].filter(Boolean).join(' · ');
+
 const FeedSessions = ({
   horseIds,
-  nameOf,
+  horseOf,
   onOpen,
 }: FeedTabProps): ReactElement => {
   const today = useToday();
@@ -24,7 +28,7 @@ const FeedSessions = ({
           session={session}
           today={today}
           units={units}
-          horseName={nameOf(session.horseId)}
+          title={withRider(horseOf(session.horseId))}
           onOpen={onOpen}
         />
       )}

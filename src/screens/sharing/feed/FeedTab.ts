@@ -1,5 +1,7 @@
+import type {StabledHorse} from '../../../training/premium';
+
 export type FeedTabProps = {
   horseIds: string[];
-  nameOf: (horseId: string) => string | undefined;
+  horseOf: (horseId: string) => StabledHorse | undefined;
   onOpen: (sessionId: string) => void;
 };
