@@ -19,6 +19,12 @@ test('a write that fails halfway leaves nothing', async () => {
   expect(await store.read(db => getSession(db, session.id))).toBeNull();
 });
 
+test('temporary tables stay in memory, since Android may have no folder for them', async () => {
+  const file = await memorySqlFile('temporary');
+  await openStore(async () => file, 'rider');
+  expect((await file.executeRaw('pragma temp_store')).rawRows).toEqual([[2]]);
+});
+
 test('a full disk gives a plain error, and the same write works once there is room', async () => {
   const file = await memorySqlFile('full');
   const store = await openStore(async () => file, 'rider');

@@ -42,6 +42,8 @@ export const openStore = async (
   const file = await openFile(`canterline-${userId}.sqlite`);
   try {
     await file.executeRaw('pragma journal_mode = wal');
+    // Before Android 13 SQLite finds no folder for temporary files, and a large sort or delete fails.
+    await file.execute('pragma temp_store = memory');
     // A migration may rebuild a table, which must not cascade to its children.
     await file.execute('pragma foreign_keys = off');
     await migrate(file, MIGRATIONS);
