@@ -68,9 +68,16 @@ const REACT = {
   message: 'This layer runs without a screen, in Node too.',
 };
 
+const ALL_OF_DATE_FNS = {
+  name: 'date-fns',
+  message: 'Metro bundles all that a module imports. Use date-fns/NAME.',
+};
+
 const forbid = (files, patterns) => ({
   files,
-  rules: {'no-restricted-imports': ['error', {patterns}]},
+  rules: {
+    'no-restricted-imports': ['error', {patterns, paths: [ALL_OF_DATE_FNS]}],
+  },
 });
 
 module.exports = {

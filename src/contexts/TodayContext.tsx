@@ -1,4 +1,4 @@
-import {endOfDay} from 'date-fns';
+import {endOfDay} from 'date-fns/endOfDay';
 import type {PropsWithChildren, ReactElement} from 'react';
 import {requiredContext} from '../components/requiredContext';
 import {dayOf} from '../training/days';

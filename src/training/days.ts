@@ -1,11 +1,9 @@
-import {
-  addDays,
-  differenceInCalendarDays,
-  endOfMonth,
-  lightFormat,
-  parseISO,
-  startOfISOWeek,
-} from 'date-fns';
+import {addDays} from 'date-fns/addDays';
+import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
+import {endOfMonth} from 'date-fns/endOfMonth';
+import {lightFormat} from 'date-fns/lightFormat';
+import {parseISO} from 'date-fns/parseISO';
+import {startOfISOWeek} from 'date-fns/startOfISOWeek';
 import type {Session} from './records/session';
 
 /** A calendar date as YYYY-MM-DD. Days sort and compare as strings. */

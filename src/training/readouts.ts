@@ -1,4 +1,4 @@
-import {format} from 'date-fns';
+import {format} from 'date-fns/format';
 import {dateOf, dayOf, daysBetween} from './days';
 import type {Day, DayRange} from './days';
 import type {Units} from './records/profile';

@@ -1,4 +1,4 @@
-import {format} from 'date-fns';
+import {format} from 'date-fns/format';
 import type {ReactElement} from 'react';
 import {LineChart} from 'react-native-chart-kit/v2';
 import {extent} from 'simple-statistics';

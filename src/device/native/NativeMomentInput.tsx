@@ -1,7 +1,8 @@
 import DateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
-import {lightFormat, parseISO} from 'date-fns';
+import {lightFormat} from 'date-fns/lightFormat';
+import {parseISO} from 'date-fns/parseISO';
 import type {ReactElement} from 'react';
 import {Platform, Pressable, StyleSheet, Text} from 'react-native';
 import {colors, space, typeScale} from '../../theme';

@@ -1,4 +1,4 @@
-import {isExists} from 'date-fns';
+import {isExists} from 'date-fns/isExists';
 import {plain} from './columns';
 
 export const DATE_ORDERS = ['dmy', 'mdy', 'ymd'] as const;

@@ -1,4 +1,4 @@
-import {format} from 'date-fns';
+import {format} from 'date-fns/format';
 import {median} from 'simple-statistics';
 import {DISCIPLINES} from '../../training/disciplines';
 import type {Discipline} from '../../training/disciplines';

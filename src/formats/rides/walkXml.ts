@@ -1,4 +1,4 @@
-import {parseJSON} from 'date-fns';
+import {parseJSON} from 'date-fns/parseJSON';
 import {parse} from 'txml/txml';
 import type {TNode} from 'txml/txml';
 import type {Progress} from '../Progress';

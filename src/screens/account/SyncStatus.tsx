@@ -1,4 +1,4 @@
-import {lightFormat} from 'date-fns';
+import {lightFormat} from 'date-fns/lightFormat';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import AppText from '../../components/AppText';

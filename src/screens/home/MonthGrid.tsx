@@ -1,4 +1,6 @@
-import {addMonths, eachWeekOfInterval, format} from 'date-fns';
+import {addMonths} from 'date-fns/addMonths';
+import {eachWeekOfInterval} from 'date-fns/eachWeekOfInterval';
+import {format} from 'date-fns/format';
 import {memo, useState} from 'react';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';

@@ -1,4 +1,6 @@
-import {parseISO, startOfDay, subDays} from 'date-fns';
+import {parseISO} from 'date-fns/parseISO';
+import {startOfDay} from 'date-fns/startOfDay';
+import {subDays} from 'date-fns/subDays';
 import {z} from 'zod';
 import {dayOf, daysBetween, startingAt, startTimeOf} from '../days';
 import type {Day, SessionStart} from '../days';

@@ -1,13 +1,11 @@
-import {
-  addMonths,
-  addWeeks,
-  differenceInCalendarISOWeeks,
-  differenceInCalendarMonths,
-  endOfISOWeek,
-  endOfMonth,
-  startOfISOWeek,
-  startOfMonth,
-} from 'date-fns';
+import {addMonths} from 'date-fns/addMonths';
+import {addWeeks} from 'date-fns/addWeeks';
+import {differenceInCalendarISOWeeks} from 'date-fns/differenceInCalendarISOWeeks';
+import {differenceInCalendarMonths} from 'date-fns/differenceInCalendarMonths';
+import {endOfISOWeek} from 'date-fns/endOfISOWeek';
+import {endOfMonth} from 'date-fns/endOfMonth';
+import {startOfISOWeek} from 'date-fns/startOfISOWeek';
+import {startOfMonth} from 'date-fns/startOfMonth';
 import {dateOf, dayOf} from '../days';
 import type {Day, DayRange} from '../days';
 import {insightWindow} from '../insights/aspects';
