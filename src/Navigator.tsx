@@ -1,9 +1,11 @@
 import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import type {NativeStackNavigationOptions} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
 import Backdrop from './components/Backdrop';
 import {useRecorder} from './contexts/RideContext';
 import {useStable} from './contexts/StableContext';
+import {TAB_ROUTES} from './routes';
 import type {RouteName, Routes} from './routes';
 import ScreenFrame from './screens/frame/ScreenFrame';
 import DeleteAccount from './screens/account/DeleteAccount';
@@ -39,6 +41,16 @@ import ImportFiles from './screens/transfer/ImportFiles';
 const Pages = createNativeStackNavigator<Routes>();
 const OPTIONS = {headerShown: false, title: 'Canterline'};
 
+/** Tabs swap in place, so that the bottom bar does not slide with them. */
+const optionsOf = ({
+  route,
+}: {
+  route: {name: RouteName};
+}): NativeStackNavigationOptions => ({
+  ...OPTIONS,
+  animation: TAB_ROUTES.some(tab => tab === route.name) ? 'none' : 'default',
+});
+
 type Layout = (page: {
   route: {name: RouteName};
   children: ReactElement;
@@ -68,7 +80,7 @@ const useFirstRoutes = (): {name: RouteName}[] => {
 
 export const SignedInPages = (): ReactElement => (
   <NavigationContainer initialState={{routes: useFirstRoutes()}}>
-    <Pages.Navigator screenOptions={OPTIONS} screenLayout={inFrame}>
+    <Pages.Navigator screenOptions={optionsOf} screenLayout={inFrame}>
       <Pages.Screen name="Horses" component={Horses} />
       <Pages.Screen name="HorseForm" component={HorseForm} />
       <Pages.Screen name="HorseHome" component={HorseHome} />
