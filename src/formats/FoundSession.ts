@@ -2,6 +2,7 @@ import type {SessionStart} from '../training/days';
 import type {Discipline} from '../training/disciplines';
 import {PlainError} from '../training/PlainError';
 import type {Figures, Session} from '../training/records/session';
+import type {Newcomer} from '../training/sameSession';
 import type {PackedSamples} from '../training/samples';
 
 export type Remarks = Pick<Session, 'kind' | 'effort' | 'ratings' | 'notes'>;
@@ -17,6 +18,16 @@ export type FoundSession = {
   remarks: Remarks;
   samples: PackedSamples | null;
 };
+
+export const asNewcomer = (found: FoundSession): Newcomer => ({
+  startAt: found.start.startAt,
+  day: found.start.day,
+  durationSec: found.figures.durationSec,
+  distanceM: found.figures.distanceM,
+  discipline: found.discipline,
+  recorded: found.samples !== null,
+  timed: found.timed,
+});
 
 export type Findings = {
   sessions: FoundSession[];

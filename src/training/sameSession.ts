@@ -33,7 +33,10 @@ const coincide = (a: LoggedSession, b: LoggedSession): boolean => {
   );
 };
 
-const isSame = (newcomer: Newcomer, logged: LoggedSession): boolean => {
+export const isSameSession = (
+  newcomer: Newcomer,
+  logged: LoggedSession,
+): boolean => {
   const asLong = Math.abs(newcomer.durationSec - logged.durationSec) < 60;
   if (!newcomer.timed) {
     const discipline = newcomer.discipline ?? logged.discipline;
@@ -67,7 +70,7 @@ export const twinFinder = <Logged extends LoggedSession>(
       const apartMs =
         Math.abs(session.startAt - newcomer.startAt) +
         Math.abs(endOf(session) - endOf(newcomer));
-      if (apartMs < nearest.apartMs && isSame(newcomer, session)) {
+      if (apartMs < nearest.apartMs && isSameSession(newcomer, session)) {
         nearest = {index, apartMs};
       }
     }

@@ -111,6 +111,11 @@ test('makes a session of each track, but not of a false start', async () => {
   ]);
 });
 
+test('makes one session of a track that is written twice', async () => {
+  const twice = GPX.replace(/<trk>[^]*<\/trk>/, '$&$&');
+  expect(await sessionsIn(twice)).toEqual(await sessionsIn(GPX));
+});
+
 test.each([
   ['a track with no times', GPX.replace(/<time>.*/g, ''), 'planned route'],
   ['a route', GPX.replaceAll('trkpt', 'rtept'), 'planned route'],

@@ -12,8 +12,9 @@ import {figuresOf} from '../../training/ride/figuresOf';
 import {addPulse, isPulse} from '../../training/ride/heart';
 import {samplesOf} from '../../training/ride/samplesOf';
 import type {TimedSamples} from '../../training/ride/samplesOf';
+import {isSameSession} from '../../training/sameSession';
 import type {HrSample} from '../../training/samples';
-import {addFinding} from '../FoundSession';
+import {addFinding, asNewcomer} from '../FoundSession';
 import type {Findings, FoundSession} from '../FoundSession';
 import {packSamples} from '../packedSamples';
 import type {FileRide, StatedTotals} from './Take';
@@ -90,6 +91,16 @@ const measureRide = (ride: FileRide, now: number): FoundSession => {
   };
 };
 
+/** Some apps write a ride twice, raw and smoothed. */
+const eachOnce = (found: FoundSession[]): FoundSession[] =>
+  found
+    .sort((a, b) => a.start.startAt - b.start.startAt)
+    .filter(
+      (ride, index) =>
+        index === 0 ||
+        !isSameSession(asNewcomer(ride), asNewcomer(found[index - 1])),
+    );
+
 /** Gives each ride the figures that the recorder would have given it. */
 export const measureRides = (rides: FileRide[], now: number): Findings => {
   const findings: Findings = {sessions: [], problems: []};
@@ -97,5 +108,5 @@ export const measureRides = (rides: FileRide[], now: number): Findings => {
     const label = rides.length > 1 ? `Ride ${index + 1}: ` : '';
     addFinding(findings, label, () => measureRide(ride, now));
   });
-  return findings;
+  return {...findings, sessions: eachOnce(findings.sessions)};
 };

@@ -5,7 +5,9 @@ import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import Screen from '../../components/Screen';
 import {useServices} from '../../contexts/ServicesContext';
+import {useSyncStatus} from '../../contexts/SyncContext';
 import type {PickedFile} from '../../device/Files';
+import DownloadProgress from '../account/DownloadProgress';
 import PastImports from './PastImports';
 
 type Props = {onChosen: (files: PickedFile[]) => Promise<void>};
@@ -13,8 +15,11 @@ type Props = {onChosen: (files: PickedFile[]) => Promise<void>};
 const ChooseFiles = ({onChosen}: Props): ReactElement => {
   const navigation = useNavigation();
   const {files} = useServices();
+  // Duplicates can be told only from sessions that have arrived.
+  const downloading = useSyncStatus().download !== null;
   return (
     <Screen title="Import" onBack={navigation.goBack}>
+      <DownloadProgress />
       <EmptyState
         icon="watch-import"
         title="Bring your history"
@@ -22,6 +27,7 @@ const ChooseFiles = ({onChosen}: Props): ReactElement => {
         <Button
           label="Choose files"
           icon="folder-open-outline"
+          disabled={downloading}
           onPress={() => files.pickFiles().then(onChosen)}
         />
         <AppText variant="small" centred>

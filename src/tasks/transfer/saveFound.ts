@@ -1,4 +1,5 @@
 import {v4 as uuid} from 'uuid';
+import {asNewcomer} from '../../formats/FoundSession';
 import type {FoundSession} from '../../formats/FoundSession';
 import type {Progress} from '../../formats/Progress';
 import {getKnownSessions, noteImportedFile} from '../../store/imports';
@@ -12,23 +13,13 @@ import type {Discipline} from '../../training/disciplines';
 import type {Draft} from '../../training/records/fields';
 import type {Session} from '../../training/records/session';
 import {twinFinder} from '../../training/sameSession';
-import type {LoggedSession, Newcomer} from '../../training/sameSession';
+import type {LoggedSession} from '../../training/sameSession';
 
 /** `discipline` is for the sessions whose file names none. */
 export type Destination = {horseId: string; discipline: Discipline};
 
 /** `sessionId` is the session that a file of one session became, or repeats. */
 export type Tally = {added: number; repeated: number; sessionId?: string};
-
-const asNewcomer = (found: FoundSession): Newcomer => ({
-  startAt: found.start.startAt,
-  day: found.start.day,
-  durationSec: found.figures.durationSec,
-  distanceM: found.figures.distanceM,
-  discipline: found.discipline,
-  recorded: found.samples !== null,
-  timed: found.timed,
-});
 
 const loggedAround = async (
   db: Db,
