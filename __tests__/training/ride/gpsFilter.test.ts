@@ -121,6 +121,34 @@ test('a standing receiver that leaps by metres at each fix adds under 100 m in 4
   expect(measure(leaping).distanceM).toBeLessThan(100);
 });
 
+test.each([
+  ['wanders by 3 m', 3, 0, 1.5],
+  ['wanders by 5 m', 5, 0, 3.5],
+  ['leaps by 1 m at each fix', 1.2, 1, 3.5],
+])(
+  'a walk is not drawn out by a receiver that %s',
+  (_, errorM, leapM, percent) => {
+    const {normal} = seededChance(5);
+    const walk = readingsOf([[6, 1800]], {errorM}).map(fix => ({
+      ...fix,
+      ...north(normal() * leapM)(fix),
+      lon: fix.lon + (normal() * leapM * 1.6) / METRES_PER_DEGREE,
+    }));
+    expectNear(measure(walk).distanceM, 3000, percent);
+  },
+);
+
+test('transitions every 10 s on a circle are not taken for noise', () => {
+  const legs = Array(45)
+    .fill([6, 13, 20, 13].map(kmh => [kmh, 10]))
+    .flat();
+  expectNear(
+    measure(readingsOf(legs, {path: circleOf(20)})).distanceM,
+    6500,
+    2,
+  );
+});
+
 test('the first strides out of each halt count', () => {
   const legs = Array(40)
     .fill([

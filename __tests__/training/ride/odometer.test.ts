@@ -39,6 +39,7 @@ test.each([
 
 test.each([
   ['stays at 0', () => ({distanceM: 0})],
+  ['is that of each step', second => ({distanceM: 2.5 + Math.sin(second)})],
   ['stops half way', second => second > 300 && {distanceM: null}],
 ])('GPS measures the ride when the device’s distance %s', (_, change) => {
   expect(distanceOf(counting(change))).toBeCloseTo(1500, -1.5);

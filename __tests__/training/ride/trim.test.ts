@@ -79,6 +79,23 @@ test('a typed distance stays when a ride without a track is trimmed', () => {
   expect(session).toMatchObject({distanceM: 1000, avgSpeedKmh: 6});
 });
 
+test('a distance typed over the measured one stays unless some of the way is cut', () => {
+  const distanceAfter = span =>
+    trimmedSession(aSession({distanceM: 3500}), WHOLE, span).session.distanceM;
+  expect(distanceAfter(movingSpan(WHOLE))).toBe(3500);
+  expect(distanceAfter({fromT: 0, toT: 600})).toBeCloseTo(1000, -1.5);
+});
+
+test('pauses with no riding between them are one pause to a cut', () => {
+  const pauses = [
+    {fromT: 600, toT: 800},
+    {fromT: 800, toT: 900},
+  ];
+  const lengthOf = span => trimmed({...WHOLE, pauses}, span).finishT;
+  expect(lengthOf({fromT: 0, toT: 900})).toBe(600);
+  expect(lengthOf({fromT: 600, toT: 1000})).toBe(100);
+});
+
 test('a cut in riding time keeps exactly that much riding', () => {
   const second = fc.oneof(fc.integer({min: 0, max: 2000}), fc.constant(600));
   const exact = fc.property(second, second, (fromSec, toSec) => {

@@ -7,16 +7,16 @@ import {recoveryFigures} from './recovery';
 import {ridingSeconds} from './ridingTime';
 import {topSpeedOf} from './speed';
 
+/** Null for a ride with no usable fixes. */
+export const distanceOf = ({track}: Samples): number | null =>
+  track.length > 1 ? track[track.length - 1].distanceM : null;
+
 /** The figures of a recorded, trimmed or imported ride. Its duration may be outside a session's limits. */
 export const figuresOf = (samples: Samples): Figures => {
-  const {track} = samples;
-  const tracked = track.length > 1;
+  const distanceM = distanceOf(samples);
   return {
-    ...typedFigures(
-      ridingSeconds(samples),
-      tracked ? track[track.length - 1].distanceM : null,
-    ),
-    maxSpeedKmh: tracked ? topSpeedOf(track) : null,
+    ...typedFigures(ridingSeconds(samples), distanceM),
+    maxSpeedKmh: distanceM === null ? null : topSpeedOf(samples.track),
     ...heartFigures(samples),
     ...recoveryFigures(samples),
     ...pulseSpeeds(samples),

@@ -9,16 +9,20 @@ import type {TimedFix} from './steps';
 const MOST_UNCOUNTED = 15;
 /** A counter that falls by more has started again. */
 const DEEPEST_DIP_M = 50;
+const RISES_PER_FALL = 3;
 
-/** Whether a device's running distance ever rises. Some write 0 throughout. */
+/** Whether a device's distances are a running total. Some write 0 throughout, and some the length of each step. */
 export const odometerRuns = (stretches: Reading[][]): boolean => {
-  let lowest = Infinity;
-  return stretches.some(readings =>
-    readings.some(({distanceM}) => {
-      lowest = distanceM !== null && distanceM < lowest ? distanceM : lowest;
-      return distanceM !== null && distanceM > lowest;
-    }),
-  );
+  let [rises, falls, last] = [0, 0, NaN];
+  for (const readings of stretches) {
+    for (let index = 0; index < readings.length; index += 1) {
+      const metres = readings[index].distanceM ?? last;
+      rises += metres > last ? 1 : 0;
+      falls += metres < last ? 1 : 0;
+      last = metres;
+    }
+  }
+  return rises > falls * RISES_PER_FALL;
 };
 
 export const odometerCovers = (readings: Reading[]): boolean => {

@@ -2,7 +2,7 @@ import {startingAt} from '../days';
 import {typedFigures} from '../records/session';
 import type {Figures, Session} from '../records/session';
 import type {Samples} from '../samples';
-import {figuresOf} from './figuresOf';
+import {distanceOf, figuresOf} from './figuresOf';
 import type {Ride} from './ride';
 import type {Span} from './ridingTime';
 import {keptSpan, trimmed} from './trim';
@@ -12,7 +12,7 @@ export type Measured = {session: Session; samples: Samples};
 type Unmeasured = Omit<Session, keyof Figures | 'day'> &
   Pick<Session, 'distanceM'>;
 
-/** A session cut down to a span of its samples. Its start and figures follow, but for a distance that was never measured. */
+/** A session cut down to a span of its samples. Its start and figures follow, but a typed distance stays unless some of the way is cut. */
 export const trimmedSession = (
   session: Unmeasured,
   whole: Samples,
@@ -24,10 +24,12 @@ export const trimmedSession = (
     session.utcOffsetMin,
   );
   const figures = figuresOf(samples);
-  const {distanceM, avgSpeedKmh} =
-    whole.track.length > 1
-      ? figures
-      : typedFigures(figures.durationSec, session.distanceM);
+  const typedM =
+    figures.distanceM === distanceOf(whole) ? session.distanceM : null;
+  const {distanceM, avgSpeedKmh} = typedFigures(
+    figures.durationSec,
+    typedM ?? figures.distanceM,
+  );
   return {
     session: {...session, ...start, ...figures, distanceM, avgSpeedKmh},
     samples,

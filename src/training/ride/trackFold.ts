@@ -5,6 +5,7 @@ import {fixGate} from './fixGate';
 import type {TrustedFixes} from './fixGate';
 import {haltFilter} from './haltFilter';
 import type {TimedFix} from './steps';
+import {zigzagFactors} from './zigzag';
 
 export type TrackFold = {
   add(fix: TimedFix): void;
@@ -15,6 +16,7 @@ export type TrackFold = {
 /** Filters raw fixes onto the end of a track, one at a time and at a constant cost. */
 export const trackFold = (track: TrackPoint[]): TrackFold => {
   const arcOf = arcFactors();
+  const zigzagOf = zigzagFactors();
   let distanceM = track.at(-1)?.distanceM ?? 0;
   let lastT = track.at(-1)?.t ?? -1;
 
@@ -30,7 +32,7 @@ export const trackFold = (track: TrackPoint[]): TrackFold => {
   };
 
   const halts = haltFilter((step, ridden) => {
-    const factor = ridden ? arcOf(step) : 0;
+    const factor = ridden ? arcOf(step) * zigzagOf(step) : 0;
     distanceM += step.metres * factor;
     put(step.to, step.kmh * factor);
   });

@@ -5,12 +5,14 @@ import type {Span} from './ridingTime';
 
 /** A ride neither starts nor ends in a pause, so a cut that falls in one moves to its edge. */
 export const keptSpan = ({finishT, pauses}: Samples, wanted: Span): Span => {
-  let fromT = Math.max(0, wanted.fromT);
-  let toT = Math.min(finishT, wanted.toT);
-  for (const pause of pauses) {
-    fromT = pause.fromT <= fromT && fromT < pause.toT ? pause.toT : fromT;
-    toT = pause.fromT < toT && toT <= pause.toT ? pause.fromT : toT;
-  }
+  const fromT = pauses.reduce(
+    (t, pause) => (pause.fromT <= t && t < pause.toT ? pause.toT : t),
+    Math.max(0, wanted.fromT),
+  );
+  const toT = pauses.reduceRight(
+    (t, pause) => (pause.fromT < t && t <= pause.toT ? pause.fromT : t),
+    Math.min(finishT, wanted.toT),
+  );
   return {fromT, toT: Math.max(fromT, toT)};
 };
 
