@@ -1,8 +1,9 @@
+import {indexReaching} from '../indexReaching';
 import {boxAround} from './camera';
 import type {Box} from './camera';
 import {spotOf} from './mercator';
 import type {Spot} from './mercator';
-import {indexReaching, isPlaced} from './trail';
+import {isPlaced} from './trail';
 import type {Trail} from './trail';
 
 export type TrackSpot = Spot & {t: number; index: number};
@@ -43,7 +44,7 @@ const readSpots = (
 export const outlineOf = (trail: Trail, from: number, to: number): Outline => {
   const stride = strideOver(to - from);
   const resumes = trail.pauses
-    .map(({toT}) => indexReaching(trail, 't', toT))
+    .map(({toT}) => indexReaching(trail.track, 't', toT))
     .filter(index => index > from && index < to);
   const stretches = [from, ...resumes]
     .map((start, n) => readSpots(trail, start, resumes[n] ?? to, stride))

@@ -1,3 +1,4 @@
+import {indexReaching} from '../indexReaching';
 import type {Pause, TrackPoint} from '../samples';
 import {spotOf} from './mercator';
 import type {Position, Spot} from './mercator';
@@ -16,24 +17,6 @@ export const isPlaced = (point: TrackPoint): point is TrackPoint & Position =>
 export const distanceAtEnd = ({track}: Trail): number =>
   track.length > 0 ? track[track.length - 1].distanceM : 0;
 
-/** The index of the first point that has reached a time or a distance, or the track's length. */
-export const indexReaching = (
-  {track}: Trail,
-  measure: 't' | 'distanceM',
-  value: number,
-): number => {
-  let [low, high] = [0, track.length];
-  while (low < high) {
-    const middle = Math.floor((low + high) / 2);
-    if (track[middle][measure] < value) {
-      low = middle + 1;
-    } else {
-      high = middle;
-    }
-  }
-  return low;
-};
-
 /** Where the horse was on reaching a time or a distance. Past the end, the last position. */
 export const spotReaching = (
   trail: Trail,
@@ -41,7 +24,7 @@ export const spotReaching = (
   value: number,
 ): Spot => {
   const reached = Math.min(
-    indexReaching(trail, measure, value),
+    indexReaching(trail.track, measure, value),
     trail.track.length - 1,
   );
   for (let index = reached; index >= 0; index--) {

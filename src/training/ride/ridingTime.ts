@@ -1,3 +1,4 @@
+import {indexReaching} from '../indexReaching';
 import type {Pause, Samples} from '../samples';
 
 /** From one second of a ride to another. */
@@ -16,18 +17,8 @@ export const ridingSeconds = ({finishT, pauses}: Timing): number =>
   pauses.reduce((left, {fromT, toT}) => left - (toT - fromT), finishT);
 
 /** The index of the first item at or after a second, in a list in order of time. */
-export const indexAt = (items: readonly {t: number}[], t: number): number => {
-  let [low, high] = [0, items.length];
-  while (low < high) {
-    const middle = Math.floor((low + high) / 2);
-    if (items[middle].t < t) {
-      low = middle + 1;
-    } else {
-      high = middle;
-    }
-  }
-  return low;
-};
+export const indexAt = (items: readonly {t: number}[], t: number): number =>
+  indexReaching(items, 't', t);
 
 /** The items of a span, both ends included. */
 export const within = <T extends {t: number}>(
