@@ -1,6 +1,7 @@
 import {and, asc, count, eq, gt, isNotNull, or, sql} from 'drizzle-orm';
 import type {SQL} from 'drizzle-orm';
 import type {Session} from '../training/records/session';
+import {getCursors} from './cursors';
 import {comments, RECORD_TABLES, sessions, shares} from './schema/records';
 import type {RecordType} from './schema/records';
 import type {Db} from './Store';
@@ -48,6 +49,12 @@ export const getSessionsAfter = (
     .orderBy(day, startAt, id)
     .limit(PAGE);
 };
+
+/** How many of the account's own sessions a first pull has still to bring. */
+export const countSessionsToCome = async (db: Db): Promise<number> =>
+  [...(await getCursors(db)).values()]
+    .flatMap(({horseId, backfill}) => (horseId === null && backfill) || [])
+    .reduce((left, {total, done}) => left + total - done, 0);
 
 /** How many sessions a horse has, or how many of them have samples. */
 export const countSessions = async (

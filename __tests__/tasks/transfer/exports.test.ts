@@ -2,6 +2,7 @@ import {gpx} from '@tmcw/togeojson';
 import {DOMParser} from '@xmldom/xmldom';
 import {strFromU8, unzipSync} from 'fflate';
 import {packSamples} from '../../../src/formats/packedSamples';
+import {putCursor} from '../../../src/store/cursors';
 import {saveHorse} from '../../../src/store/horses';
 import {putRecords} from '../../../src/store/records';
 import {saveSession} from '../../../src/store/sessions';
@@ -196,6 +197,24 @@ describe('the account as a zip', () => {
       );
       expect(fetchSamples).toHaveBeenCalledTimes(3);
     });
+  });
+
+  test('says how many of its sessions a first pull has still to bring', async () => {
+    const pulling = {
+      syncedAt: 1,
+      backfill: {after: null, done: 200, total: 230},
+    };
+    await store.write(async db => {
+      await putCursor(db, {...pulling, feed: 'session'});
+      await putCursor(db, {
+        ...pulling,
+        feed: 'session/comet',
+        horseId: 'comet',
+      });
+    });
+    expect((await zipOf()).text('missing.txt')).toContain(
+      '30 older sessions, not yet downloaded',
+    );
   });
 
   test('is removed, not shared, when cancelled', async () => {

@@ -176,6 +176,21 @@ test('of one ride in several files, saves the richest with the words of its row'
   ]);
 });
 
+test.each([
+  ['fills in for an indoor ride', {lat: null}, '', 1000],
+  ['stands when it was corrected and exported', {}, '9', 1000],
+  ['gives way to the measured one otherwise', {}, '', 600],
+])('the distance in the row of a ride %s', async (_, change, top, metres) => {
+  await addedBy(
+    picked('ride.tcx', tcxOf({segments: [stretch(0, 240, () => change)]})),
+    picked(
+      'log.csv',
+      `Date,Minutes,Km,Top speed (km/h)\n2026-09-12 08:00,4,1,${top}\n`,
+    ),
+  );
+  expect(await storedSessions(store)).toMatchObject([{distanceM: metres}]);
+});
+
 test('cancelling keeps the files saved so far, and none in part', async () => {
   const importer = createImporter(store, () => NOW);
   await importer.read(

@@ -15,8 +15,9 @@ type Props = {onChosen: (files: PickedFile[]) => Promise<void>};
 const ChooseFiles = ({onChosen}: Props): ReactElement => {
   const navigation = useNavigation();
   const {files} = useServices();
-  // Duplicates can be told only from sessions that have arrived.
-  const downloading = useSyncStatus().download !== null;
+  const {state, download} = useSyncStatus();
+  // Duplicates are told from the sessions that have arrived. Offline there is nothing to wait for.
+  const downloading = download !== null && state === 'syncing';
   return (
     <Screen title="Import" onBack={navigation.goBack}>
       <DownloadProgress />

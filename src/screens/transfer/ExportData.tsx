@@ -13,8 +13,10 @@ import {useAccount} from '../../contexts/AccountContext';
 import {useStable} from '../../contexts/StableContext';
 import {useSyncStatus} from '../../contexts/SyncContext';
 import {useToday} from '../../contexts/TodayContext';
+import {useLiveQuery} from '../../contexts/useLiveQuery';
 import type {LogStyle} from '../../formats/csv/writeLog';
 import type {ScreenProps} from '../../routes';
+import {countSessionsToCome} from '../../store/exports';
 import {exportAccount} from '../../tasks/transfer/exportAccount';
 import {exportLog} from '../../tasks/transfer/exportFiles';
 import ExportLogRow from './ExportLogRow';
@@ -35,7 +37,8 @@ const localMark = (): DecimalMark =>
 const ExportData = ({navigation}: ScreenProps<'ExportData'>): ReactElement => {
   const {horses, profile} = useStable();
   const email = useAccount().account?.email ?? '';
-  const {horsesKnown, download} = useSyncStatus();
+  const {horsesKnown} = useSyncStatus();
+  const toCome = useLiveQuery(countSessionsToCome) ?? 0;
   const today = useToday();
   const {working, run, cancel} = useExport();
   const [decimalMark, setDecimalMark] = useState(localMark);
@@ -55,7 +58,7 @@ const ExportData = ({navigation}: ScreenProps<'ExportData'>): ReactElement => {
       title="Export"
       onBack={navigation.goBack}
       footer={working && <WorkFooter {...working} onCancel={cancel} />}>
-      {(download !== null || !horsesKnown) && (
+      {(toCome > 0 || !horsesKnown) && (
         <Banner message="Your log has not finished downloading. An export holds only what is on this phone so far." />
       )}
       <Card title="Everything, to keep">

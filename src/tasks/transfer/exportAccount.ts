@@ -5,6 +5,7 @@ import {writeZip} from '../../formats/zipWriter';
 import type {AddEntry, Fill} from '../../formats/zipWriter';
 import {
   countSessions,
+  countSessionsToCome,
   getOwnRecords,
   getSessionsAfter,
 } from '../../store/exports';
@@ -12,7 +13,7 @@ import type {OwnedType} from '../../store/exports';
 import {getPhoto, getStableRecords} from '../../store/horses';
 import {startTimeOf} from '../../training/days';
 import type {Day} from '../../training/days';
-import {showDate} from '../../training/readouts';
+import {showCount, showDate} from '../../training/readouts';
 import type {Horse} from '../../training/records/horse';
 import type {Session} from '../../training/records/session';
 import {
@@ -142,7 +143,11 @@ export const exportAccount = (
   {email, today, style}: {email: string; today: Day; style: LogStyle},
 ): Promise<string[]> => {
   const fill = async (add: AddEntry): Promise<string[]> => {
-    const missing: string[] = [];
+    const toCome = await exporting.store.read(countSessionsToCome);
+    const missing =
+      toCome > 0
+        ? [`${showCount(toCome, 'older session')}, not yet downloaded`]
+        : [];
     const fetchSamples = givingUp(exporting.fetchSamples);
     const archive = {
       ...exporting,

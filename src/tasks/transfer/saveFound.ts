@@ -11,7 +11,8 @@ import type {Db} from '../../store/Store';
 import {shiftDay} from '../../training/days';
 import type {Discipline} from '../../training/disciplines';
 import type {Draft} from '../../training/records/fields';
-import type {Session} from '../../training/records/session';
+import {typedFigures} from '../../training/records/session';
+import type {Figures, Session} from '../../training/records/session';
 import {twinFinder} from '../../training/sameSession';
 import type {LoggedSession} from '../../training/sameSession';
 
@@ -65,16 +66,32 @@ const draftOf = (found: FoundSession, to: Destination): Draft<Session> => ({
   ...found.remarks,
 });
 
+/** A row's distance stands where the ride has none, or where the rider corrected it before an export. */
+const typedDistance = (ride: Figures, row: Figures): Partial<Figures> => {
+  const {distanceM, avgSpeedKmh} = typedFigures(
+    ride.durationSec,
+    row.distanceM,
+  );
+  const exported =
+    row.maxSpeedKmh !== null && row.durationSec === ride.durationSec;
+  const stands =
+    distanceM !== null &&
+    (ride.distanceM === null ||
+      (exported && Math.abs(distanceM - ride.distanceM) > 1));
+  return stands ? {distanceM, avgSpeedKmh} : {};
+};
+
 /** A ride and its row in one import make one session: the ride's figures, the row's words. */
 const describeRide = async (
   db: Db,
   sessionId: string,
-  {discipline, remarks}: FoundSession,
+  {discipline, remarks, figures}: FoundSession,
 ): Promise<void> => {
   const ride = await getSession(db, sessionId);
   if (ride) {
     await saveSession(db, {
       ...ride,
+      ...typedDistance(ride, figures),
       ...remarks,
       discipline: discipline ?? ride.discipline,
     });
