@@ -15,8 +15,8 @@ import App from '../src/App';
 import {connectCloud} from '../src/cloud/Cloud';
 import NativeGradient from '../src/device/native/NativeGradient';
 import NativeMomentInput from '../src/device/native/NativeMomentInput';
-import {newRider} from './e2e/support/riders';
 import {closeClients, newClient} from './support/clients';
+import {newRider} from './support/riders';
 
 configure({asyncUtilTimeout: 30_000});
 afterAll(closeClients);

@@ -1,5 +1,5 @@
 import {TEST_PASSWORD} from '../../dev/logins';
-import {admin, newRider} from './support/riders';
+import {admin, newRider} from '../support/riders';
 import {logSession, notSynced, openSyncPage, shown} from './support/syncing';
 import {expect, test} from './support/test';
 

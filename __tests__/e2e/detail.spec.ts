@@ -2,7 +2,7 @@ import {conditioningRoute} from '../../dev/routes/routes';
 import {withRecovery} from '../../dev/routes/withRecovery';
 import {samplesOf} from '../../src/training/ride/samplesOf';
 import {exactRide} from '../support/exactRides';
-import {admin, newRider, shareHorse} from './support/riders';
+import {admin, newRider, shareHorse} from '../support/riders';
 import {expect, test} from './support/test';
 
 /** 4.6 km in 20 min, with a pause of 10 and a recovery of 10. Its V140 is 20 km/h. */

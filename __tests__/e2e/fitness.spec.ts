@@ -1,5 +1,5 @@
 import {dayOf, shiftDay} from '../../src/training/days';
-import {newRider} from './support/riders';
+import {newRider} from '../support/riders';
 import {expect, test} from './support/test';
 
 const openInsights = async (phone, sessions) => {

@@ -1,5 +1,5 @@
+import {admin} from '../support/riders';
 import {logSession, openOnThursday, openTab} from './support/planning';
-import {admin} from './support/riders';
 import {expect, test} from './support/test';
 
 const goalRow = (page, name) => page.getByRole('button', {name});

@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import {newRider} from './support/riders';
+import {newRider} from '../support/riders';
 import {expect, test} from './support/test';
 
 const field = (page, name) => page.getByRole('textbox', {name});

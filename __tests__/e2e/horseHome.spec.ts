@@ -1,5 +1,5 @@
+import {newRider, shareHorse} from '../support/riders';
 import {openOnThursday, openTab, setThursday} from './support/planning';
-import {newRider, shareHorse} from './support/riders';
 import {expect, test} from './support/test';
 
 const LOG = {

@@ -5,7 +5,7 @@ import {fitOf} from '../../dev/files/fitFiles';
 import {gpxOf} from '../../dev/files/xmlFiles';
 import {steadyRoute} from '../../dev/routes/routes';
 import {samplesOf} from '../../src/training/ride/samplesOf';
-import {newRider} from './support/riders';
+import {newRider} from '../support/riders';
 import {expect, test} from './support/test';
 
 const ROUTE = steadyRoute();

@@ -1,6 +1,6 @@
 import {enduranceRoute, hackRoute} from '../../dev/routes/routes';
 import {samplesOf} from '../../src/training/ride/samplesOf';
-import {newRider} from './support/riders';
+import {newRider} from '../support/riders';
 import {expect, test} from './support/test';
 
 const openMap = async (phone, route, account) => {

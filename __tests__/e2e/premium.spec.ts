@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {TEST_PASSWORD} from '../../dev/logins';
-import {admin, newRider, shareHorse} from './support/riders';
+import {admin, newRider, shareHorse} from '../support/riders';
 import {button, heading, shown} from './support/finders';
 import {expect, test} from './support/test';
 

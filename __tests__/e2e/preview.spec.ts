@@ -1,7 +1,7 @@
 import {HOST} from '../../dev/emulators/addresses';
 import {TEST_PORTS} from '../../dev/node/ports';
 import {documentOf, putDocuments} from '../../dev/server/documents';
-import {admin, newRider} from './support/riders';
+import {admin, newRider} from '../support/riders';
 import {logSession, notSynced} from './support/syncing';
 import {expect, test} from './support/test';
 

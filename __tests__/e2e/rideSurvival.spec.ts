@@ -1,5 +1,5 @@
 import {FieldValue, Timestamp} from 'firebase-admin/firestore';
-import {admin, newRider} from './support/riders';
+import {admin, newRider} from '../support/riders';
 import {
   expectScreen,
   figure,

@@ -1,4 +1,4 @@
-import {newRider} from './support/riders';
+import {newRider} from '../support/riders';
 import {expect, test} from './support/test';
 
 test('miles apply to what is shown and to what is typed', async ({

@@ -1,6 +1,6 @@
 import {dayOf, shiftDay} from '../../src/training/days';
+import {admin, newRider, shareHorse} from '../support/riders';
 import {button, heading, shown} from './support/finders';
-import {admin, newRider, shareHorse} from './support/riders';
 import {expect, test} from './support/test';
 
 const CODE = /^\w{4}-\w{4}$/;

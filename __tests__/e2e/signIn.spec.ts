@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {TEST_PASSWORD} from '../../dev/logins';
-import {newRider} from './support/riders';
+import {newRider} from '../support/riders';
 import {expect, test} from './support/test';
 
 const type = async (page, email, secret) => {

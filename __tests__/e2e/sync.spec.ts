@@ -1,7 +1,7 @@
 import {steadyRoute} from '../../dev/routes/routes';
 import {shiftDay} from '../../src/training/days';
 import {samplesOf} from '../../src/training/ride/samplesOf';
-import {admin, newRider} from './support/riders';
+import {admin, newRider} from '../support/riders';
 import {expect, test} from './support/test';
 import {logSession, notSynced, openSyncPage, shown} from './support/syncing';
 

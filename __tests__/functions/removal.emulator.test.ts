@@ -2,8 +2,8 @@ import {FieldValue} from 'firebase-admin/firestore';
 import {fakeReceipt} from '../../dev/standIns/fakeReceipts';
 import {dailyUpkeep} from '../../functions/src/endpoints';
 import {removeAccount} from '../../functions/src/removal/account';
-import {admin} from '../e2e/support/riders';
 import {closeClients} from '../support/clients';
+import {admin} from '../support/riders';
 import {
   admit,
   DAY,

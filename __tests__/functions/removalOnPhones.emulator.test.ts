@@ -1,8 +1,8 @@
 import {addComment, getSessionComments} from '../../src/store/comments';
 import {deleteHorse, getStableRecords, saveHorse} from '../../src/store/horses';
 import {findSessions, saveSession} from '../../src/store/sessions';
-import {newRider, shareHorse} from '../e2e/support/riders';
 import {closeClients} from '../support/clients';
+import {newRider, shareHorse} from '../support/riders';
 import {samplesOf, SyncedPhone} from '../support/SyncedPhone';
 import {db, eventually} from './support/server';
 

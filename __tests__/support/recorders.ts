@@ -3,7 +3,7 @@ import {steadyRoute} from '../../dev/routes/routes';
 import {STRAPS} from '../../dev/standIns/sensor';
 import {steppedRig} from '../../dev/standIns/steppedRig';
 import {saveHorse} from '../../src/store/horses';
-import {openStore} from '../../src/store/openStore';
+import {openStore} from '../../src/store/sqlite/openStore';
 import {openRecorder} from '../../src/tasks/recorder/recorder';
 import {rideSession} from '../../src/training/ride/rideSession';
 import {aHorse} from './records';

@@ -1,7 +1,7 @@
 import {memorySqlFile} from '../../dev/node/sqlFiles';
 import {saveHorse} from '../../src/store/horses';
-import {openStore} from '../../src/store/openStore';
 import {saveRecords} from '../../src/store/records';
+import {openStore} from '../../src/store/sqlite/openStore';
 import {aGoal, aHorse, aPlan, aSession} from './records';
 
 /** A fresh real database that holds the horse "storm" of the account "rider". */

@@ -1,5 +1,5 @@
 import {openAsync} from '@op-engineering/op-sqlite';
-import type {OpenSqlFile} from '../../src/store/SqlFile';
+import type {OpenSqlFile} from '../../src/store/sqlite/SqlFile';
 import {PlainError} from '../../src/training/PlainError';
 
 const KNOWN_FILES = 'dev/sqlFiles';

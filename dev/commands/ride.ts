@@ -3,7 +3,7 @@ import {basename, resolve} from 'node:path';
 import type {PickedFile} from '../../src/device/Files';
 import {readRecording} from '../../src/formats/rides/readRides';
 import {saveHorse} from '../../src/store/horses';
-import {openStore} from '../../src/store/openStore';
+import {openStore} from '../../src/store/sqlite/openStore';
 import {PlainError} from '../../src/training/PlainError';
 import {blankHorse} from '../../src/training/records/horse';
 import {memorySqlFile} from '../node/sqlFiles';

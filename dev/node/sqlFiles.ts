@@ -1,5 +1,5 @@
 import {open} from '@op-engineering/op-sqlite';
-import type {OpenSqlFile} from '../../src/store/SqlFile';
+import type {OpenSqlFile} from '../../src/store/sqlite/SqlFile';
 
 /** Real SQLite files in a folder. */
 export const sqlFilesIn =

@@ -2,8 +2,8 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {colors, radius, shadow, space} from '../theme';
 import AppText from './AppText';
+import IconDisc from './badges/IconDisc';
 import type {IconName} from './Icon';
-import IconDisc from './IconDisc';
 
 type Props = {icon: IconName; title: string; message: string};
 

@@ -3,9 +3,9 @@ import {StyleSheet, View} from 'react-native';
 import {colors, radius, shadow, space} from '../theme';
 import type {Tone} from '../theme';
 import AppText from './AppText';
+import IconDisc from './badges/IconDisc';
 import Icon from './Icon';
 import type {IconName} from './Icon';
-import IconDisc from './IconDisc';
 import Touchable from './Touchable';
 import type {PressHandler} from './usePress';
 

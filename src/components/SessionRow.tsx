@@ -14,10 +14,10 @@ import {
 import type {Units} from '../training/records/profile';
 import type {Session} from '../training/records/session';
 import AppText from './AppText';
+import UnreadTag from './badges/UnreadTag';
+import UnsyncedTag from './badges/UnsyncedTag';
 import {DISCIPLINE_ICONS} from './disciplineIcons';
 import Row from './Row';
-import UnreadTag from './UnreadTag';
-import UnsyncedTag from './UnsyncedTag';
 
 type Props = {
   session: Session & {unsynced: boolean; unread: Unread};

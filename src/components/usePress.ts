@@ -1,5 +1,5 @@
 import {useRef, useState} from 'react';
-import {showProblem} from './notices';
+import {showProblem} from './feedback/notices';
 
 export type PressHandler = () => unknown;
 

@@ -2,7 +2,7 @@ import {useEffect, useMemo, useState} from 'react';
 import type {PropsWithChildren, ReactElement} from 'react';
 import {useErrorBoundary} from 'react-error-boundary';
 import type {Account} from '../cloud/auth';
-import Loading from '../components/Loading';
+import Loading from '../components/feedback/Loading';
 import {requiredContext} from '../components/requiredContext';
 import {PlainError} from '../training/PlainError';
 import {useServices} from './ServicesContext';

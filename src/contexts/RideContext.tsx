@@ -1,7 +1,7 @@
 import {useEffect, useState} from 'react';
 import type {PropsWithChildren, ReactElement} from 'react';
 import {useErrorBoundary} from 'react-error-boundary';
-import Loading from '../components/Loading';
+import Loading from '../components/feedback/Loading';
 import {requiredContext} from '../components/requiredContext';
 import {lastingRecorder} from '../tasks/recorder/lastingRecorder';
 import type {OpenRide} from '../tasks/recorder/OpenRide';

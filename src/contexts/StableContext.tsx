@@ -1,6 +1,6 @@
 import {useCallback, useMemo} from 'react';
 import type {PropsWithChildren, ReactElement} from 'react';
-import Loading from '../components/Loading';
+import Loading from '../components/feedback/Loading';
 import {requiredContext} from '../components/requiredContext';
 import {getStableRecords} from '../store/horses';
 import {hasPremium, nextLapse, stableOf} from '../training/premium';

@@ -1,7 +1,7 @@
 import {useEffect, useState} from 'react';
 import type {PropsWithChildren, ReactElement} from 'react';
 import {useErrorBoundary} from 'react-error-boundary';
-import Loading from '../components/Loading';
+import Loading from '../components/feedback/Loading';
 import {requiredContext} from '../components/requiredContext';
 import type {Store} from '../store/Store';
 import {leaseStore} from '../tasks/storeLeases';

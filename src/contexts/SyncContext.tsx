@@ -1,7 +1,7 @@
 import {useEffect, useState} from 'react';
 import type {PropsWithChildren, ReactElement} from 'react';
-import Loading from '../components/Loading';
-import {showProblem} from '../components/notices';
+import Loading from '../components/feedback/Loading';
+import {showProblem} from '../components/feedback/notices';
 import {requiredContext} from '../components/requiredContext';
 import {createSync} from '../tasks/sync/createSync';
 import type {Sync} from '../tasks/sync/createSync';

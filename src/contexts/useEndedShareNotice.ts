@@ -1,5 +1,5 @@
 import {useEffect, useRef} from 'react';
-import {showNotice} from '../components/notices';
+import {showNotice} from '../components/feedback/notices';
 import type {StabledHorse} from '../training/premium';
 
 /** Says why a shared horse has just gone from the phone. */

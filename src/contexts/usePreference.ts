@@ -1,5 +1,5 @@
 import {useCallback, useEffect, useMemo, useState} from 'react';
-import {showProblem} from '../components/notices';
+import {showProblem} from '../components/feedback/notices';
 import {preferencesOf} from '../device/Preferences';
 import {useServices} from './ServicesContext';
 import {useStore} from './StoreContext';

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import EmptyState from '../components/EmptyState';
+import EmptyState from '../components/feedback/EmptyState';
 import {colors, space} from '../theme';
 
 /** Stands in place of the app in a build that names no Firebase project. */

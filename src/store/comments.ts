@@ -5,8 +5,8 @@ import type {Session} from '../training/records/session';
 import {saveRecords} from './records';
 import {comments} from './schema/records';
 import type {Db} from './Store';
+import {isUnsynced} from './sync/unsynced';
 import {isRecentCommentOfOthers, isUnreadComment} from './unread';
-import {isUnsynced} from './unsynced';
 
 export type StoredComment = Comment & {unsynced: boolean; unread: boolean};
 

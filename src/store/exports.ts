@@ -1,10 +1,10 @@
 import {and, asc, count, eq, gt, isNotNull, or, sql} from 'drizzle-orm';
 import type {SQL} from 'drizzle-orm';
 import type {Session} from '../training/records/session';
-import {getCursors} from './cursors';
 import {comments, RECORD_TABLES, sessions, shares} from './schema/records';
 import type {RecordType} from './schema/records';
 import type {Db} from './Store';
+import {getCursors} from './sync/cursors';
 
 export type OwnedType = Exclude<RecordType, 'profile'>;
 

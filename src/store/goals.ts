@@ -7,9 +7,9 @@ import type {GoalRecord, Progress, Tally} from '../training/goals/progress';
 import type {Draft} from '../training/records/fields';
 import type {Goal} from '../training/records/goal';
 import {deleteRecords, saveRecords} from './records';
+import {total} from './reports/totals';
 import {goals, sessions} from './schema/records';
 import type {Db} from './Store';
-import {total} from './totals';
 
 export type TrackedGoal = {goal: Goal; progress: Progress};
 

@@ -13,7 +13,7 @@ import type {LoggedSession} from '../training/sameSession';
 import {importedSessions, imports} from './schema/imports';
 import {sessions} from './schema/records';
 import {deleteSessions} from './sessions';
-import {inSlices} from './slices';
+import {inSlices} from './sqlite/slices';
 import type {Db} from './Store';
 
 export type PastImport = typeof imports.$inferSelect & {sessionCount: number};

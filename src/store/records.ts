@@ -9,13 +9,13 @@ import {planSchema} from '../training/records/plan';
 import {profileSchema} from '../training/records/profile';
 import {sessionSchema} from '../training/records/session';
 import {shareSchema} from '../training/records/share';
-import {idsOf, queueDeletes, queueEdits} from './queue';
-import type {RecordKey} from './queue';
 import {RECORD_TABLES} from './schema/records';
 import type {RecordOf, RecordType} from './schema/records';
 import {tombstones} from './schema/sync';
-import {inSlices} from './slices';
+import {inSlices} from './sqlite/slices';
 import type {Db} from './Store';
+import {idsOf, queueDeletes, queueEdits} from './sync/outbox';
+import type {RecordKey} from './sync/outbox';
 
 export const RECORD_SCHEMAS: {[T in RecordType]: ZodType<RecordOf<T>>} = {
   profile: profileSchema,

@@ -8,10 +8,10 @@ import type {PackedSamples} from '../training/samples';
 import {deleteRecords, saveRecords} from './records';
 import {comments, plans, samples, sessions} from './schema/records';
 import {outbox} from './schema/sync';
-import {inSlices} from './slices';
+import {inSlices} from './sqlite/slices';
 import type {Db} from './Store';
+import {isUnsynced} from './sync/unsynced';
 import {unreadOfSession} from './unread';
-import {isUnsynced} from './unsynced';
 
 export type StoredSession = Session & {unsynced: boolean; unread: Unread};
 

@@ -17,7 +17,7 @@ import {newsSince} from '../training/news';
 import type {Unread, UnreadCounts} from '../training/news';
 import {readMarks} from './schema/readMarks';
 import {comments, sessions, shares} from './schema/records';
-import {inSlices} from './slices';
+import {inSlices} from './sqlite/slices';
 import type {Db} from './Store';
 
 /** Not read here, and not part of the history that a shared horse had when it was joined. */

@@ -5,7 +5,7 @@ import type {TimedFix} from '../training/ride/steps';
 import type {HrSample} from '../training/samples';
 import {horses} from './schema/records';
 import {unsavedFixes, unsavedPulses, unsavedRide} from './schema/ride';
-import {inSlices} from './slices';
+import {inSlices} from './sqlite/slices';
 import type {Db} from './Store';
 
 /** A ride as of the second `aliveT`, with some or all of its readings. */

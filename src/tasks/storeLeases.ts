@@ -1,6 +1,6 @@
 import type {Stop} from '../device/Clock';
-import {openStore} from '../store/openStore';
-import type {OpenSqlFile} from '../store/SqlFile';
+import {openStore} from '../store/sqlite/openStore';
+import type {OpenSqlFile} from '../store/sqlite/SqlFile';
 import type {Store} from '../store/Store';
 
 type Shared = {opening: Promise<Store>; leases: number};

@@ -1,5 +1,5 @@
 import {expect} from '@playwright/test';
-import {newRider} from './riders';
+import {newRider} from '../../support/riders';
 
 /** The phone's clock runs on from noon on Thursday 17 September 2026. */
 export const setThursday = ({page}) =>

@@ -1,5 +1,5 @@
 import {expect} from '@playwright/test';
-import {newRider} from './riders';
+import {newRider} from '../../support/riders';
 
 /** A labelled figure, such as "Distance: 3.0 km". */
 export const figure = (page, name) =>

@@ -1,8 +1,8 @@
 import {setTimeout as pause} from 'node:timers/promises';
 import {TEST_PASSWORD} from '../../../dev/logins';
 import {connectCloud} from '../../../src/cloud/Cloud';
-import {admin, newRider} from '../../e2e/support/riders';
 import {newClient} from '../../support/clients';
+import {admin, newRider} from '../../support/riders';
 
 export const db = admin.firestore;
 export const DAY = 86_400_000;

@@ -1,10 +1,10 @@
-import {updateContact} from '../../../src/store/contact';
 import {deleteHorse, getPhoto, saveHorse} from '../../../src/store/horses';
 import {saveProfile} from '../../../src/store/profile';
 import {deleteSessions, saveSession} from '../../../src/store/sessions';
-import {admin, newRider} from '../../e2e/support/riders';
+import {updateContact} from '../../../src/store/sync/contact';
 import {closeClients} from '../../support/clients';
 import {aSession} from '../../support/records';
+import {admin, newRider} from '../../support/riders';
 import {
   losingReply,
   samplesOf,

@@ -1,12 +1,12 @@
 import {randomUUID} from 'node:crypto';
 import {deleteHorse} from '../../../src/store/horses';
-import {moveWork} from '../../../src/store/moveWork';
 import {saveRecords} from '../../../src/store/records';
-import {getRefusedWork} from '../../../src/store/refused';
 import {deleteSessions, saveSession} from '../../../src/store/sessions';
-import {admin, newRider} from '../../e2e/support/riders';
+import {moveWork} from '../../../src/store/sync/moveWork';
+import {getRefusedWork} from '../../../src/store/sync/refused';
 import {closeClients} from '../../support/clients';
 import {aComment, aHorse, aPlan, aSession} from '../../support/records';
+import {admin, newRider} from '../../support/riders';
 import {samplesOf, SyncedPhone, syncInTurn} from '../../support/SyncedPhone';
 
 afterAll(closeClients);

@@ -1,5 +1,4 @@
 import {getStableRecords, saveHorse} from '../../../src/store/horses';
-import {getCursors} from '../../../src/store/cursors';
 import {saveRecords} from '../../../src/store/records';
 import {
   photos,
@@ -7,10 +6,11 @@ import {
   samples,
 } from '../../../src/store/schema/records';
 import {deleteSessions, saveSession} from '../../../src/store/sessions';
+import {getCursors} from '../../../src/store/sync/cursors';
 import {stableOf} from '../../../src/training/premium';
-import {admin, newRider, shareHorse} from '../../e2e/support/riders';
 import {closeClients} from '../../support/clients';
 import {aComment, aGoal, aPlan, aSession} from '../../support/records';
+import {admin, newRider, shareHorse} from '../../support/riders';
 import {
   losingReply,
   noSignal,

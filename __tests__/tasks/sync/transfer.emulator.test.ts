@@ -4,11 +4,11 @@ import {getPhoto, saveHorse} from '../../../src/store/horses';
 import {saveProfile} from '../../../src/store/profile';
 import {saveRecords} from '../../../src/store/records';
 import {getPackedSamples, saveSession} from '../../../src/store/sessions';
-import {getSkipped} from '../../../src/store/skipped';
+import {getSkipped} from '../../../src/store/sync/skipped';
 import {shiftDay} from '../../../src/training/days';
-import {admin, newRider} from '../../e2e/support/riders';
 import {closeClients} from '../../support/clients';
 import {aComment, aGoal, aHorse, aPlan, aSession} from '../../support/records';
+import {admin, newRider} from '../../support/riders';
 import {noSignal, samplesOf, SyncedPhone} from '../../support/SyncedPhone';
 
 afterAll(closeClients);

@@ -4,9 +4,9 @@ import {saveHorse} from '../../../src/store/horses';
 import {saveProfile} from '../../../src/store/profile';
 import {photos} from '../../../src/store/schema/records';
 import {deleteSessions, saveSession} from '../../../src/store/sessions';
-import {newRider} from '../../e2e/support/riders';
 import {closeClients} from '../../support/clients';
 import {aGoal, aPlan, aSession} from '../../support/records';
+import {newRider} from '../../support/riders';
 import {
   noSignal,
   samplesOf,

@@ -7,8 +7,8 @@ import {gpxOf, tcxOf} from '../../../dev/files/xmlFiles';
 import {sqlFilesIn} from '../../../dev/node/sqlFiles';
 import {saveHorse} from '../../../src/store/horses';
 import {getPastImports, undoImport} from '../../../src/store/imports';
-import {openStore} from '../../../src/store/openStore';
 import {saveSession} from '../../../src/store/sessions';
+import {openStore} from '../../../src/store/sqlite/openStore';
 import {createImporter} from '../../../src/tasks/transfer/importer';
 import {
   importInto,

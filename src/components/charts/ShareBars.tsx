@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {space} from '../../theme';
 import AppText from '../AppText';
-import Meter from '../Meter';
+import Meter from '../figures/Meter';
 
 export type Part = {
   label: string;

@@ -2,7 +2,7 @@ import {Picker} from '@react-native-picker/picker';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {colors, radius, space, typeScale} from '../../theme';
-import type {ChoiceProps} from '../options';
+import type {ChoiceProps} from '../choices/options';
 import Field from './Field';
 import type {FieldProps} from './Field';
 

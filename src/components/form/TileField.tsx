@@ -2,9 +2,9 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {colors, radius, shadow, space} from '../../theme';
 import AppText from '../AppText';
+import type {ChoiceProps} from '../choices/options';
 import Icon from '../Icon';
 import type {IconName} from '../Icon';
-import type {ChoiceProps} from '../options';
 import Touchable from '../Touchable';
 import Field from './Field';
 

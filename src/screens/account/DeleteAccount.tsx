@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import AppText from '../../components/AppText';
-import Banner from '../../components/Banner';
 import Card from '../../components/Card';
-import {showNotice} from '../../components/notices';
+import Banner from '../../components/feedback/Banner';
+import {showNotice} from '../../components/feedback/notices';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import {useAccount} from '../../contexts/AccountContext';

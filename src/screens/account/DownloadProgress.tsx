@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
-import Meter from '../../components/Meter';
+import Meter from '../../components/figures/Meter';
 import {useSyncStatus} from '../../contexts/SyncContext';
 
 /** Shows only while a log is arriving for the first time, when its totals are still short. */

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
-import {showNotice} from '../../components/notices';
+import {showNotice} from '../../components/feedback/notices';
 import {useAccount} from '../../contexts/AccountContext';
 import {useSync} from '../../contexts/SyncContext';
 import type {Navigation} from '../../routes';

@@ -3,11 +3,11 @@ import type {ReactElement} from 'react';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Dialog from '../../components/Dialog';
-import {showNotice} from '../../components/notices';
+import {showNotice} from '../../components/feedback/notices';
 import Row from '../../components/Row';
 import {useStore} from '../../contexts/StoreContext';
 import type {Navigation} from '../../routes';
-import {moveWork} from '../../store/moveWork';
+import {moveWork} from '../../store/sync/moveWork';
 import type {Horse} from '../../training/records/horse';
 import HorsePhoto from '../horses/HorsePhoto';
 

@@ -10,7 +10,7 @@ import {useConfirm} from '../../contexts/DialogContext';
 import {useStable} from '../../contexts/StableContext';
 import {useSync} from '../../contexts/SyncContext';
 import type {Navigation} from '../../routes';
-import type {RefusedWork} from '../../store/refused';
+import type {RefusedWork} from '../../store/sync/refused';
 import {colors, radius, space} from '../../theme';
 import MoveDialog from './MoveDialog';
 import {showContents, showExample, showReason} from './refusedWords';

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import Banner from '../../components/Banner';
+import Banner from '../../components/feedback/Banner';
 import {useSyncStatus} from '../../contexts/SyncContext';
 import type {Navigation} from '../../routes';
 import {space} from '../../theme';

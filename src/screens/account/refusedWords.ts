@@ -1,5 +1,5 @@
-import type {TypeCount} from '../../store/outbox';
-import type {RefusedExample, RefusedWork} from '../../store/refused';
+import type {RefusedExample, RefusedWork} from '../../store/sync/refused';
+import type {TypeCount} from '../../store/sync/uploads';
 import {
   capitalised,
   showCount,

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import type {ReactElement} from 'react';
-import Banner from '../../components/Banner';
 import Button from '../../components/Button';
+import Banner from '../../components/feedback/Banner';
 import {useAccount} from '../../contexts/AccountContext';
 import type {ScreenProps} from '../../routes';
 import {resetSchema} from '../../training/entries/credentials';

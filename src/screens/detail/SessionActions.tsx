@@ -2,13 +2,13 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import Button from '../../components/Button';
 import Columns from '../../components/Columns';
-import {showNotice} from '../../components/notices';
+import {showNotice} from '../../components/feedback/notices';
 import {useConfirm} from '../../contexts/DialogContext';
 import {useStore} from '../../contexts/StoreContext';
 import type {Navigation} from '../../routes';
 import {deleteSessions} from '../../store/sessions';
 import TrimButton from '../ride/TrimButton';
-import ExportGpxButton from '../transfer/ExportGpxButton';
+import ExportGpxButton from '../transfer/export/ExportGpxButton';
 import type {Shown} from './Shown';
 
 const SessionActions = ({session, horse}: Omit<Shown, 'units'>): ReactNode => {

@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
+import IconDisc from '../../components/badges/IconDisc';
+import UnsyncedTag from '../../components/badges/UnsyncedTag';
 import Card from '../../components/Card';
 import {DISCIPLINE_ICONS} from '../../components/disciplineIcons';
-import FigureGrid from '../../components/FigureGrid';
-import IconDisc from '../../components/IconDisc';
-import UnsyncedTag from '../../components/UnsyncedTag';
+import FigureGrid from '../../components/figures/FigureGrid';
 import {space} from '../../theme';
 import {capitalised, showPercent} from '../../training/readouts';
 import type {Figures} from '../../training/records/session';

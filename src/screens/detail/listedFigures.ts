@@ -1,4 +1,4 @@
-import type {Figure} from '../../components/FigureGrid';
+import type {Figure} from '../../components/figures/FigureGrid';
 import {
   showFineDistance,
   showMetresAMinute,

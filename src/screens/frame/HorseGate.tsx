@@ -1,8 +1,8 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {useEffect} from 'react';
 import type {PropsWithChildren, ReactNode} from 'react';
-import EmptyState from '../../components/EmptyState';
-import Loading from '../../components/Loading';
+import EmptyState from '../../components/feedback/EmptyState';
+import Loading from '../../components/feedback/Loading';
 import Screen from '../../components/Screen';
 import {useStable} from '../../contexts/StableContext';
 import type {Navigation} from '../../routes';

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import EmptyState from '../../components/EmptyState';
-import Loading from '../../components/Loading';
+import EmptyState from '../../components/feedback/EmptyState';
+import Loading from '../../components/feedback/Loading';
 import Screen from '../../components/Screen';
 import type {StabledHorse} from '../../training/premium';
 import LapsedBanner from '../horses/LapsedBanner';

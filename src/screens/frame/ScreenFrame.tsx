@@ -4,7 +4,7 @@ import {ErrorBoundary} from 'react-error-boundary';
 import type {FallbackProps} from 'react-error-boundary';
 import Backdrop from '../../components/Backdrop';
 import Button from '../../components/Button';
-import Failure from '../../components/Failure';
+import Failure from '../../components/feedback/Failure';
 import TabBar from '../../components/TabBar';
 import {TAB_ROUTES} from '../../routes';
 import type {Navigation, RouteName} from '../../routes';

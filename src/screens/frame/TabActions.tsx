@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import IconButton from '../../components/IconButton';
 import type {Navigation} from '../../routes';
-import UnreadDot from '../sharing/UnreadDot';
+import UnreadDot from '../sharing/feed/UnreadDot';
 
 /** The header icons of the five tabs. */
 const TabActions = (): ReactElement => {

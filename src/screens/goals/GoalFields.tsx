@@ -1,13 +1,13 @@
 import type {ReactElement} from 'react';
 import type {Control} from 'react-hook-form';
+import {optionsOf} from '../../components/choices/options';
+import type {Option} from '../../components/choices/options';
+import Segments from '../../components/choices/Segments';
 import BoundTextField from '../../components/form/BoundTextField';
 import Field from '../../components/form/Field';
 import PickerField from '../../components/form/PickerField';
 import TileField from '../../components/form/TileField';
 import {useBound} from '../../components/form/useBound';
-import {optionsOf} from '../../components/options';
-import type {Option} from '../../components/options';
-import Segments from '../../components/Segments';
 import {ASPECTS, aspectsOf, DISCIPLINES} from '../../training/disciplines';
 import type {GoalChoices, GoalEntry} from '../../training/entries/goalEntry';
 import {isPerWeek} from '../../training/records/goal';

@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
-import Medallion from '../../components/Medallion';
-import Meter from '../../components/Meter';
+import Medallion from '../../components/badges/Medallion';
+import Tag from '../../components/badges/Tag';
+import Meter from '../../components/figures/Meter';
 import Row from '../../components/Row';
-import Tag from '../../components/Tag';
 import type {TrackedGoal} from '../../store/goals';
 import {space, tones} from '../../theme';
 import type {Tone} from '../../theme';

@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import type {ReactElement} from 'react';
 import Button from '../../components/Button';
-import EmptyState from '../../components/EmptyState';
-import Loading from '../../components/Loading';
+import EmptyState from '../../components/feedback/EmptyState';
+import Loading from '../../components/feedback/Loading';
 import Screen from '../../components/Screen';
 import Section from '../../components/Section';
 import {useChosenHorse, useStable} from '../../contexts/StableContext';

@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
-import Loading from '../../components/Loading';
+import Loading from '../../components/feedback/Loading';
 import Screen from '../../components/Screen';
 import {useChosenHorse} from '../../contexts/StableContext';
 import {useToday} from '../../contexts/TodayContext';
 import {useLiveQuery} from '../../contexts/useLiveQuery';
-import {getSessionsIn} from '../../store/agenda';
-import {getOverview} from '../../store/overview';
+import {getSessionsIn} from '../../store/reports/agenda';
+import {getOverview} from '../../store/reports/overview';
 import {weekOf} from '../../training/days';
 import type {StabledHorse} from '../../training/premium';
 import {capitalised} from '../../training/readouts';

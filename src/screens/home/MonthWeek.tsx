@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import DaySquare from '../../components/DaySquare';
+import DaySquare from '../../components/figures/DaySquare';
 import Touchable from '../../components/Touchable';
 import type {Navigation} from '../../routes';
 import {daysIn, isWithin, weekOf} from '../../training/days';

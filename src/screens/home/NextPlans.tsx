@@ -7,7 +7,7 @@ import type {Navigation} from '../../routes';
 import {showCount} from '../../training/readouts';
 import type {LinkedPlan} from '../../training/schedule/planState';
 import {openTab} from '../frame/moves';
-import PlanItem from '../schedule/PlanItem';
+import PlanItem from '../schedule/plan/PlanItem';
 
 type Props = {plans: LinkedPlan[]; overdue: number; writable: boolean};
 

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import EmptyState from '../../components/EmptyState';
-import Loading from '../../components/Loading';
+import EmptyState from '../../components/feedback/EmptyState';
+import Loading from '../../components/feedback/Loading';
 import {useSyncStatus} from '../../contexts/SyncContext';
 
 /** A log that is still being downloaded is not called empty. */

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useStable} from '../../contexts/StableContext';
 import type {Navigation} from '../../routes';
-import type {Overview} from '../../store/overview';
+import type {Overview} from '../../store/reports/overview';
 import type {StoredSession} from '../../store/sessions';
 import {openTab} from '../frame/moves';
 import GoalRings from './GoalRings';

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import AppText from '../../components/AppText';
+import Medallion from '../../components/badges/Medallion';
 import Columns from '../../components/Columns';
-import Medallion from '../../components/Medallion';
 import Section from '../../components/Section';
 import {showMean} from '../../training/insights/aspects';
 import type {Ranking} from '../../training/insights/ranking';

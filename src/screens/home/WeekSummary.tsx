@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
-import Ring from '../../components/Ring';
-import StatTiles from '../../components/StatTiles';
+import Ring from '../../components/figures/Ring';
+import StatTiles from '../../components/figures/StatTiles';
 import {colors} from '../../theme';
 import {showDistance, showHours} from '../../training/readouts';
 import type {Units} from '../../training/records/profile';

@@ -1,13 +1,13 @@
 import {useState} from 'react';
 import type {ReactElement} from 'react';
 import {v4 as uuid} from 'uuid';
+import {optionsOf} from '../../components/choices/options';
 import Columns from '../../components/Columns';
 import {DISCIPLINE_ICONS} from '../../components/disciplineIcons';
 import BoundTextField from '../../components/form/BoundTextField';
 import TileField from '../../components/form/TileField';
 import {useBound} from '../../components/form/useBound';
 import {useEntryForm} from '../../components/form/useEntryForm';
-import {optionsOf} from '../../components/options';
 import Screen from '../../components/Screen';
 import {useStable} from '../../contexts/StableContext';
 import {useStore} from '../../contexts/StoreContext';

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import HorsePicture from '../../components/HorsePicture';
+import HorsePicture from '../../components/badges/HorsePicture';
 import {useLiveQuery} from '../../contexts/useLiveQuery';
 import {getPhoto} from '../../store/horses';
 import type {Horse} from '../../training/records/horse';

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactNode} from 'react';
-import Banner from '../../components/Banner';
+import Banner from '../../components/feedback/Banner';
 import type {Navigation} from '../../routes';
 import type {StabledHorse} from '../../training/premium';
 

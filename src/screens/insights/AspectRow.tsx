@@ -1,10 +1,10 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import Medallion from '../../components/badges/Medallion';
+import Tag from '../../components/badges/Tag';
+import Meter from '../../components/figures/Meter';
 import type {IconName} from '../../components/Icon';
-import Medallion from '../../components/Medallion';
-import Meter from '../../components/Meter';
 import Row from '../../components/Row';
-import Tag from '../../components/Tag';
 import {space, tones} from '../../theme';
 import type {Tone} from '../../theme';
 import {showMean} from '../../training/insights/aspects';

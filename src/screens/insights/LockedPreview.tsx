@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
+import Medallion from '../../components/badges/Medallion';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
-import Medallion from '../../components/Medallion';
 import {colors, space} from '../../theme';
 
 /** A drawing of a chart. It is handed no sessions, so it can give none away. */

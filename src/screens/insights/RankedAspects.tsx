@@ -2,7 +2,7 @@ import {useState} from 'react';
 import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 import Button from '../../components/Button';
-import EmptyState from '../../components/EmptyState';
+import EmptyState from '../../components/feedback/EmptyState';
 import Section from '../../components/Section';
 import type {Discipline} from '../../training/disciplines';
 import {MIN_RATINGS} from '../../training/insights/aspects';

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import type {ReactElement} from 'react';
 import Button from '../../components/Button';
-import Chips from '../../components/Chips';
+import Chips from '../../components/choices/Chips';
 import Columns from '../../components/Columns';
 import Dialog from '../../components/Dialog';
 import MomentField from '../../components/form/MomentField';

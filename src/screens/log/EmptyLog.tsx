@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import Button from '../../components/Button';
-import EmptyState from '../../components/EmptyState';
+import EmptyState from '../../components/feedback/EmptyState';
 import {space} from '../../theme';
 import StartButtons from '../session/StartButtons';
 

@@ -1,8 +1,8 @@
 import type {FlashListRef} from '@shopify/flash-list';
 import {useRef, useState} from 'react';
 import type {ReactElement} from 'react';
+import Loading from '../../components/feedback/Loading';
 import IconButton from '../../components/IconButton';
-import Loading from '../../components/Loading';
 import Screen from '../../components/Screen';
 import {useChosenHorse, useStable} from '../../contexts/StableContext';
 import type {ScreenProps} from '../../routes';

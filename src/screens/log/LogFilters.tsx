@@ -1,13 +1,13 @@
 import {useState} from 'react';
 import type {ReactElement} from 'react';
 import {ScrollView, StyleSheet, TextInput, View} from 'react-native';
-import Chip from '../../components/Chip';
+import Chip from '../../components/choices/Chip';
+import FilterChip from '../../components/choices/FilterChip';
+import {optionsOf} from '../../components/choices/options';
 import Icon from '../../components/Icon';
 import IconButton from '../../components/IconButton';
-import FilterChip from '../../components/FilterChip';
-import {optionsOf} from '../../components/options';
 import {useToday} from '../../contexts/TodayContext';
-import type {LogFilter} from '../../store/log';
+import type {LogFilter} from '../../store/reports/log';
 import {colors, radius, space, target, typeScale} from '../../theme';
 import {DISCIPLINES} from '../../training/disciplines';
 import {showDayRange} from '../../training/readouts';

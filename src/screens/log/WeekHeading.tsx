@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
-import type {WeekTotal} from '../../store/log';
+import type {WeekTotal} from '../../store/reports/log';
 import {space} from '../../theme';
 import {weekOf} from '../../training/days';
 import type {Day} from '../../training/days';

@@ -1,10 +1,10 @@
 import {useEffect, useMemo, useRef, useState} from 'react';
 import {useErrorBoundary} from 'react-error-boundary';
 import {useStore} from '../../contexts/StoreContext';
-import type {LogFilter, LogPage, WeekTotal} from '../../store/log';
+import type {LogFilter, LogPage, WeekTotal} from '../../store/reports/log';
+import {watchLog} from '../../store/reports/watchLog';
+import type {LogWatch} from '../../store/reports/watchLog';
 import type {StoredSession} from '../../store/sessions';
-import {watchLog} from '../../store/watchLog';
-import type {LogWatch} from '../../store/watchLog';
 
 export type LogLine = WeekTotal | StoredSession;
 

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
+import IconDisc from '../../components/badges/IconDisc';
 import Card from '../../components/Card';
 import type {IconName} from '../../components/Icon';
-import IconDisc from '../../components/IconDisc';
 import {space} from '../../theme';
 
 const BENEFITS: {icon: IconName; title: string; detail: string}[] = [

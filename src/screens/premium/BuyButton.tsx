@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import AppText from '../../components/AppText';
-import Banner from '../../components/Banner';
 import Button from '../../components/Button';
-import Loading from '../../components/Loading';
+import Banner from '../../components/feedback/Banner';
+import Loading from '../../components/feedback/Loading';
 import {colors} from '../../theme';
 import type {LoadedOffer} from './useOffer';
 

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import Banner from '../../components/Banner';
 import Button from '../../components/Button';
+import Banner from '../../components/feedback/Banner';
 import HeroCard from '../../components/HeroCard';
 import Screen from '../../components/Screen';
 import {useStable} from '../../contexts/StableContext';

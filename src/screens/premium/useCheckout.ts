@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import type {ComponentProps} from 'react';
-import type Banner from '../../components/Banner';
-import {showNotice} from '../../components/notices';
+import type Banner from '../../components/feedback/Banner';
+import {showNotice} from '../../components/feedback/notices';
 import {useSubscription} from '../../contexts/BillingContext';
 import {useStable} from '../../contexts/StableContext';
 import {useObserved} from '../../contexts/useObserved';

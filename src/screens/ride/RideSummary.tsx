@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import FigureGrid from '../../components/FigureGrid';
+import FigureGrid from '../../components/figures/FigureGrid';
 import {
   NO_FIGURE,
   showDistance,

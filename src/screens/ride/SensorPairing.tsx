@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import Button from '../../components/Button';
-import Loading from '../../components/Loading';
+import Loading from '../../components/feedback/Loading';
 import Screen from '../../components/Screen';
 import {useRecorder, useStrap} from '../../contexts/RideContext';
 import {useStable} from '../../contexts/StableContext';

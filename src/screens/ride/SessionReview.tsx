@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import type {ReactElement} from 'react';
 import Button from '../../components/Button';
-import EmptyState from '../../components/EmptyState';
+import EmptyState from '../../components/feedback/EmptyState';
 import Screen from '../../components/Screen';
 import {useRide} from '../../contexts/RideContext';
 import {useStable} from '../../contexts/StableContext';

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import Banner from '../../components/Banner';
+import Banner from '../../components/feedback/Banner';
 import {useObserved} from '../../contexts/useObserved';
 import type {OpenRide} from '../../tasks/recorder/OpenRide';
 

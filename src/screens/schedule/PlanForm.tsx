@@ -19,9 +19,9 @@ import FormScreen from '../frame/FormScreen';
 import {openTab} from '../frame/moves';
 import NotEditable from '../frame/NotEditable';
 import {useLeaveGuard} from '../frame/useLeaveGuard';
-import PlanFields from './PlanFields';
-import PlanRemoval from './PlanRemoval';
-import SeriesFields from './SeriesFields';
+import PlanFields from './form/PlanFields';
+import PlanRemoval from './form/PlanRemoval';
+import SeriesFields from './form/SeriesFields';
 
 const PlanForm = ({
   navigation,

@@ -1,21 +1,21 @@
 import type {ReactElement} from 'react';
 import Button from '../../components/Button';
+import Pager from '../../components/choices/Pager';
+import Loading from '../../components/feedback/Loading';
 import IconButton from '../../components/IconButton';
-import Loading from '../../components/Loading';
-import Pager from '../../components/Pager';
 import Screen from '../../components/Screen';
 import {useChosenHorse} from '../../contexts/StableContext';
 import {useToday} from '../../contexts/TodayContext';
 import {useLiveQuery} from '../../contexts/useLiveQuery';
 import type {ScreenProps} from '../../routes';
-import {getWeekAgenda} from '../../store/agenda';
+import {getWeekAgenda} from '../../store/reports/agenda';
 import {isWithin, shiftDay, weekOf} from '../../training/days';
 import type {Day} from '../../training/days';
 import {showDayRange} from '../../training/readouts';
 import TabActions from '../frame/TabActions';
 import LapsedBanner from '../horses/LapsedBanner';
-import OverduePlans from './OverduePlans';
-import WeekAgenda from './WeekAgenda';
+import OverduePlans from './week/OverduePlans';
+import WeekAgenda from './week/WeekAgenda';
 
 const Schedule = ({
   navigation,

@@ -1,4 +1,4 @@
-import {showProblem} from '../../components/notices';
+import {showProblem} from '../../components/feedback/notices';
 import {useConfirm} from '../../contexts/DialogContext';
 import {useStore} from '../../contexts/StoreContext';
 import {linkPlan} from '../../store/planChanges';

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import EmptyState from '../../components/EmptyState';
-import Loading from '../../components/Loading';
+import EmptyState from '../../components/feedback/EmptyState';
+import Loading from '../../components/feedback/Loading';
 import Screen from '../../components/Screen';
 import {useStable} from '../../contexts/StableContext';
 import {useStore} from '../../contexts/StoreContext';

@@ -1,14 +1,14 @@
 import {useState} from 'react';
 import type {ReactElement} from 'react';
 import {v4 as uuid} from 'uuid';
-import Loading from '../../components/Loading';
+import Loading from '../../components/feedback/Loading';
 import {useChosenHorse} from '../../contexts/StableContext';
 import {useStore} from '../../contexts/StoreContext';
 import {useLiveQuery} from '../../contexts/useLiveQuery';
 import type {ScreenProps} from '../../routes';
 import {linkPlan} from '../../store/planChanges';
-import {getPrecedent} from '../../store/precedent';
-import type {Precedent} from '../../store/precedent';
+import {getPrecedent} from '../../store/reports/precedent';
+import type {Precedent} from '../../store/reports/precedent';
 import {saveSession} from '../../store/sessions';
 import {blankSession} from '../../training/entries/sessionEntry';
 import type {Horse} from '../../training/records/horse';

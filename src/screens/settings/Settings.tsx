@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
+import type {Option} from '../../components/choices/options';
+import Segments from '../../components/choices/Segments';
 import Field from '../../components/form/Field';
-import type {Option} from '../../components/options';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import Section from '../../components/Section';
-import Segments from '../../components/Segments';
 import {useAccount} from '../../contexts/AccountContext';
 import {useStable} from '../../contexts/StableContext';
 import {useStore} from '../../contexts/StoreContext';

@@ -2,8 +2,8 @@ import {useCallback, useState} from 'react';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Button from '../../components/Button';
+import Segments from '../../components/choices/Segments';
 import Screen from '../../components/Screen';
-import Segments from '../../components/Segments';
 import {useStable} from '../../contexts/StableContext';
 import {useStore} from '../../contexts/StoreContext';
 import type {ScreenProps} from '../../routes';
@@ -13,7 +13,7 @@ import {NEWS_WEEKS} from '../../training/news';
 import {readableHorseIds} from '../../training/premium';
 import FeedComments from './feed/FeedComments';
 import FeedSessions from './feed/FeedSessions';
-import {useUnreadCounts} from './useUnreadCounts';
+import {useUnreadCounts} from './feed/useUnreadCounts';
 
 const withCount = (label: string, unread: number): string =>
   unread > 0 ? `${label} (${unread})` : label;

@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import {z} from 'zod';
 import Button from '../../components/Button';
+import {showNotice} from '../../components/feedback/notices';
 import BoundTextField from '../../components/form/BoundTextField';
 import {useEntryForm} from '../../components/form/useEntryForm';
 import HeroCard from '../../components/HeroCard';
-import {showNotice} from '../../components/notices';
 import Screen from '../../components/Screen';
 import {usePress} from '../../components/usePress';
 import {useServerRequests} from '../../contexts/useServerRequests';

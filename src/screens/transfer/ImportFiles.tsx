@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import Button from '../../components/Button';
-import EmptyState from '../../components/EmptyState';
+import EmptyState from '../../components/feedback/EmptyState';
 import Screen from '../../components/Screen';
 import {useStable} from '../../contexts/StableContext';
 import type {ScreenProps} from '../../routes';
-import ImportSteps from './ImportSteps';
+import ImportSteps from './import/ImportSteps';
 
 const ImportFiles = ({
   navigation,

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
-import Meter from '../../components/Meter';
+import Meter from '../../components/figures/Meter';
 
 type Props = {label: string; share: number; onCancel: () => void};
 

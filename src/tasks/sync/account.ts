@@ -1,7 +1,7 @@
 import {pathOf} from '../../cloud/documents';
 import {DeniedError} from '../../cloud/Server';
 import type {ServerDocument} from '../../cloud/Server';
-import {getContact} from '../../store/contact';
+import {getContact} from '../../store/sync/contact';
 import {PlainError} from '../../training/PlainError';
 import {
   blankProfile,

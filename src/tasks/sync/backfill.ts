@@ -1,4 +1,4 @@
-import {getCursors} from '../../store/cursors';
+import {getCursors} from '../../store/sync/cursors';
 import {unlessShareEnded} from './feeds';
 import type {Feed} from './feeds';
 import type {Link} from './Link';

@@ -1,10 +1,10 @@
 import pLimit from 'p-limit';
 import type {Cloud} from '../../cloud/Cloud';
 import type {Phone} from '../../device/Phone';
-import {getContact} from '../../store/contact';
-import {retryRefused} from '../../store/refused';
-import type {RefusedKey, RefusedWork} from '../../store/refused';
 import type {Store} from '../../store/Store';
+import {getContact} from '../../store/sync/contact';
+import {retryRefused} from '../../store/sync/refused';
+import type {RefusedKey, RefusedWork} from '../../store/sync/refused';
 import {differingFields} from '../../training/records/differences';
 import type {PackedSamples} from '../../training/samples';
 import {observed} from '../Observed';

@@ -1,12 +1,12 @@
 import {fromByteArray} from 'base64-js';
 import {heartPath, photoPath, trackPath} from '../../cloud/documents';
 import {unlessDenied} from '../../cloud/Server';
-import {getWantedPhotos, putPhoto} from '../../store/looseEnds';
 import {
   getPackedSamples,
   getSession,
   putPackedSamples,
 } from '../../store/sessions';
+import {getWantedPhotos, putPhoto} from '../../store/sync/looseEnds';
 import {PlainError} from '../../training/PlainError';
 import type {Session} from '../../training/records/session';
 import type {PackedSamples} from '../../training/samples';

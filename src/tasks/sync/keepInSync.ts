@@ -1,8 +1,8 @@
 import type {Stop} from '../../device/Clock';
 import type {Phone} from '../../device/Phone';
-import {getServerNow} from '../../store/contact';
-import {getCursors} from '../../store/cursors';
-import {getLatestChange} from '../../store/outbox';
+import {getServerNow} from '../../store/sync/contact';
+import {getCursors} from '../../store/sync/cursors';
+import {getLatestChange} from '../../store/sync/uploads';
 import {accountFeeds, logFeeds, versionOf} from './feeds';
 import type {Feed} from './feeds';
 import {getOthersFeeds} from './lap';

@@ -8,10 +8,10 @@ import {
 } from '../../cloud/documents';
 import type {Upload} from '../../cloud/Server';
 import {getPhoto} from '../../store/horses';
-import type {Change} from '../../store/queue';
 import type {RecordOf, RecordType} from '../../store/schema/records';
 import {getPackedSamples} from '../../store/sessions';
 import type {Db} from '../../store/Store';
+import type {Change} from '../../store/sync/outbox';
 import {
   profileChoicesSchema,
   profileSchema,

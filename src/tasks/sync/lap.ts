@@ -1,8 +1,12 @@
-import {getContact, getServerNow, updateContact} from '../../store/contact';
 import {getStableRecords} from '../../store/horses';
-import {reopenOrphanedPlans} from '../../store/looseEnds';
-import {stampChanges} from '../../store/stamps';
 import type {Db} from '../../store/Store';
+import {
+  getContact,
+  getServerNow,
+  updateContact,
+} from '../../store/sync/contact';
+import {reopenOrphanedPlans} from '../../store/sync/looseEnds';
+import {stampChanges} from '../../store/sync/stamps';
 import {measureClock} from './account';
 import {backfill, backfillOf} from './backfill';
 import {fetchPhotos} from './downloads';

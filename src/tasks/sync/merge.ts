@@ -1,4 +1,4 @@
-import type {Change} from '../../store/queue';
+import type {Change} from '../../store/sync/outbox';
 import {differingFields} from '../../training/records/differences';
 import {changed, KINDS} from './kinds';
 

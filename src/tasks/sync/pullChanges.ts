@@ -1,7 +1,7 @@
 import type {Selection, ServerDocument} from '../../cloud/Server';
-import {putCursor} from '../../store/cursors';
-import type {Cursor} from '../../store/cursors';
 import type {Backfill} from '../../store/schema/sync';
+import {putCursor} from '../../store/sync/cursors';
+import type {Cursor} from '../../store/sync/cursors';
 import type {Feed} from './feeds';
 import type {Link} from './Link';
 import {receive} from './receive';

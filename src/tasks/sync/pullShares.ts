@@ -1,10 +1,10 @@
 import type {Selection, ServerDocument} from '../../cloud/Server';
-import {getServerNow} from '../../store/contact';
 import {getStableRecords} from '../../store/horses';
-import {idsOf} from '../../store/queue';
 import {putRecords} from '../../store/records';
-import {getForeignHorseIds, removeRecords} from '../../store/removals';
 import type {Db} from '../../store/Store';
+import {getServerNow} from '../../store/sync/contact';
+import {idsOf} from '../../store/sync/outbox';
+import {getForeignHorseIds, removeRecords} from '../../store/sync/removals';
 import {isSharePaused} from '../../training/premium';
 import {blankHorse} from '../../training/records/horse';
 import {isViewing} from './feeds';

@@ -1,6 +1,6 @@
-import {getServerNow} from '../../store/contact';
-import {getCursors} from '../../store/cursors';
-import type {Cursor} from '../../store/cursors';
+import {getServerNow} from '../../store/sync/contact';
+import {getCursors} from '../../store/sync/cursors';
+import type {Cursor} from '../../store/sync/cursors';
 import {readAccount} from './account';
 import {logFeeds, unlessShareEnded, versionOf} from './feeds';
 import type {Feed} from './feeds';

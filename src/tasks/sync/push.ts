@@ -1,7 +1,11 @@
 import {unlessDenied} from '../../cloud/Server';
-import {confirmChanges, isStillReady, refuseChange} from '../../store/outbox';
-import type {Change} from '../../store/queue';
-import {hasUnstampedChanges, stampChanges} from '../../store/stamps';
+import type {Change} from '../../store/sync/outbox';
+import {hasUnstampedChanges, stampChanges} from '../../store/sync/stamps';
+import {
+  confirmChanges,
+  isStillReady,
+  refuseChange,
+} from '../../store/sync/uploads';
 import {PlainError} from '../../training/PlainError';
 import {measureClock} from './account';
 import {accountFeeds, profileFeed} from './feeds';

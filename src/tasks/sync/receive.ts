@@ -1,11 +1,11 @@
 import type {ServerDocument} from '../../cloud/Server';
-import {dropChanges, getChanges, idsOf} from '../../store/queue';
 import {getRecords, putRecords, RECORD_SCHEMAS} from '../../store/records';
-import {buryRecords, getDeleted} from '../../store/removals';
 import type {RecordOf, RecordType} from '../../store/schema/records';
-import {noteSkipped} from '../../store/skipped';
-import {inSlices} from '../../store/slices';
+import {inSlices} from '../../store/sqlite/slices';
 import type {Db, Query} from '../../store/Store';
+import {dropChanges, getChanges, idsOf} from '../../store/sync/outbox';
+import {buryRecords, getDeleted} from '../../store/sync/removals';
+import {noteSkipped} from '../../store/sync/skipped';
 import {PlainError} from '../../training/PlainError';
 import {differingFields} from '../../training/records/differences';
 import type {Link} from './Link';

@@ -1,9 +1,9 @@
-import {getServerNow} from '../../store/contact';
 import {getStableRecords} from '../../store/horses';
-import {countRefused, reviseRefusal} from '../../store/refused';
 import type {RecordType} from '../../store/schema/records';
 import type {Refusal} from '../../store/schema/sync';
 import type {Db} from '../../store/Store';
+import {getServerNow} from '../../store/sync/contact';
+import {countRefused, reviseRefusal} from '../../store/sync/refused';
 import {hasPremium, isSharePaused} from '../../training/premium';
 import {isViewing} from './feeds';
 

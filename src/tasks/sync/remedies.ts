@@ -1,12 +1,12 @@
 import {pathOf} from '../../cloud/documents';
 import {unlessDenied} from '../../cloud/Server';
 import type {ServerDocument} from '../../cloud/Server';
-import {dropChanges, idsOf} from '../../store/queue';
-import {getRefusedChanges} from '../../store/refused';
-import type {RefusedWork} from '../../store/refused';
-import {removeRecords, unburyRecords} from '../../store/removals';
-import {getSkipped, noteSkipped} from '../../store/skipped';
-import {inSlices} from '../../store/slices';
+import {inSlices} from '../../store/sqlite/slices';
+import {dropChanges, idsOf} from '../../store/sync/outbox';
+import {getRefusedChanges} from '../../store/sync/refused';
+import type {RefusedWork} from '../../store/sync/refused';
+import {removeRecords, unburyRecords} from '../../store/sync/removals';
+import {getSkipped, noteSkipped} from '../../store/sync/skipped';
 import type {Link} from './Link';
 import {receive} from './receive';
 import {sideBySide} from './sideBySide';

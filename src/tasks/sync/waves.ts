@@ -1,11 +1,11 @@
 import {pathOf} from '../../cloud/documents';
 import type {Upload} from '../../cloud/Server';
-import {getReadyChanges} from '../../store/outbox';
-import {idsOf} from '../../store/queue';
-import type {Change} from '../../store/queue';
 import {getRecords} from '../../store/records';
 import type {RecordType} from '../../store/schema/records';
 import type {Db} from '../../store/Store';
+import {idsOf} from '../../store/sync/outbox';
+import type {Change} from '../../store/sync/outbox';
+import {getReadyChanges} from '../../store/sync/uploads';
 import {KINDS, uploadOfDelete, uploadOfSave} from './kinds';
 
 /** Firestore lets the rules of one batch look up this many documents. */

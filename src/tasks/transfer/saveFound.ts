@@ -6,7 +6,7 @@ import {getKnownSessions, noteImportedFile} from '../../store/imports';
 import type {KnownSession} from '../../store/imports';
 import {saveRecords} from '../../store/records';
 import {getSession, saveSession} from '../../store/sessions';
-import {inSlices} from '../../store/slices';
+import {inSlices} from '../../store/sqlite/slices';
 import type {Db} from '../../store/Store';
 import {shiftDay} from '../../training/days';
 import type {Discipline} from '../../training/disciplines';

@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 import type {ReactElement} from 'react';
 import AppText from '../../../components/AppText';
-import FigureGrid from '../../../components/FigureGrid';
+import FigureGrid from '../../../components/figures/FigureGrid';
 import {
   MAX_REACH_BPM,
   MIN_PULSE_SPAN_BPM,

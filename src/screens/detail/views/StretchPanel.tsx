@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import AppText from '../../../components/AppText';
 import Button from '../../../components/Button';
 import Columns from '../../../components/Columns';
-import FigureGrid from '../../../components/FigureGrid';
+import FigureGrid from '../../../components/figures/FigureGrid';
 import {colors, radius, space} from '../../../theme';
 import type {Stretch} from '../../../training/analysis/stretch';
 import type {Discipline} from '../../../training/disciplines';

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
+import {optionsOf} from '../../../components/choices/options';
+import Segments from '../../../components/choices/Segments';
 import NumberRow from '../../../components/form/NumberRow';
 import type {Bound} from '../../../components/form/useBound';
-import {optionsOf} from '../../../components/options';
 import Section from '../../../components/Section';
-import Segments from '../../../components/Segments';
 import {showPaceLimits} from '../../../training/entries/horseEntry';
 import {PACE_PRESETS} from '../../../training/records/horse';
 import type {Units} from '../../../training/records/profile';

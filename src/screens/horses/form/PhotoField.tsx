@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import HorsePicture from '../../../components/badges/HorsePicture';
 import Button from '../../../components/Button';
-import HorsePicture from '../../../components/HorsePicture';
 import Icon from '../../../components/Icon';
 import Touchable from '../../../components/Touchable';
 import {useServices} from '../../../contexts/ServicesContext';

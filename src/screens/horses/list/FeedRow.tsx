@@ -4,7 +4,7 @@ import Row from '../../../components/Row';
 import {useStable} from '../../../contexts/StableContext';
 import type {Navigation} from '../../../routes';
 import {showUnread} from '../../../training/news';
-import {useUnreadCounts} from '../../sharing/useUnreadCounts';
+import {useUnreadCounts} from '../../sharing/feed/useUnreadCounts';
 
 /** Leads to the feed, for an account that shares a log in either direction. */
 const FeedRow = (): ReactNode => {

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
-import Banner from '../../../components/Banner';
-import EmptyState from '../../../components/EmptyState';
-import Loading from '../../../components/Loading';
+import Banner from '../../../components/feedback/Banner';
+import EmptyState from '../../../components/feedback/EmptyState';
+import Loading from '../../../components/feedback/Loading';
 import {useSync, useSyncStatus} from '../../../contexts/SyncContext';
 import AddButtons from './AddButtons';
 

@@ -5,7 +5,7 @@ import Section from '../../../components/Section';
 import {useStable} from '../../../contexts/StableContext';
 import {useToday} from '../../../contexts/TodayContext';
 import {useLiveQuery} from '../../../contexts/useLiveQuery';
-import {getFitnessRecords} from '../../../store/fitness';
+import {getFitnessRecords} from '../../../store/reports/fitness';
 import type {StabledHorse} from '../../../training/premium';
 import LoadCard from './LoadCard';
 import MixCard from './MixCard';

@@ -3,8 +3,8 @@ import type {ReactElement} from 'react';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import BarsChart from '../../../components/charts/BarsChart';
-import FigureGrid from '../../../components/FigureGrid';
-import type {FitnessRecords} from '../../../store/fitness';
+import FigureGrid from '../../../components/figures/FigureGrid';
+import type {FitnessRecords} from '../../../store/reports/fitness';
 import {colors, shades} from '../../../theme';
 import {
   daysOfHistory,

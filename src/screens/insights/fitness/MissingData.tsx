@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../../components/AppText';
+import IconDisc from '../../../components/badges/IconDisc';
+import Meter from '../../../components/figures/Meter';
 import type {IconName} from '../../../components/Icon';
-import IconDisc from '../../../components/IconDisc';
-import Meter from '../../../components/Meter';
 import {space} from '../../../theme';
 
 type Props = {

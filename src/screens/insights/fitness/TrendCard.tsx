@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import TrendChart from '../../../components/charts/TrendChart';
-import type {FitnessRecords} from '../../../store/fitness';
+import type {FitnessRecords} from '../../../store/reports/fitness';
 import {MIN_TREND_RIDES, trendOf} from '../../../training/analysis/trends';
 import type {Trend} from '../../../training/analysis/trends';
 import {showDate} from '../../../training/readouts';

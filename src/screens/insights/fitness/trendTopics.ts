@@ -1,5 +1,5 @@
 import type {IconName} from '../../../components/Icon';
-import type {TrendFigure} from '../../../store/fitness';
+import type {TrendFigure} from '../../../store/reports/fitness';
 import {showPulse, showSpeed} from '../../../training/readouts';
 import type {Units} from '../../../training/records/profile';
 import {fromKmh, SPEED_UNIT} from '../../../training/units';

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import Card from '../../../components/Card';
-import FigureGrid from '../../../components/FigureGrid';
+import FigureGrid from '../../../components/figures/FigureGrid';
 import type {WorkWeek} from '../../../training/insights/workload';
 import {showHours} from '../../../training/readouts';
 import WeeksChart from './WeeksChart';

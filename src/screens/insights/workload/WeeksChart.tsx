@@ -2,7 +2,7 @@ import {format} from 'date-fns/format';
 import {useState} from 'react';
 import type {ReactElement, ReactNode} from 'react';
 import BarsChart from '../../../components/charts/BarsChart';
-import Pager from '../../../components/Pager';
+import Pager from '../../../components/choices/Pager';
 import {useToday} from '../../../contexts/TodayContext';
 import {colors, shades} from '../../../theme';
 import {dateOf} from '../../../training/days';

@@ -6,7 +6,7 @@ import ZoneBreakdown from '../../../components/charts/ZoneBreakdown';
 import Section from '../../../components/Section';
 import {useToday} from '../../../contexts/TodayContext';
 import {useLiveQuery} from '../../../contexts/useLiveQuery';
-import {getWorkload} from '../../../store/insights';
+import {getWorkload} from '../../../store/reports/insights';
 import {WORKLOAD_WEEKS} from '../../../training/insights/workload';
 import type {Horse} from '../../../training/records/horse';
 import {trainedSeconds} from '../../../training/totals';

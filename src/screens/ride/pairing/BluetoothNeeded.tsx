@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import Button from '../../../components/Button';
-import EmptyState from '../../../components/EmptyState';
+import EmptyState from '../../../components/feedback/EmptyState';
 import {useServices} from '../../../contexts/ServicesContext';
 import type {BluetoothState} from '../../../device/HeartRateSensor';
 

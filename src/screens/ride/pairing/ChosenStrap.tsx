@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../../components/AppText';
+import Tag from '../../../components/badges/Tag';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
-import Tag from '../../../components/Tag';
 import {useToday} from '../../../contexts/TodayContext';
 import type {LinkState} from '../../../tasks/sensor/sensorLink';
 import type {KnownStrap} from '../../../tasks/sensor/strapMemory';

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {ActivityIndicator} from 'react-native';
 import AppText from '../../../components/AppText';
-import Banner from '../../../components/Banner';
+import IconDisc from '../../../components/badges/IconDisc';
+import Banner from '../../../components/feedback/Banner';
 import type {IconName} from '../../../components/Icon';
-import IconDisc from '../../../components/IconDisc';
 import Row from '../../../components/Row';
 import Section from '../../../components/Section';
 import type {Strap} from '../../../device/HeartRateSensor';

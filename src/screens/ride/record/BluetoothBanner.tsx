@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import Banner from '../../../components/Banner';
+import Banner from '../../../components/feedback/Banner';
 import {useServices} from '../../../contexts/ServicesContext';
 import type {LinkState} from '../../../tasks/sensor/sensorLink';
 

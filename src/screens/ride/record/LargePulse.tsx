@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
-import Ring from '../../../components/Ring';
+import Ring from '../../../components/figures/Ring';
 import type {Live} from '../../../tasks/recorder/OpenRide';
 import {colors, space} from '../../../theme';
 import {showPulse, showStopwatch} from '../../../training/readouts';

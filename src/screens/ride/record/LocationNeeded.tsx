@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import Button from '../../../components/Button';
 import Columns from '../../../components/Columns';
-import EmptyState from '../../../components/EmptyState';
+import EmptyState from '../../../components/feedback/EmptyState';
 import {useServices} from '../../../contexts/ServicesContext';
 import type {LocationAccess} from '../../../device/Location';
 import type {Navigation} from '../../../routes';

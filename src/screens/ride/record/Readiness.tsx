@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import StatTiles from '../../../components/StatTiles';
-import type {Stat} from '../../../components/StatTiles';
+import StatTiles from '../../../components/figures/StatTiles';
+import type {Stat} from '../../../components/figures/StatTiles';
 import type {Fix} from '../../../device/Location';
 import type {LinkState} from '../../../tasks/sensor/sensorLink';
 import {showPulse} from '../../../training/readouts';

@@ -1,12 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import Banner from '../../../components/Banner';
-import EmptyState from '../../../components/EmptyState';
-import Loading from '../../../components/Loading';
+import Segments from '../../../components/choices/Segments';
+import Banner from '../../../components/feedback/Banner';
+import EmptyState from '../../../components/feedback/EmptyState';
+import Loading from '../../../components/feedback/Loading';
 import LiveMap from '../../../components/map/LiveMap';
 import Screen from '../../../components/Screen';
-import Segments from '../../../components/Segments';
 import {useRecorder, useStrap} from '../../../contexts/RideContext';
 import {useChosenHorse, useStable} from '../../../contexts/StableContext';
 import {usePreference} from '../../../contexts/usePreference';

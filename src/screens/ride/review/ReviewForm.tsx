@@ -1,12 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import {useMemo, useState} from 'react';
 import type {ReactElement} from 'react';
-import Banner from '../../../components/Banner';
+import Banner from '../../../components/feedback/Banner';
 import PickerField from '../../../components/form/PickerField';
 import {useLiveQuery} from '../../../contexts/useLiveQuery';
 import {useObserved} from '../../../contexts/useObserved';
 import type {Navigation} from '../../../routes';
-import {getLastRecordedDiscipline} from '../../../store/precedent';
+import {getLastRecordedDiscipline} from '../../../store/reports/precedent';
 import type {OpenRide} from '../../../tasks/recorder/OpenRide';
 import type {Horse} from '../../../training/records/horse';
 import type {Session} from '../../../training/records/session';

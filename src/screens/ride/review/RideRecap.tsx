@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import Banner from '../../../components/Banner';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import Columns from '../../../components/Columns';
+import Banner from '../../../components/feedback/Banner';
 import TrackMap from '../../../components/map/TrackMap';
 import {useStable} from '../../../contexts/StableContext';
 import type {Navigation} from '../../../routes';

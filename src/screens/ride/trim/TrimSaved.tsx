@@ -1,8 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import type {PropsWithChildren, ReactElement} from 'react';
-import Banner from '../../../components/Banner';
-import EmptyState from '../../../components/EmptyState';
-import Loading from '../../../components/Loading';
+import Banner from '../../../components/feedback/Banner';
+import EmptyState from '../../../components/feedback/EmptyState';
+import Loading from '../../../components/feedback/Loading';
 import Screen from '../../../components/Screen';
 import {useConfirm} from '../../../contexts/DialogContext';
 import {useStore} from '../../../contexts/StoreContext';

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import AppText from '../../../components/AppText';
+import UnreadTag from '../../../components/badges/UnreadTag';
+import UnsyncedTag from '../../../components/badges/UnsyncedTag';
 import Row from '../../../components/Row';
-import UnreadTag from '../../../components/UnreadTag';
-import UnsyncedTag from '../../../components/UnsyncedTag';
 import {useToday} from '../../../contexts/TodayContext';
 import type {StoredComment} from '../../../store/comments';
 import {showMoment} from '../../../training/readouts';

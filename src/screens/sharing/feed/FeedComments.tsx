@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import EmptyState from '../../../components/EmptyState';
+import EmptyState from '../../../components/feedback/EmptyState';
 import {useLiveQuery} from '../../../contexts/useLiveQuery';
 import {getFeedComments} from '../../../store/comments';
 import {NEWS_WEEKS} from '../../../training/news';

@@ -1,7 +1,7 @@
 import {FlashList} from '@shopify/flash-list';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import Loading from '../../../components/Loading';
+import Loading from '../../../components/feedback/Loading';
 import {space} from '../../../theme';
 
 type Props<T> = {

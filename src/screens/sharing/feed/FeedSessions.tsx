@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import EmptyState from '../../../components/EmptyState';
+import EmptyState from '../../../components/feedback/EmptyState';
 import SessionRow from '../../../components/SessionRow';
 import {useStable} from '../../../contexts/StableContext';
 import {useToday} from '../../../contexts/TodayContext';

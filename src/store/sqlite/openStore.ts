@@ -1,0 +1,131 @@
+import {drizzle} from 'drizzle-orm/sqlite-proxy';
+import pLimit from 'p-limit';
+import {PlainError} from '../../training/PlainError';
+import MIGRATIONS from '../migrations/embedded.json';
+import type {Db, Query, Store} from '../Store';
+import {migrate} from './migrate';
+import {inTransaction} from './SqlFile';
+import type {OpenSqlFile, SqlFile} from './SqlFile';
+
+const TABLE_READ = /\b(?:from|join) "(\w+)"/g;
+const TABLE_WRITTEN =
+  /^\s*(?:insert(?: or \w+)? into|update|delete from) "(\w+)"/g;
+
+type Watcher = {tables: Set<string>; refresh: () => Promise<void>};
+
+const noteTables =
+  (pattern: RegExp, tables: Set<string>) =>
+  (sql: string): void => {
+    for (const [, table] of sql.matchAll(pattern)) {
+      tables.add(table);
+    }
+  };
+
+const eraseAll = async (file: SqlFile): Promise<void> => {
+  const {rawRows} = await file.executeRaw(
+    "select name from sqlite_master where type = 'table'",
+  );
+  await inTransaction(file, async () => {
+    for (const [table] of rawRows) {
+      await file.execute(`delete from "${table}"`);
+    }
+  });
+  await file.execute('vacuum');
+  await file.executeRaw('pragma wal_checkpoint(truncate)');
+};
+
+export const openStore = async (
+  openFile: OpenSqlFile,
+  userId: string,
+  now: () => number = Date.now,
+): Promise<Store> => {
+  const file = await openFile(`canterline-${userId}.sqlite`);
+  try {
+    await file.executeRaw('pragma journal_mode = wal');
+    // Before Android 13 SQLite finds no folder for temporary files, and a large sort or delete fails.
+    await file.execute('pragma temp_store = memory');
+    // A migration may rebuild a table, which must not cascade to its children.
+    await file.execute('pragma foreign_keys = off');
+    await migrate(file, MIGRATIONS);
+    await file.execute('pragma foreign_keys = on');
+  } catch (error) {
+    await file.close();
+    throw error;
+  }
+
+  const queue = pLimit(1);
+  const watchers = new Set<Watcher>();
+
+  // Drizzle's own op-sqlite driver does not roll back, so it talks to the file through its proxy.
+  const connect = (onSql?: (sql: string) => void): Db =>
+    Object.assign(
+      drizzle(async (sql, params, method) => {
+        onSql?.(sql);
+        if (method === 'run') {
+          await file.execute(sql, params);
+          return {rows: []};
+        }
+        const {rawRows} = await file.executeRaw(sql, params);
+        return {rows: method === 'get' ? rawRows[0] : rawRows};
+      }),
+      {userId, now},
+    );
+
+  const write = async <T>(change: Query<T>): Promise<T> => {
+    const written = new Set<string>();
+    const db = connect(noteTables(TABLE_WRITTEN, written));
+    const result = await queue(() =>
+      inTransaction(file, () => change(db)),
+    ).catch((error: unknown) => {
+      throw error instanceof PlainError
+        ? error
+        : new PlainError(
+            'This could not be saved on the phone. Free some storage and try again.',
+            error,
+          );
+    });
+    await Promise.all(
+      [...watchers]
+        .filter(({tables}) => [...written].some(table => tables.has(table)))
+        .map(watcher => watcher.refresh()),
+    );
+    return result;
+  };
+
+  const watch: Store['watch'] = (query, onResult, onError) => {
+    const tables = new Set<string>();
+    const db = connect(noteTables(TABLE_READ, tables));
+    let waiting: Promise<void> | null = null;
+    const run = async (): Promise<void> => {
+      waiting = null;
+      if (watchers.has(watcher)) {
+        const result = await query(db);
+        if (watchers.has(watcher)) {
+          onResult(result);
+        }
+      }
+    };
+    const watcher: Watcher = {
+      tables,
+      refresh: () => (waiting ??= queue(run).catch(onError)),
+    };
+    watchers.add(watcher);
+    watcher.refresh();
+    return () => {
+      watchers.delete(watcher);
+    };
+  };
+
+  const reader = connect();
+  return {
+    userId,
+    read: query => queue(() => query(reader)),
+    write,
+    watch,
+    erase: () => queue(() => eraseAll(file)),
+    close: () => {
+      watchers.clear();
+      return queue(() => file.close());
+    },
+  };
+};
