@@ -1,14 +1,10 @@
 import {TEST_PASSWORD} from '../../dev/logins';
-import {admin, newRider} from '../support/riders';
-import {logSession, notSynced, openSyncPage, shown} from './support/syncing';
+import {newRider} from '../support/riders';
+import {admin, allOnServer} from '../support/server';
+import {logSession, openSyncPage} from './support/journeys';
 import {expect, test} from './support/test';
 
-const inDialog = (page, name) =>
-  page.getByRole('dialog').getByRole('button', {name, exact: true}).click();
-
 const password = page => page.getByLabel('Password', {exact: true});
-
-const greeting = page => page.getByRole('button', {name: 'Create account'});
 
 /** Whether the text is anywhere in the phone's database files or preferences. */
 const phoneHolds = async (page, text) => {
@@ -35,34 +31,31 @@ test('sign-out says what is unsynced and keeps it, out of sight of the next acco
   await logSession(phone);
   await phone.tap('Back');
   await openSyncPage(phone, '1 change not synced');
-  await expect(shown(page, /^1 session$/)).toBeVisible();
+  await expect(phone.shown(/^1 session$/)).toBeVisible();
   await phone.screenshot('offline');
   await phone.tap('Back');
   await phone.tap('Sign out');
   await expect(
-    shown(page, /^1 change has not reached the server/),
+    phone.shown(/^1 change has not reached the server/),
   ).toBeVisible();
-  await phone.expectAccessible();
-  await phone.screenshot('sign-out');
-  await inDialog(page, 'Sign out');
-  await expect(greeting(page)).toBeVisible();
+  await phone.inspect('sign-out');
+  await phone.answer('Sign out');
+  await expect(phone.button('Create account')).toBeVisible();
 
   await phone.set({airplaneMode: false});
   await phone.signIn(await newRider({horses: [{name: 'Comet'}]}));
-  await expect(page.getByRole('button', {name: /^Comet/})).toBeVisible();
+  await expect(phone.button(/^Comet/)).toBeVisible();
   await expect(page.getByText('Storm')).toHaveCount(0);
   await phone.tap('Settings');
   await phone.tap('Sign out');
-  await expect(shown(page, 'Everything is synced.')).toBeVisible();
-  await inDialog(page, 'Sign out');
+  await expect(phone.shown('Everything is synced.')).toBeVisible();
+  await phone.answer('Sign out');
 
-  const sessions = admin.firestore
-    .collection('sessions')
-    .where('ownerId', '==', rider.id);
-  expect((await sessions.get()).size).toBe(0);
+  const uploaded = () => allOnServer('sessions', 'ownerId', rider.id);
+  expect(await uploaded()).toHaveLength(0);
   await phone.signIn(rider);
   await openSyncPage(phone, 'All synced');
-  expect((await sessions.get()).size).toBe(1);
+  expect(await uploaded()).toHaveLength(1);
 });
 
 test('a ride under way blocks sign-out and account deletion', async ({
@@ -74,14 +67,12 @@ test('a ride under way blocks sign-out and account deletion', async ({
   await phone.tap('Start');
   await phone.tap('Back');
   await phone.tap('Settings');
-  await page.getByRole('button', {name: /^Sign out/}).click();
+  await phone.tap(/^Sign out/);
   const refusal = page.getByRole('alert').filter({hasText: 'your ride first'});
   await expect(refusal).toBeVisible();
   await expect(page.getByRole('dialog')).toBeHidden();
   await phone.tap('Delete account');
-  await expect(
-    page.getByRole('heading', {name: 'Delete account'}),
-  ).toBeVisible();
+  await expect(phone.heading('Delete account')).toBeVisible();
   await expect(password(page)).toBeHidden();
 });
 
@@ -105,14 +96,13 @@ test('deleting the account asks for the password, and leaves nothing on the serv
   await phone.tap('Delete account');
   await password(page).fill('not the one');
   await phone.tap('Delete my account');
-  await inDialog(page, 'Delete for good');
-  await expect(shown(page, 'The email or password is wrong.')).toBeVisible();
-  await phone.expectAccessible();
-  await phone.screenshot('delete-account');
+  await phone.answer('Delete for good');
+  await expect(phone.shown('The email or password is wrong.')).toBeVisible();
+  await phone.inspect('delete-account');
   await password(page).fill(TEST_PASSWORD);
   await phone.tap('Delete my account');
-  await inDialog(page, 'Delete for good');
-  await expect(greeting(page)).toBeVisible({timeout: 60_000});
+  await phone.answer('Delete for good');
+  await expect(phone.button('Create account')).toBeVisible({timeout: 60_000});
 
   await expect(admin.auth.getUser(rider.id)).rejects.toThrow('no user record');
   const horse = admin.firestore.doc(`horses/${rider.logs[0].horse.id}`);
@@ -121,11 +111,10 @@ test('deleting the account asks for the password, and leaves nothing on the serv
   expect(await phoneHolds(page, horse.id)).toBe(false);
 
   await secondPhone.tap('Details');
-  await secondPhone.expectAccessible();
-  await secondPhone.screenshot('deleted');
+  await secondPhone.inspect('deleted');
   await secondPhone.tap('Remove from this phone');
-  await inDialog(secondPhone.page, 'Remove');
-  await expect(greeting(secondPhone.page)).toBeVisible();
+  await secondPhone.answer('Remove');
+  await expect(secondPhone.button('Create account')).toBeVisible();
   expect(await phoneHolds(secondPhone.page, notes)).toBe(false);
 });
 
@@ -137,19 +126,17 @@ test('when the server ends the sign-in, the log stays open and syncs after the n
   await phone.openHorse(rider);
   await admin.auth.updateUser(rider.id, {disabled: true});
   await phone.restart();
-  await expect(shown(page, 'Sign in again to sync.')).toBeVisible();
-  await phone.expectAccessible();
-  await phone.screenshot('sign-in-bar');
+  await expect(phone.shown('Sign in again to sync.')).toBeVisible();
+  await phone.inspect('sign-in-bar');
   await logSession(phone);
-  await expect(notSynced(page)).toBeVisible();
+  await expect(phone.shown('Not synced')).toBeVisible();
 
   const changed = `new-${TEST_PASSWORD}`;
   await admin.auth.updateUser(rider.id, {disabled: false, password: changed});
   await phone.tap('Back');
   await phone.tap('Sign in');
   await password(page).fill(changed);
-  await phone.expectAccessible();
-  await phone.screenshot('sign-in-again');
+  await phone.inspect('sign-in-again');
   await phone.tap('Sign in');
-  await expect(page.getByRole('heading', {name: 'All synced'})).toBeVisible();
+  await expect(phone.heading('All synced')).toBeVisible();
 });

@@ -2,7 +2,8 @@ import {conditioningRoute} from '../../dev/routes/routes';
 import {withRecovery} from '../../dev/routes/withRecovery';
 import {samplesOf} from '../../src/training/ride/samplesOf';
 import {exactRide} from '../support/exactRides';
-import {admin, newRider, shareHorse} from '../support/riders';
+import {newRider, shareHorse} from '../support/riders';
+import {admin} from '../support/server';
 import {expect, test} from './support/test';
 
 /** 4.6 km in 20 min, with a pause of 10 and a recovery of 10. Its V140 is 20 km/h. */
@@ -25,8 +26,8 @@ const riderWith = (session, account) =>
 
 const openLog = async (phone, rider) => {
   await phone.openHorse(rider, 'Storm');
-  await phone.page.getByRole('tab', {name: 'Log'}).click();
-  const row = phone.page.getByRole('button', {name: /14 Sep/});
+  await phone.openTab('Log');
+  const row = phone.button(/14 Sep/);
   await row.waitFor();
   return row;
 };
@@ -105,15 +106,15 @@ test('a ride shows its figures, paces, splits, recovery and zones', async ({
   }
   await phone.expectAccessible();
 
-  await page.getByRole('radio', {name: 'V140'}).click();
+  await phone.choose('V140');
   await expectFigures(page, ['V140: 20.0 km/h']);
   await expect(page.getByText(/^V200 needs steady work/)).toBeVisible();
 
-  await page.getByRole('radio', {name: 'Loops'}).click();
+  await phone.choose('Loops');
   await expect(page.getByText(/^Pause of 10 min/)).toBeVisible();
   await phone.screenshot('detail-loops');
 
-  await page.getByRole('radio', {name: 'Splits'}).click();
+  await phone.choose('Splits');
   await phone.tap('Km 4: 2:30, 24.0 km/h, 400 m/min, 160 bpm');
   await expect(chartOn(page)).toBeInViewport();
   await expectFigures(page.getByRole('region', {name: 'Selected stretch'}), [
@@ -173,19 +174,14 @@ test('a session logged by hand shows what was entered, and can be deleted', asyn
     'Effort: 6 of 10',
     'Rhythm: 4 of 5',
   ]);
-  await expect(
-    page.getByRole('button', {name: /Part of Premium/}),
-  ).toBeVisible();
-  await expect(page.getByRole('button', {name: /Trim|Export/})).toHaveCount(0);
-  await phone.expectAccessible();
-  await phone.screenshot('detail-manual');
+  await expect(phone.button(/Part of Premium/)).toBeVisible();
+  await expect(phone.button(/Trim|Export/)).toHaveCount(0);
+  await phone.inspect('detail-manual');
 
   await phone.tap('Delete session');
   await phone.expectAccessible();
   await phone.tap('Delete');
-  await expect(
-    page.getByRole('heading', {name: 'No sessions yet'}),
-  ).toBeVisible();
+  await expect(phone.heading('No sessions yet')).toBeVisible();
 });
 
 test('an indoor ride waits offline for its recording, then charts the pulse alone', async ({
@@ -202,8 +198,7 @@ test('an indoor ride waits offline for its recording, then charts the pulse alon
     page.getByText('The recording is not on this phone'),
   ).toBeVisible();
   await expectFigures(page, ['Average pulse: 110 bpm', 'After 10 min: 58 bpm']);
-  await phone.expectAccessible();
-  await phone.screenshot('detail-offline');
+  await phone.inspect('detail-offline');
 
   await phone.set({airplaneMode: false});
   await expect(chartOn(page)).toHaveAccessibleName(/^Chart of heart rate over/);
@@ -223,15 +218,12 @@ test('a viewer reads a ride, changes nothing, and loses it when sharing ends', a
   await openSession(phone, viewer);
   await chartOn(page).tap();
   await expect(page.getByText('Score from heart rate')).toBeVisible();
-  await expect(
-    page.getByRole('button', {name: /Edit|Trim|Delete|Export/}),
-  ).toHaveCount(0);
+  await expect(phone.button(/Edit|Trim|Delete|Export/)).toHaveCount(0);
   await phone.screenshot('detail-viewer');
 
   await admin.firestore
     .doc(`shares/${owner.logs[0].horse.id}_${viewer.id}`)
     .update({status: 'revoked'});
   await expect(page.getByText('This session is no longer here')).toBeVisible();
-  await phone.expectAccessible();
-  await phone.screenshot('detail-gone');
+  await phone.inspect('detail-gone');
 });

@@ -4,7 +4,7 @@ import {expect, test} from './support/test';
 
 const openInsights = async (phone, sessions) => {
   await phone.openHorse(await newRider({premium: true, horses: [{sessions}]}));
-  await phone.page.getByRole('tab', {name: 'Insights'}).click();
+  await phone.openTab('Insights');
 };
 
 const expectWords = async (page, sentences) => {
@@ -50,9 +50,7 @@ test('a season shows its trends, load and mix of work', async ({
     'Load in the last 7 days was 50% above the average of the 4 weeks before.',
     'Hacking took 80% of the 5 h logged',
   ]);
-  await expect(
-    page.getByRole('group', {name: 'Rest days: 6 of 7'}),
-  ).toBeVisible();
+  await expect(phone.group('Rest days: 6 of 7')).toBeVisible();
   await expect(page.getByRole('img', {name: /^V140 rose/})).toBeVisible();
   await phone.expectAccessible();
 });

@@ -1,22 +1,21 @@
-import {admin} from '../support/riders';
-import {logSession, openOnThursday, openTab} from './support/planning';
+import {allOnServer} from '../support/server';
+import {logSession} from './support/journeys';
 import {expect, test} from './support/test';
+import {openOnThursday} from './support/thursday';
 
 const goalRow = (page, name) => page.getByRole('button', {name});
-const targetField = page => page.getByRole('textbox', {name: 'Target'});
 
 test('acceptance 12: three sessions this week achieve a goal of three a week', async ({
   phone,
   page,
 }) => {
   await openOnThursday(phone);
-  await openTab(page, 'Goals');
+  await phone.openTab('Goals');
   await expect(page.getByText('No goals yet')).toBeVisible();
-  await phone.expectAccessible();
-  await phone.screenshot('goals-empty');
+  await phone.inspect('goals-empty');
   await phone.tap('Add a goal');
-  await targetField(page).fill('3');
-  await page.getByRole('button', {name: 'Save'}).dblclick();
+  await phone.field('Target').fill('3');
+  await phone.button('Save').dblclick();
   const goal = goalRow(page, '3 sessions a week');
 
   for (const [logged, day] of [
@@ -24,7 +23,7 @@ test('acceptance 12: three sessions this week achieve a goal of three a week', a
     '2026-09-16',
     '2026-09-17',
   ].entries()) {
-    await openTab(page, 'Horse');
+    await phone.openTab('Horse');
     await expect(goal).toContainText(`${logged} / 3 sessions`);
     await expect(goal).not.toContainText('Achieved');
     await logSession(phone, {day});
@@ -47,32 +46,29 @@ test('a distance goal is typed in miles, synced, edited, archived and deleted', 
     {sessions: [{day: '2026-09-02', distanceM: 16_093.44}]},
     {units: 'mi'},
   );
-  await openTab(page, 'Goals');
+  await phone.openTab('Goals');
   await phone.tap('Add a goal');
-  await page.getByRole('radio', {name: 'Distance'}).click();
+  await phone.choose('Distance');
   await phone.tap('Save');
   await expect(page.getByText('Enter a target above 0.')).toBeVisible();
-  await page.getByRole('textbox', {name: 'Target (mi)'}).fill('12,5');
+  await phone.field('Target (mi)').fill('12,5');
   await page.getByRole('checkbox', {name: 'Set a deadline'}).click();
   await page.getByLabel('Deadline', {exact: true}).fill('2026-12-31');
-  await phone.expectAccessible();
-  await phone.screenshot('goal-form');
+  await phone.inspect('goal-form');
   await phone.tap('Back');
   await phone.tap('Keep editing');
   await phone.tap('Save');
   await expect(goalRow(page, '12.5 mi a month')).toContainText(
     /until 31 Dec 2026.*10 \/ 12.5 mi this month/,
   );
-  const onServer = admin.firestore
-    .collection('goals')
-    .where('ownerId', '==', rider.id);
+  const uploaded = () => allOnServer('goals', 'ownerId', rider.id);
   await expect
-    .poll(async () => (await onServer.get()).docs[0]?.get('target') ?? 0)
+    .poll(async () => (await uploaded())[0]?.target ?? 0)
     .toBeCloseTo(20.1168, 6);
 
   await goalRow(page, '12.5 mi a month').click();
-  await expect(targetField(page)).toHaveValue('12.5');
-  await targetField(page).fill('10');
+  await expect(phone.field('Target')).toHaveValue('12.5');
+  await phone.field('Target').fill('10');
   await phone.tap('Save');
   const goal = goalRow(page, '10 mi a month');
   await expect(goal).toContainText(/until 31 Dec 2026.*Achieved/);
@@ -119,7 +115,7 @@ test('goals are grouped by how they stand, each with its record', async ({
       {startDay: '2026-10-05'},
     ],
   });
-  await openTab(page, 'Goals');
+  await phone.openTab('Goals');
   await expect(page.getByRole('heading')).toHaveText([
     'Goals',
     'In progress',
@@ -134,6 +130,5 @@ test('goals are grouped by how they stand, each with its record', async ({
   await expect(goalRow(page, '50 km in total')).toContainText(
     /27 \/ 50 km.*Expired/,
   );
-  await phone.expectAccessible();
-  await phone.screenshot('goals');
+  await phone.inspect('goals');
 });

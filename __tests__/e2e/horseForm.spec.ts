@@ -2,8 +2,6 @@ import sharp from 'sharp';
 import {newRider} from '../support/riders';
 import {expect, test} from './support/test';
 
-const field = (page, name) => page.getByRole('textbox', {name});
-
 test('a horse and its photo are saved, and reach a second phone', async ({
   phone,
   page,
@@ -13,7 +11,7 @@ test('a horse and its photo are saved, and reach a second phone', async ({
   await phone.signIn(rider);
   await phone.tap('Add horse');
   await phone.screenshot('horse-form');
-  await field(page, 'Trot').fill('');
+  await phone.field('Trot').fill('');
   await phone.tap('Save');
   await expect(page.getByRole('alert')).toHaveText([
     'Enter a name.',
@@ -21,10 +19,10 @@ test('a horse and its photo are saved, and reach a second phone', async ({
   ]);
   await expect(page.getByText('Enter a name.')).toBeInViewport();
 
-  await field(page, 'Name').fill('Bris');
-  await field(page, 'Birth year').fill('2015');
-  await page.getByRole('radio', {name: 'Endurance'}).click();
-  await page.getByRole('radio', {name: 'Pony'}).click();
+  await phone.field('Name').fill('Bris');
+  await phone.field('Birth year').fill('2015');
+  await phone.choose('Endurance');
+  await phone.choose('Pony');
   await phone.screenshot('horse-form-paces');
   const chooser = page.waitForEvent('filechooser');
   await phone.tap('Add photo');
@@ -42,29 +40,27 @@ test('a horse and its photo are saved, and reach a second phone', async ({
   await expect(page.getByRole('button', {name: 'Remove photo'})).toBeVisible();
   await phone.expectAccessible();
   await phone.tap('Save');
-  await expect(page.getByRole('heading', {name: 'Bris'})).toBeVisible();
+  await expect(phone.heading('Bris')).toBeVisible();
 
   await secondPhone.signIn(rider);
   await expect(
     secondPhone.page.locator('img[src^="data:image/jpeg"]'),
   ).toBeAttached();
   await secondPhone.tap('Edit Bris');
-  await expect(field(secondPhone.page, 'Birth year')).toHaveValue('2015');
-  await expect(field(secondPhone.page, 'Trot')).toHaveValue('15');
+  await expect(secondPhone.field('Birth year')).toHaveValue('2015');
+  await expect(secondPhone.field('Trot')).toHaveValue('15');
 });
 
-test('deleting a horse asks first', async ({phone, page}) => {
+test('deleting a horse asks first', async ({phone}) => {
   await phone.signIn(
     await newRider({premium: true, horses: [{sessions: [{}]}, {name: 'Bris'}]}),
   );
   await phone.tap('Edit Storm');
-  await field(page, 'Breed').fill('Arabian');
+  await phone.field('Breed').fill('Arabian');
   await phone.tap('Delete horse');
   await phone.tap('Cancel');
   await phone.tap('Delete horse');
   await phone.screenshot('horse-delete');
   await phone.tap('Delete');
-  await expect(page.getByRole('button', {name: /^Edit /})).toHaveAccessibleName(
-    'Edit Bris',
-  );
+  await expect(phone.button(/^Edit /)).toHaveAccessibleName('Edit Bris');
 });

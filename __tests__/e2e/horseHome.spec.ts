@@ -1,6 +1,6 @@
 import {newRider, shareHorse} from '../support/riders';
-import {openOnThursday, openTab, setThursday} from './support/planning';
 import {expect, test} from './support/test';
+import {openOnThursday, setThursday} from './support/thursday';
 
 const LOG = {
   name: 'Silver Birch of the Northern Moorland II',
@@ -47,12 +47,10 @@ const expectNoEditing = async (phone, page) => {
     ['Goals', '2 / 3 sessions this week'],
     ['Insights', 'Development points'],
   ]) {
-    await openTab(page, tab);
+    await phone.openTab(tab);
     await expect(page.getByText(shown, {exact: true})).toBeVisible();
-    await expect(page.getByRole('button', {name: EDITING})).toHaveCount(0);
-    await expect(
-      page.getByRole('button', {name: /Gridwork|^3 sessions a week/}),
-    ).toHaveCount(0);
+    await expect(phone.button(EDITING)).toHaveCount(0);
+    await expect(phone.button(/Gridwork|^3 sessions a week/)).toHaveCount(0);
     await phone.expectAccessible();
   }
 };
@@ -63,8 +61,7 @@ test('a new horse has no sessions yet, and both start buttons in view on a small
 }) => {
   await openOnThursday(phone);
   await expect(page.getByText('No sessions yet')).toBeVisible();
-  await phone.expectAccessible();
-  await phone.screenshot('home-empty');
+  await phone.inspect('home-empty');
   await page.setViewportSize({width: 320, height: 568});
   for (const name of ['Start ride', 'Log manually']) {
     await expect(page.getByRole('button', {name})).toBeInViewport({ratio: 1});
@@ -79,9 +76,7 @@ test('Horse Home shows the week, plans, goals and insights, and a month that lea
   await expect(
     page.getByRole('img', {name: '3.25 h this week. Planned 4 h.'}),
   ).toBeVisible();
-  await expect(
-    page.getByRole('group', {name: 'Distance: 31.4 km'}),
-  ).toBeVisible();
+  await expect(phone.group('Distance: 31.4 km')).toBeVisible();
   for (const name of [
     'Endurance Yesterday',
     'Dressage Mon 14 Sep',
@@ -98,16 +93,13 @@ test('Horse Home shows the week, plans, goals and insights, and a month that lea
     await expect(page.getByRole('button', {name})).toBeVisible();
   }
   await expect(page.getByRole('button', {name: 'Tue 8 Sep'})).toBeHidden();
-  await phone.expectAccessible();
-  await phone.screenshot('home');
+  await phone.inspect('home');
 
   await phone.tap('Previous month');
-  await expect(page.getByRole('heading', {name: 'August 2026'})).toBeVisible();
+  await expect(phone.heading('August 2026')).toBeVisible();
   await phone.tap('Next month');
   await phone.tap('7 – 13 Sep: 1 training day, 45 min');
-  await expect(page.getByRole('group', {name: 'Tue 8 Sep'})).toContainText(
-    'Dressage',
-  );
+  await expect(phone.group('Tue 8 Sep')).toContainText('Dressage');
 });
 
 test("a viewer sees whose horse it is, its charts on the owner's Premium, and no control that edits", async ({
@@ -126,9 +118,7 @@ test("a viewer sees whose horse it is, its charts on the owner's Premium, and no
   await expect(page.getByText('Shared by Pupil 1')).toBeVisible();
   await phone.screenshot('home-viewer');
   await expectNoEditing(phone, page);
-  await expect(
-    page.getByRole('group', {name: 'Weekly total: 3.25 h'}),
-  ).toBeVisible();
+  await expect(phone.group('Weekly total: 3.25 h')).toBeVisible();
 });
 
 test('a second horse without Premium says why it is read-only', async ({

@@ -39,46 +39,39 @@ const exported = async (phone, button) => {
   return readFile(await (await download).path());
 };
 
-const look = async (phone, name) => {
-  await phone.screenshot(name);
-  await phone.expectAccessible();
-};
-
-const group = (page, name) => page.getByRole('group', {name});
-
 test('a ride is imported, opened, exported, and not imported twice', async ({
   phone,
   page,
 }) => {
   await open(phone, await newRider(), 'Import');
   await phone.set({airplaneMode: true});
-  await look(phone, 'choose');
+  await phone.inspect('choose');
   await choose(phone, {
     'Morning_hack_over_the_heath_20260912_080000.gpx': gpxOf(ROUTE),
     'watch.fit': fitOf(ROUTE),
     'cut.gpx': gpxOf(ROUTE).slice(0, 9000),
   });
   await expect(page.getByText('1 new session to import.')).toBeVisible();
-  await expect(group(page, 'watch.fit')).toContainText('20 min · 3.0 km');
-  await expect(group(page, 'Morning_hack')).toContainText('Duplicate');
-  await expect(group(page, 'cut.gpx')).toContainText('cut off');
-  await look(phone, 'preview');
+  await expect(phone.group('watch.fit')).toContainText('20 min · 3.0 km');
+  await expect(phone.group('Morning_hack')).toContainText('Duplicate');
+  await expect(phone.group('cut.gpx')).toContainText('cut off');
+  await phone.inspect('preview');
 
   await phone.tap('Import 1 session');
   await expect(page.getByText('1 session added.')).toBeVisible();
-  await look(phone, 'result');
-  await group(page, 'watch.fit').getByRole('button').click();
-  await expect(group(page, 'Distance: 3.0 km')).toBeVisible();
+  await phone.inspect('result');
+  await phone.group('watch.fit').getByRole('button').click();
+  await expect(phone.group('Distance: 3.0 km')).toBeVisible();
   const gpx = await exported(phone, 'Export GPX');
   expect(String(gpx)).toContain('<gpxtpx:hr>');
 
   await phone.tap('Back');
   await phone.tap('Open the log');
-  await expect(page.getByRole('button', {name: /^Hacking/})).toHaveCount(1);
+  await expect(phone.button(/^Hacking/)).toHaveCount(1);
   await phone.tap('Import');
   await choose(phone, {'again.gpx': gpx});
   await expect(page.getByText('Nothing new to import.')).toBeVisible();
-  await expect(group(page, 'again.gpx')).toContainText('20 min · 3.0 km');
+  await expect(phone.group('again.gpx')).toContainText('20 min · 3.0 km');
 });
 
 test('a spreadsheet is explained, imported to another horse, and undone after a restart', async ({
@@ -99,39 +92,39 @@ When;How long;Miles;Diary
 `,
   });
   await expect(page.getByText('No heading names the date')).toBeVisible();
-  await look(phone, 'asking');
+  await phone.inspect('asking');
   await phone.tap('Answer');
   const column = name => page.getByRole('combobox', {name, exact: true});
   await expect(
     page.getByText('Choose the column with the date.'),
   ).toBeVisible();
-  await look(phone, 'columns');
+  await phone.inspect('columns');
   await column('Date').selectOption({label: 'When'});
   await column('Duration').selectOption({label: 'How long'});
   await column('Notes').selectOption({label: 'Diary'});
   await phone.tap('Continue');
   await expect(page.getByText('Choose one to go on.')).toBeInViewport();
-  await page.getByRole('radio', {name: '3 April 2026'}).click();
+  await phone.choose('3 April 2026');
   await expect(page.getByText('1 h 30 min · 16.1 km')).toBeVisible();
-  await look(phone, 'question');
+  await phone.inspect('question');
   await phone.tap('Continue');
 
   await expect(page.getByText('Row 5: Duration “ages”')).toBeVisible();
   await column('Horse').selectOption({label: 'Comet'});
   await column('Discipline').selectOption({label: 'Endurance'});
-  await look(phone, 'rows');
+  await phone.inspect('rows');
   await phone.tap('Import 2 sessions');
   await phone.tap('Open the log');
-  const rows = page.getByRole('button', {name: /^Endurance/});
+  const rows = phone.button(/^Endurance/);
   await expect(rows).toHaveCount(2);
   await expect(rows.filter({hasText: '3 Apr'})).toContainText('=1+1');
 
   await phone.restart();
   await openFromHome(phone, 'Import');
   await expect(page.getByText('Today · Comet')).toBeVisible();
-  await look(phone, 'earlier');
+  await phone.inspect('earlier');
   await phone.tap('Undo the import of yard book.csv');
-  await look(phone, 'undo');
+  await phone.inspect('undo');
   await phone.tap('Delete 2 sessions');
   await expect(page.getByText('Earlier imports')).toBeHidden();
   await phone.restart();
@@ -162,9 +155,9 @@ test('a lapsed horse is exported, and the zip fetches its rides or says that it 
   const name = 'Comet of the Long Meadow by the River';
   await open(phone, await newRider({horses: [{}, {name, sessions}]}), 'Export');
   await expect(page.getByText('CSV · 1 session')).toBeVisible();
-  await look(phone, 'export');
+  await phone.inspect('export');
   await phone.set({airplaneMode: true});
-  await page.getByRole('radio', {name: '12,5'}).click();
+  await phone.choose('12,5');
   expect(String(await exported(phone, `Export the log of ${name}`))).toContain(
     ";6;'=1+1;",
   );
@@ -173,7 +166,7 @@ test('a lapsed horse is exported, and the zip fetches its rides or says that it 
   const lacking = `${name}: the recording of 14 Sep 2026, 10:00`;
   expect(strFromU8(partial['missing.txt'])).toContain(lacking);
   await expect(page.getByText(lacking)).toBeVisible();
-  await look(phone, 'missing');
+  await phone.inspect('missing');
 
   await phone.set({airplaneMode: false});
   const whole = unzipSync(await exported(phone, 'Export everything'));

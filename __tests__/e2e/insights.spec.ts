@@ -1,6 +1,7 @@
 import {shades} from '../../src/theme';
-import {logSession, openOnThursday, openTab} from './support/planning';
+import {logSession} from './support/journeys';
 import {expect, test} from './support/test';
+import {openOnThursday} from './support/thursday';
 
 const TOO_FEW = 'Rate a few more sessions to see insights';
 const WORKED = {
@@ -15,17 +16,15 @@ const WORKED = {
   ],
 };
 
-const group = (page, name) => page.getByRole('group', {name});
-
 test('acceptance 9: three jumping sessions make take-off a development point and approach a strength', async ({
   phone,
   page,
 }) => {
   await openOnThursday(phone);
   for (let logged = 0; logged < 3; logged += 1) {
-    await openTab(page, 'Insights');
+    await phone.openTab('Insights');
     await expect(page.getByText(TOO_FEW)).toBeVisible();
-    await openTab(page, 'Horse');
+    await phone.openTab('Horse');
     await logSession(phone, {
       discipline: 'Jumping',
       ratings: {'Take-off': 2, Approach: 5},
@@ -33,25 +32,21 @@ test('acceptance 9: three jumping sessions make take-off a development point and
     await phone.tap('Back');
   }
   await page.getByRole('button', {name: 'Top strength Approach'}).click();
-  await expect(group(page, 'Strengths')).toContainText(
+  await expect(phone.group('Strengths')).toContainText(
     'Approach5.0 / 5 · 3 ratings',
   );
-  await expect(group(page, 'Development points')).toContainText(
+  await expect(phone.group('Development points')).toContainText(
     /Take-off2.0 \/ 5 · 3 ratings.*Steady/,
   );
-  await expect(group(page, 'Strengths')).not.toContainText('Take-off');
-  await expect(group(page, 'Development points')).not.toContainText('Approach');
-  await phone.expectAccessible();
-  await phone.screenshot('insights');
+  await expect(phone.group('Strengths')).not.toContainText('Take-off');
+  await expect(phone.group('Development points')).not.toContainText('Approach');
+  await phone.inspect('insights');
 
   await phone.tap('Set a goal');
-  await phone.expectAccessible();
-  await phone.screenshot('goal-form-score');
+  await phone.inspect('goal-form-score');
   await phone.tap('Save');
-  await expect(
-    page.getByRole('button', {name: /^Take-off at 2.5/}),
-  ).toContainText('2.0 / 2.5');
-  await openTab(page, 'Insights');
+  await expect(phone.button(/^Take-off at 2.5/)).toContainText('2.0 / 2.5');
+  await phone.openTab('Insights');
   await expect(page.getByRole('button', {name: 'Edit goal'})).toBeVisible();
 });
 
@@ -64,21 +59,21 @@ test('equal aspects read "Evenly rated", and a filter can leave one or none', as
     {discipline: 'jumping', ratings: {rhythm: 2}},
   ]);
   await openOnThursday(phone, {sessions});
-  await openTab(page, 'Insights');
-  await expect(group(page, 'Evenly rated')).toContainText(
+  await phone.openTab('Insights');
+  await expect(phone.group('Evenly rated')).toContainText(
     'Rhythm3.0 / 5 · 6 ratings',
   );
   await phone.screenshot('insights-even');
 
   await phone.tap('Discipline');
-  await page.getByRole('radio', {name: 'Jumping'}).click();
+  await phone.choose('Jumping');
   await expect(page.getByText('2.0 / 5 · 3 ratings')).toBeVisible();
   await expect(
-    group(page, /Evenly rated|Strengths|Development points/),
+    phone.group(/Evenly rated|Strengths|Development points/),
   ).toHaveCount(0);
 
   await phone.tap('Jumping');
-  await page.getByRole('radio', {name: 'Hacking'}).click();
+  await phone.choose('Hacking');
   await expect(page.getByText(TOO_FEW)).toBeVisible();
 });
 
@@ -87,26 +82,26 @@ test('Premium charts 12 weeks of hours, the zones, and each intensity scale by i
   page,
 }) => {
   await openOnThursday(phone, WORKED, {premium: true});
-  await openTab(page, 'Insights');
-  await expect(group(page, 'Weekly total')).toContainText('0.75 h');
+  await phone.openTab('Insights');
+  await expect(phone.group('Weekly total')).toContainText('0.75 h');
   await expect(
     page.getByLabel(`oldest first: ${'0 h, '.repeat(10)}1.5 h, 0.75 h.`),
   ).toBeVisible();
-  await expect(group(page, 'Z2, 132–153 bpm: 10 min')).toBeVisible();
-  await expect(group(page, 'No heart rate: 1 h 55 min')).toBeVisible();
-  await expect(group(page, 'Effort score: 135')).toBeVisible();
+  await expect(phone.group('Z2, 132–153 bpm: 10 min')).toBeVisible();
+  await expect(phone.group('No heart rate: 1 h 55 min')).toBeVisible();
+  await expect(phone.group('Effort score: 135')).toBeVisible();
   await phone.expectAccessible();
 
   const earlierWeeks = page
     .getByLabel(/^Training hours in each/)
     .locator(`rect[fill="${shades[2]}"]`);
   await earlierWeeks.last().click({force: true});
-  await expect(group(page, 'Weekly total')).toContainText('1.5 h');
+  await expect(phone.group('Weekly total')).toContainText('1.5 h');
   await page.getByRole('button', {name: 'Previous week'}).last().click();
-  await expect(group(page, 'Effort score: 140')).toBeVisible();
-  await page.getByRole('radio', {name: 'By heart rate'}).click();
-  await expect(group(page, 'Heart rate score: 30')).toBeVisible();
-  await expect(group(page, 'Sessions on this scale: 1 of 2')).toBeVisible();
+  await expect(phone.group('Effort score: 140')).toBeVisible();
+  await phone.choose('By heart rate');
+  await expect(phone.group('Heart rate score: 30')).toBeVisible();
+  await expect(phone.group('Sessions on this scale: 1 of 2')).toBeVisible();
   await phone.screenshot('insights-intensity');
 });
 
@@ -116,16 +111,13 @@ test("a free rider's locked preview holds none of the figures, and leads to the 
 }) => {
   await openOnThursday(phone, WORKED);
   await expect(page.getByRole('img', {name: '0.75 h this week'})).toBeVisible();
-  await openTab(page, 'Insights');
+  await phone.openTab('Insights');
   await expect(page.getByText('Hours, zones and intensity')).toBeVisible();
   await expect(
     page.getByText(/\d h|bpm|score/).filter({visible: true}),
   ).toHaveCount(0);
   await expect(page.getByLabel(/oldest first|Weekly total|bpm/)).toHaveCount(0);
-  await phone.expectAccessible();
-  await phone.screenshot('insights-empty');
+  await phone.inspect('insights-empty');
   await phone.tap('Unlock with Premium');
-  await expect(
-    page.getByRole('heading', {name: /Premium|Paywall/}).first(),
-  ).toBeVisible();
+  await expect(phone.heading(/Premium|Paywall/).first()).toBeVisible();
 });

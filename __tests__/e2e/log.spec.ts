@@ -4,7 +4,7 @@ import {expect, test} from './support/test';
 
 const openLog = async (phone, rider) => {
   await phone.openHorse(await newRider(rider));
-  await phone.page.getByRole('tab', {name: 'Log'}).click();
+  await phone.openTab('Log');
 };
 
 test('an empty Log says so, with both start buttons', async ({phone, page}) => {
@@ -13,11 +13,8 @@ test('an empty Log says so, with both start buttons', async ({phone, page}) => {
     'Log',
     'No sessions yet',
   ]);
-  await expect(
-    page.getByRole('button', {name: /^(Start ride|Log manually)$/}),
-  ).toHaveCount(2);
-  await phone.expectAccessible();
-  await phone.screenshot('log-empty');
+  await expect(phone.button(/^(Start ride|Log manually)$/)).toHaveCount(2);
+  await phone.inspect('log-empty');
 });
 
 test('the Log filters by horse, discipline, dates and notes, with week totals', async ({
@@ -54,30 +51,27 @@ test('the Log filters by horse, discipline, dates and notes, with week totals', 
       },
     ],
   });
-  const rows = page.getByRole('button', {name: /, 10:00/});
+  const rows = phone.button(/, 10:00/);
   await expect(rows).toHaveCount(3);
   await expect(page.getByText('2 sessions · 2.25 h · 12.5 km')).toBeVisible();
 
   await phone.tap('Storm');
-  await phone.expectAccessible();
-  await phone.screenshot('log-horses');
-  await page.getByRole('radio', {name: 'All horses'}).click();
+  await phone.inspect('log-horses');
+  await phone.choose('All horses');
   await expect(rows).toHaveCount(4);
-  await phone.expectAccessible();
-  await phone.screenshot('log');
+  await phone.inspect('log');
 
   await phone.tap('Discipline');
-  await page.getByRole('radio', {name: 'Dressage'}).click();
+  await phone.choose('Dressage');
   await expect(rows).toHaveCount(2);
   await phone.tap('Dates');
   await page.getByLabel('First day').fill('2026-09-01');
   await page.getByLabel('Last day').fill('2026-09-02');
-  await phone.expectAccessible();
-  await phone.screenshot('log-dates');
+  await phone.inspect('log-dates');
   await phone.tap('Show these dates');
   await expect(rows).toHaveText([/Wed 2 Sep/]);
 
-  const search = page.getByRole('textbox', {name: 'Search notes'});
+  const search = phone.field('Search notes');
   await search.fill('TRACTOR');
   await phone.screenshot('log-no-match');
   await phone.tap('Clear filters');
@@ -95,7 +89,7 @@ test('scrolling reaches the oldest session, with few rows drawn at a time', asyn
     notes: `Number ${age}`,
   }));
   await openLog(phone, {horses: [{sessions}]});
-  const rows = page.getByRole('button', {name: /Number/});
+  const rows = phone.button(/Number/);
   await rows.first().hover();
   await expect(async () => {
     await page.mouse.wheel(0, 4000);

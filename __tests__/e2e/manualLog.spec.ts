@@ -3,10 +3,8 @@ import {newRider} from '../support/riders';
 import {expect, test} from './support/test';
 
 const openLog = async phone => {
-  await phone.page.getByRole('tab', {name: 'Log'}).click();
-  await expect(
-    phone.page.getByRole('textbox', {name: 'Search notes'}),
-  ).toBeVisible();
+  await phone.openTab('Log');
+  await expect(phone.field('Search notes')).toBeVisible();
 };
 
 test('acceptance 2: a manual session appears in the Log and as 0.75 h in the weekly chart', async ({
@@ -18,30 +16,25 @@ test('acceptance 2: a manual session appears in the Log and as 0.75 h in the wee
   await page
     .getByRole('combobox', {name: 'Discipline'})
     .selectOption('dressage');
-  await page.getByRole('textbox', {name: 'Minutes'}).fill('45');
+  await phone.field('Minutes').fill('45');
   await phone.screenshot('manual-log');
   await phone.slide('Effort', 6);
   await phone.slide('Rhythm', 4);
-  await phone.expectAccessible();
-  await phone.screenshot('manual-log-rated');
+  await phone.inspect('manual-log-rated');
   await phone.tap('Save');
   for (const name of [
     'Duration: 45 min',
     'Effort: 6 of 10',
     'Rhythm: 4 of 5',
   ]) {
-    await expect(page.getByRole('group', {name})).toBeVisible();
+    await expect(phone.group(name)).toBeVisible();
   }
 
   await phone.tap('Back');
   await openLog(phone);
-  await expect(page.getByRole('button', {name: /^Dressage/})).toContainText(
-    '45 min',
-  );
-  await page.getByRole('tab', {name: 'Insights'}).click();
-  await expect(
-    page.getByRole('group', {name: 'Weekly total: 0.75 h'}),
-  ).toBeVisible();
+  await expect(phone.button(/^Dressage/)).toContainText('45 min');
+  await phone.openTab('Insights');
+  await expect(phone.group('Weekly total: 0.75 h')).toBeVisible();
 });
 
 test("acceptance 3: tomorrow's date blocks Save with a date error", async ({
@@ -54,9 +47,7 @@ test("acceptance 3: tomorrow's date blocks Save with a date error", async ({
     .getByLabel('Date', {exact: true})
     .fill(shiftDay(dayOf(Date.now()), 1));
   await phone.slide('Effort', 5);
-  await page
-    .getByRole('textbox', {name: 'Notes'})
-    .fill('Kept while it is mended');
+  await phone.field('Notes').fill('Kept while it is mended');
   await phone.tap('Save');
   await expect(
     page.getByText('The date cannot be in the future.'),
@@ -65,9 +56,7 @@ test("acceptance 3: tomorrow's date blocks Save with a date error", async ({
 
   await phone.tap('Back');
   await phone.tap('Keep editing');
-  await expect(page.getByRole('textbox', {name: 'Notes'})).toHaveValue(
-    'Kept while it is mended',
-  );
+  await expect(phone.field('Notes')).toHaveValue('Kept while it is mended');
   await phone.tap('Back');
   await phone.tap('Discard');
   await expect(page.getByText('No sessions yet')).toBeVisible();
@@ -83,20 +72,18 @@ test('an everyday entry takes three taps, and a double tap saves it once', async
     }),
   );
   await openLog(phone);
-  await expect(page.getByRole('button', {name: /^Jumping/})).toBeVisible();
-  await page.getByRole('tab', {name: 'Horse'}).click();
+  await expect(phone.button(/^Jumping/)).toBeVisible();
+  await phone.openTab('Horse');
 
   await phone.tap('Log manually');
   await expect(page.getByRole('slider', {name: 'Effort'})).toBeInViewport();
   await phone.slide('Effort', 4);
-  await page.getByRole('button', {name: 'Save'}).dblclick();
-  await expect(
-    page.getByRole('group', {name: 'Duration: 1 h 15 min'}),
-  ).toBeVisible();
+  await phone.button('Save').dblclick();
+  await expect(phone.group('Duration: 1 h 15 min')).toBeVisible();
 
   await phone.tap('Back');
   await openLog(phone);
-  await expect(page.getByRole('button', {name: /^Jumping/})).toHaveCount(2);
+  await expect(phone.button(/^Jumping/)).toHaveCount(2);
 });
 
 test('editing warns before another discipline drops ratings, and a rating can be cleared', async ({
@@ -109,7 +96,7 @@ test('editing warns before another discipline drops ratings, and a rating can be
     }),
   );
   await openLog(phone);
-  await page.getByRole('button', {name: /^Dressage/}).click();
+  await phone.tap(/^Dressage/);
   await phone.tap('Edit session');
   await phone.tap('Clear impulsion');
   const discipline = page.getByRole('combobox', {name: 'Discipline'});
@@ -117,8 +104,7 @@ test('editing warns before another discipline drops ratings, and a rating can be
   await expect(
     page.getByText('This drops what you rated for contact.'),
   ).toBeVisible();
-  await phone.expectAccessible();
-  await phone.screenshot('discipline-warning');
+  await phone.inspect('discipline-warning');
   await phone.tap('Keep dressage');
   await expect(discipline).toHaveValue('dressage');
 
@@ -128,11 +114,7 @@ test('editing warns before another discipline drops ratings, and a rating can be
     .getByRole('combobox', {name: 'Kind of work'})
     .selectOption('lesson');
   await phone.tap('Save');
-  await expect(page.getByRole('group', {name: / of 5$/})).toHaveAccessibleName(
-    'Rhythm: 4 of 5',
-  );
+  await expect(phone.group(/ of 5$/)).toHaveAccessibleName('Rhythm: 4 of 5');
   await phone.tap('Back');
-  await expect(
-    page.getByRole('button', {name: /^Jumping · lesson/}),
-  ).toBeVisible();
+  await expect(phone.button(/^Jumping · lesson/)).toBeVisible();
 });

@@ -7,8 +7,8 @@ const openMap = async (phone, route, account) => {
   const {samples} = samplesOf(route);
   const horses = [{sessions: [{samples}]}];
   await phone.openHorse(await newRider({...account, horses}), 'Storm');
-  await phone.page.getByRole('tab', {name: 'Log'}).click();
-  await phone.page.getByRole('button', {name: /14 Sep/}).click();
+  await phone.openTab('Log');
+  await phone.tap(/14 Sep/);
   return phone.page.getByRole('img', {name: /^Map of the ride/});
 };
 

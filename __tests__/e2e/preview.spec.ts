@@ -1,8 +1,9 @@
 import {HOST} from '../../dev/emulators/addresses';
 import {TEST_PORTS} from '../../dev/node/ports';
 import {documentOf, putDocuments} from '../../dev/server/documents';
-import {admin, newRider} from '../support/riders';
-import {logSession, notSynced} from './support/syncing';
+import {newRider} from '../support/riders';
+import {admin} from '../support/server';
+import {logSession} from './support/journeys';
 import {expect, test} from './support/test';
 
 test('a second tab says why it cannot open the log, and opens it once the first is closed', async ({
@@ -11,9 +12,7 @@ test('a second tab says why it cannot open the log, and opens it once the first 
   context,
 }) => {
   await phone.signIn(await newRider());
-  await expect(
-    page.getByRole('heading', {name: 'Horses', exact: true}),
-  ).toBeVisible();
+  await expect(phone.heading('Horses')).toBeVisible();
 
   const secondTab = await context.newPage();
   await secondTab.goto('phone.html');
@@ -49,12 +48,12 @@ test('airplane mode lets nothing out or in, across a restart too', async ({
 
   await logSession(phone);
   await phone.restart();
-  await expect(notSynced(page)).toBeVisible();
-  await expect(page.getByRole('heading', {name: 'Storm'})).toBeVisible();
+  await expect(phone.shown('Not synced')).toBeVisible();
+  await expect(phone.heading('Storm')).toBeVisible();
   expect(requests).toEqual([]);
 
   await phone.set({airplaneMode: false});
-  await expect(page.getByRole('heading', {name: 'Comet'})).toBeVisible();
+  await expect(phone.heading('Comet')).toBeVisible();
   expect(requests).not.toEqual([]);
 });
 
@@ -70,11 +69,8 @@ test("one browser holds more accounts' logs than SQLite's pool starts with room 
         .or(page.getByRole('heading', {name})),
     ).toBeVisible();
     await phone.tap('Settings');
-    await page.getByRole('button', {name: /^Sign out/}).click();
-    await page
-      .getByRole('dialog')
-      .getByRole('button', {name: 'Sign out'})
-      .click();
+    await phone.tap(/^Sign out/);
+    await phone.answer('Sign out');
   }
 });
 

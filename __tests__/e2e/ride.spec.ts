@@ -1,8 +1,5 @@
 import {
-  expectScreen,
-  figure,
   finishRide,
-  lookAt,
   pairStrap,
   prepareRide,
   riddenSeconds,
@@ -23,30 +20,28 @@ test('acceptance 4: a GPS ride of 3 km in 20 min shows its figures and track', a
 }) => {
   await prepareRide(phone, {location: 'askable'});
   await expect(page.getByText('Canterline uses your location')).toBeVisible();
-  await lookAt(phone, 'location-reason');
+  await phone.inspect('location-reason');
   await phone.tap('Continue');
-  await expect(figure(page, 'GPS: Ready')).toBeVisible();
-  await lookAt(phone, 'before-start');
+  await expect(phone.figure('GPS: Ready')).toBeVisible();
+  await phone.inspect('before-start');
 
-  await page.getByRole('button', {name: 'Start'}).dblclick();
-  await expectScreen(page, 'Recording');
+  await phone.button('Start').dblclick();
+  await phone.expectScreen('Recording');
   await phone.tap('Finish');
-  await expectScreen(page, 'Under a minute');
+  await phone.expectScreen('Under a minute');
   await rideUntil(phone, 1200);
   await expect(page.getByRole('dialog')).toBeHidden();
   await finishRide(phone);
-  await expectScreen(page, 'Review ride');
-  await lookAt(phone, 'review');
+  await phone.expectScreen('Review ride');
+  await phone.inspect('review');
   await saveRide(phone);
-  await expect(figure(page, 'Distance: 3.0 km')).toBeVisible();
-  await expect(figure(page, /^Average speed: (9\.0|8\.9) km.h$/)).toBeVisible();
+  await expect(phone.figure('Distance: 3.0 km')).toBeVisible();
+  await expect(phone.figure(/^Average speed: (9\.0|8\.9) km.h$/)).toBeVisible();
   await expect(map(page)).toBeVisible();
 
   await phone.tap('Back');
-  await expectScreen(page, 'Storm');
-  await expect(
-    page.getByRole('button', {name: /Return to the ride/}),
-  ).toBeHidden();
+  await phone.expectScreen('Storm');
+  await expect(phone.button(/Return to the ride/)).toBeHidden();
 });
 
 test('acceptance 5: with location denied, manual logging and Settings are offered', async ({
@@ -55,13 +50,13 @@ test('acceptance 5: with location denied, manual logging and Settings are offere
 }) => {
   await prepareRide(phone, {location: 'askable', locationAnswer: 'blocked'});
   await phone.tap('Continue');
-  await expectScreen(page, 'Location is not allowed');
-  await expect(page.getByRole('button', {name: 'Start'})).toBeHidden();
-  await lookAt(phone, 'location-denied');
+  await phone.expectScreen('Location is not allowed');
+  await expect(phone.button('Start')).toBeHidden();
+  await phone.inspect('location-denied');
 
   await phone.tap('Settings');
   await phone.tap('Log manually');
-  await expectScreen(page, 'Log a session');
+  await phone.expectScreen('Log a session');
   await phone.tap('Back');
   await expect(page.getByText('No sessions yet')).toBeVisible();
   expect(phone.events.map(({kind}) => kind)).toEqual(['openSettings']);
@@ -75,17 +70,17 @@ test('acceptance 6: the pulse shows live, recovery is recorded, and the chart ha
   await pairStrap(phone);
   await phone.tap('Start');
   await rideUntil(phone, 400);
-  await expect(figure(page, /^Heart rate: 120 bpm/)).toBeVisible();
+  await expect(phone.figure(/^Heart rate: 120 bpm/)).toBeVisible();
   await expect(map(page)).toBeVisible();
-  await lookAt(phone, 'riding');
+  await phone.inspect('riding');
 
   await finishRide(phone);
-  await expectScreen(page, 'Recovery');
+  await phone.expectScreen('Recovery');
   await expect(page.getByRole('timer')).toHaveText(/^9:\d\d left$/);
-  await lookAt(phone, 'recovery');
+  await phone.inspect('recovery');
   await phone.set({speed: 300});
   await saveRide(phone);
-  await expect(figure(page, 'After 10 min: 120 bpm')).toBeVisible();
+  await expect(phone.figure('After 10 min: 120 bpm')).toBeVisible();
   await expect(chart(page)).toHaveAccessibleName(/10 min of recovery/);
   await expect(page.getByTestId('heart-line')).toHaveAttribute('d', /L/);
   await expect(page.getByTestId('speed-line')).toHaveAttribute('d', /L/);
@@ -101,20 +96,20 @@ test('acceptance 7: a lost sensor shows a banner, GPS goes on, and the session h
   await rideUntil(phone, 60);
 
   await phone.set({strap: 'silent'});
-  await rideUntil(phone, (await riddenSeconds(page)) + 12);
+  await rideUntil(phone, (await riddenSeconds(phone)) + 12);
   const banner = page.getByText('Sensor lost – reconnecting');
   await expect(banner).toBeVisible();
-  await expect(figure(page, 'Heart rate: none')).toBeVisible();
-  await lookAt(phone, 'sensor-lost');
+  await expect(phone.figure('Heart rate: none')).toBeVisible();
+  await phone.inspect('sensor-lost');
   const distance = async () =>
-    parseFloat(await figure(page, /^Distance/).innerText());
+    parseFloat(await phone.figure(/^Distance/).innerText());
   const before = await distance();
-  await rideUntil(phone, (await riddenSeconds(page)) + 90);
+  await rideUntil(phone, (await riddenSeconds(phone)) + 90);
   expect(await distance()).toBeGreaterThan(before + 0.1);
   expect(eventsOf(phone, 'vibrate')).toHaveLength(1);
 
   await phone.set({strap: 'working'});
-  await rideUntil(phone, (await riddenSeconds(page)) + 60);
+  await rideUntil(phone, (await riddenSeconds(phone)) + 60);
   await expect(banner).toBeHidden();
   await finishRide(phone);
   await phone.tap('Skip recovery');
@@ -131,7 +126,7 @@ test('with Bluetooth off the ride goes on, and one under a minute is continued o
   await phone.screenshot('bluetooth-off');
   await phone.tap('Start');
   await expect(page.getByText('Bluetooth is off')).toBeVisible();
-  await expect(figure(page, /^Distance: 0\.\d\d mi$/)).toBeInViewport({
+  await expect(phone.figure(/^Distance: 0\.\d\d mi$/)).toBeInViewport({
     ratio: 1,
   });
   for (const name of ['Sensor', 'Pause', 'Finish']) {
@@ -142,9 +137,9 @@ test('with Bluetooth off the ride goes on, and one under a minute is continued o
   }
 
   await phone.tap('Finish');
-  await lookAt(phone, 'too-short');
+  await phone.inspect('too-short');
   await phone.tap('Continue');
-  await expectScreen(page, 'Recording');
+  await phone.expectScreen('Recording');
   await phone.tap('Finish');
   await phone.tap('Discard');
   await expect(page.getByText('No sessions yet')).toBeVisible();
@@ -164,30 +159,28 @@ test('an indoor ride needs no location, warns at the ceiling, and times a vet ga
       ],
     },
   );
-  await page.getByRole('radio', {name: 'Indoor'}).click();
+  await phone.choose('Indoor');
   await phone.tap('Sensor');
-  await lookAt(phone, 'bluetooth-reason');
+  await phone.inspect('bluetooth-reason');
   await phone.tap('Continue');
-  await expect(
-    page.getByRole('button', {name: /next box.*Weak signal/}),
-  ).toBeVisible();
-  await lookAt(phone, 'pairing');
-  await page.getByRole('button', {name: /^Girth strap.*Strong signal/}).click();
-  await expect(figure(page, 'Heart rate: 120 bpm')).toBeVisible();
+  await expect(phone.button(/next box.*Weak signal/)).toBeVisible();
+  await phone.inspect('pairing');
+  await phone.tap(/^Girth strap.*Strong signal/);
+  await expect(phone.figure('Heart rate: 120 bpm')).toBeVisible();
   await expect(page.getByText('Battery 85%')).toBeVisible();
-  await lookAt(phone, 'paired');
+  await phone.inspect('paired');
   await phone.tap('Done');
-  await lookAt(phone, 'before-indoor');
+  await phone.inspect('before-indoor');
 
   await phone.tap('Start');
   await expect(page.getByText('Over the heart rate ceiling')).toBeVisible();
   await expect.poll(() => eventsOf(phone, 'vibrate')).toHaveLength(1);
   await rideUntil(phone, 90);
-  await lookAt(phone, 'indoor');
+  await phone.inspect('indoor');
 
   await phone.tap('Pause');
   await expect(page.getByText('Target 64 bpm')).toBeVisible();
   await phone.set({pulse: 'route', speed: 10});
   await expect(page.getByText(/^Down to 64 bpm in 0:\d\d$/)).toBeVisible();
-  await lookAt(phone, 'indoor-gate');
+  await phone.inspect('indoor-gate');
 });

@@ -1,10 +1,8 @@
 import {FieldValue, Timestamp} from 'firebase-admin/firestore';
-import {admin, newRider} from '../support/riders';
+import {newRider} from '../support/riders';
+import {admin} from '../support/server';
 import {
-  expectScreen,
-  figure,
   finishRide,
-  lookAt,
   pairStrap,
   prepareRide,
   riddenSeconds,
@@ -23,35 +21,35 @@ test('a ride survives a reload while riding, in recovery and in Review', async (
   await pairStrap(phone);
   await phone.tap('Start');
   await rideUntil(phone, 1202);
-  const seconds = await riddenSeconds(page);
+  const seconds = await riddenSeconds(phone);
 
   await phone.restart();
   await expect(page.getByText('your ride is safe')).toBeVisible();
-  expect(await riddenSeconds(page)).toBeGreaterThanOrEqual(seconds - 5);
-  await expect(figure(page, /^Distance: 3\.0\d km$/)).toBeVisible();
-  await lookAt(phone, 'reopened');
+  expect(await riddenSeconds(phone)).toBeGreaterThanOrEqual(seconds - 5);
+  await expect(phone.figure(/^Distance: 3\.0\d km$/)).toBeVisible();
+  await phone.inspect('reopened');
   await phone.tap('Resume');
-  await expect(figure(page, /^Heart rate: 120 bpm/)).toBeVisible();
+  await expect(phone.figure(/^Heart rate: 120 bpm/)).toBeVisible();
   await rideUntil(phone, seconds + 1200);
   await phone.tap('Finish');
-  await lookAt(phone, 'finish');
+  await phone.inspect('finish');
   await phone.tap('Finish ride');
   await expect(page.getByRole('timer')).toHaveText(/^9:(?!59|58)/);
 
   await phone.restart();
-  await expectScreen(page, 'Recovery');
+  await phone.expectScreen('Recovery');
   await phone.tap('Skip recovery');
-  await expectScreen(page, 'Review ride');
+  await phone.expectScreen('Review ride');
   await phone.tap('Back');
-  await lookAt(phone, 'ride-bar');
+  await phone.inspect('ride-bar');
   await rideBar(page).click();
-  await expectScreen(page, 'Review ride');
+  await phone.expectScreen('Review ride');
 
   await phone.restart();
-  await expect(page.getByRole('button', {name: 'Resume'})).toBeVisible();
+  await expect(phone.button('Resume')).toBeVisible();
   await phone.tap('Finish');
   await saveRide(phone);
-  await expect(figure(page, 'Distance: 6.0 km')).toBeVisible();
+  await expect(phone.figure('Distance: 6.0 km')).toBeVisible();
 });
 
 test('neither leaving the screen nor a render error stops a ride', async ({
@@ -74,15 +72,15 @@ test('neither leaving the screen nor a render error stops a ride', async ({
     });
     return working;
   });
-  await expectScreen(page, 'This could not be shown');
+  await phone.expectScreen('This could not be shown');
   await padStart.evaluate(working => {
     Object.assign(String.prototype, {padStart: working});
   });
   await phone.tap('Try again');
 
-  await expectScreen(page, 'Recording');
+  await phone.expectScreen('Recording');
   await rideUntil(phone, 1200);
-  await expect(figure(page, /^Distance: 3\.0\d km$/)).toBeVisible();
+  await expect(phone.figure(/^Distance: 3\.0\d km$/)).toBeVisible();
   expect(phone.events.map(({kind}) => kind)).toEqual(['keepRunning']);
 });
 
@@ -130,6 +128,6 @@ test('a ride whose horse was deleted elsewhere is saved for another', async ({
   await phone.set({airplaneMode: false});
   await finishRide(phone);
   await expect(page.getByText('It will be saved for Storm')).toBeVisible();
-  await lookAt(phone, 'horse-deleted');
+  await phone.inspect('horse-deleted');
   await saveRide(phone);
 });

@@ -1,32 +1,29 @@
-import {logSession, openOnThursday, openTab} from './support/planning';
+import {logSession} from './support/journeys';
 import {expect, test} from './support/test';
+import {openOnThursday} from './support/thursday';
 
 const day = (page, name) => page.getByRole('group', {name, exact: true});
 const row = (within, title) =>
   within.getByRole('button', {name: new RegExp(`^${title}`)});
-const textField = (page, name) =>
-  page.getByRole('textbox', {name, exact: true});
 
 test('a weekly series is planned, changed from one week on, and ended', async ({
   phone,
   page,
 }) => {
   await openOnThursday(phone);
-  await openTab(page, 'Schedule');
+  await phone.openTab('Schedule');
   await expect(page.getByText('Nothing planned this week')).toBeVisible();
-  await phone.expectAccessible();
-  await phone.screenshot('schedule-empty');
-  await page.getByRole('radio', {name: 'Sat 19 Sep'}).click();
+  await phone.inspect('schedule-empty');
+  await phone.choose('Sat 19 Sep');
   await phone.tap('Plan a session');
   await page
     .getByRole('combobox', {name: 'Discipline'})
     .selectOption('Jumping');
-  await textField(page, 'Hours').fill('1');
-  await textField(page, 'Note').fill('Gridwork');
+  await phone.field('Hours').fill('1');
+  await phone.field('Note').fill('Gridwork');
   await page.getByRole('checkbox', {name: 'Repeat weekly'}).click();
-  await textField(page, 'Number of weeks').fill('4');
-  await phone.expectAccessible();
-  await phone.screenshot('plan-form');
+  await phone.field('Number of weeks').fill('4');
+  await phone.inspect('plan-form');
   await phone.tap('Save');
   await expect(row(day(page, 'Sat 19 Sep'), 'Jumping')).toContainText(
     '1 h 45 min · WeeklyGridwork',
@@ -35,7 +32,7 @@ test('a weekly series is planned, changed from one week on, and ended', async ({
   await phone.tap('Next week');
   await row(day(page, 'Sat 26 Sep'), 'Jumping').click();
   await phone.tap('Edit or delete');
-  await textField(page, 'Hours').fill('0');
+  await phone.field('Hours').fill('0');
   await page.getByRole('checkbox', {name: 'Change later weeks too'}).click();
   await phone.screenshot('plan-form-edit');
   await phone.tap('Save');
@@ -52,7 +49,7 @@ test('a weekly series is planned, changed from one week on, and ended', async ({
 
   await phone.tap('This week');
   await expect(page.getByText('1 h 45 min planned')).toBeVisible();
-  await openTab(page, 'Horse');
+  await phone.openTab('Horse');
   await expect(row(page, 'Jumping')).toContainText([
     'Sat 19 Sep',
     'Sat 26 Sep',
@@ -75,16 +72,13 @@ test('overdue plans are moved or skipped, and a farrier day is no training', asy
   await expect(page.getByText('30 min done')).toBeVisible();
   await expect(page.getByText('1 h 30 min planned')).toBeVisible();
   await expect(row(page, 'Dressage')).toContainText('Overdue');
-  await phone.expectAccessible();
-  await phone.screenshot('schedule-overdue');
+  await phone.inspect('schedule-overdue');
 
   await row(page, 'Dressage').click();
-  await phone.expectAccessible();
-  await phone.screenshot('plan-choices');
+  await phone.inspect('plan-choices');
   await phone.tap('Move');
   await page.getByLabel('New date').fill('2026-09-18');
-  await phone.expectAccessible();
-  await phone.screenshot('plan-move');
+  await phone.inspect('plan-move');
   await phone.tap('Move plan');
   await expect(row(day(page, 'Tomorrow'), 'Dressage')).not.toContainText(
     'Overdue',
@@ -97,7 +91,7 @@ test('overdue plans are moved or skipped, and a farrier day is no training', asy
   await expect(row(page, 'Eventing')).toBeHidden();
 
   await phone.tap('Plan a session');
-  await page.getByRole('radio', {name: 'Farrier'}).click();
+  await phone.choose('Farrier');
   await phone.tap('Save');
   await expect(row(day(page, 'Today'), 'Farrier')).toBeVisible();
   await expect(page.getByText('45 min planned', {exact: true})).toBeVisible();
@@ -115,18 +109,18 @@ test('"done" opens Manual Log filled in, and deleting the session reopens the pl
   await openOnThursday(phone, {
     plans: [{day: '2026-09-15', discipline: 'jumping', plannedMin: 50}],
   });
-  await openTab(page, 'Schedule');
+  await phone.openTab('Schedule');
   await phone.tap('Mark jumping done');
   await expect(page.getByLabel('Date', {exact: true})).toHaveValue(
     '2026-09-15',
   );
-  await expect(textField(page, 'Minutes')).toHaveValue('50');
+  await expect(phone.field('Minutes')).toHaveValue('50');
   await expect(page.getByRole('combobox', {name: 'Discipline'})).toHaveValue(
     'jumping',
   );
   await phone.slide('Effort', 5);
   await phone.tap('Save');
-  await expect(page.getByRole('button', {name: 'Edit session'})).toBeVisible();
+  await expect(phone.button('Edit session')).toBeVisible();
   await phone.tap('Back');
   await expect(row(page, 'Jumping')).toContainText('Done · 50 min');
 
@@ -151,14 +145,13 @@ test("saving a session offers its day's plan, and a logged session can be linked
   await phone.tap('Back');
   await expect(page.getByText('Nothing planned')).toBeVisible();
 
-  await openTab(page, 'Schedule');
+  await phone.openTab('Schedule');
   await row(page, 'Dressage').click();
   await phone.tap('Mark not done');
   await phone.tap('Mark dressage done');
   const offered = row(page.getByRole('dialog'), 'Hacking · 45 min');
   await expect(offered).toBeVisible();
-  await phone.expectAccessible();
-  await phone.screenshot('plan-link');
+  await phone.inspect('plan-link');
   await offered.click();
   await expect(row(page, 'Dressage')).toContainText('Done · 45 min');
 });

@@ -1,29 +1,23 @@
 import {newRider} from '../support/riders';
 import {expect, test} from './support/test';
 
-test('miles apply to what is shown and to what is typed', async ({
-  phone,
-  page,
-}) => {
+test('miles apply to what is shown and to what is typed', async ({phone}) => {
   await phone.openHorse(
     await newRider({
       horses: [{sessions: [{distanceM: 16093, durationSec: 3600}]}],
     }),
   );
-  await page.getByRole('tab', {name: 'Log'}).click();
+  await phone.openTab('Log');
   await phone.tap('Settings');
-  await page.getByRole('radio', {name: 'Miles'}).click();
-  await phone.expectAccessible();
-  await phone.screenshot('settings');
+  await phone.choose('Miles');
+  await phone.inspect('settings');
   await phone.tap('Back');
 
-  await page.getByRole('button', {name: /^Dressage.*10\.0 mi/}).click();
+  await phone.tap(/^Dressage.*10\.0 mi/);
   await phone.tap('Edit session');
-  await page.getByRole('textbox', {name: 'Distance (mi)'}).fill('12,5');
+  await phone.field('Distance (mi)').fill('12,5');
   await phone.tap('Save');
-  await expect(
-    page.getByRole('group', {name: 'Average speed: 12.5 mph'}),
-  ).toBeVisible();
+  await expect(phone.group('Average speed: 12.5 mph')).toBeVisible();
 });
 
 test("zone limits must ascend, and show in the horse's pulse", async ({
@@ -32,13 +26,12 @@ test("zone limits must ascend, and show in the horse's pulse", async ({
 }) => {
   await phone.openHorse(await newRider());
   await phone.tap('Settings');
-  const zones = page.getByRole('button', {name: /^Heart rate zones/});
+  const zones = phone.button(/^Heart rate zones/);
   await zones.click();
   await expect(page.getByText('132–153 bpm')).toBeVisible();
-  await phone.expectAccessible();
-  await phone.screenshot('zones');
+  await phone.inspect('zones');
 
-  const second = page.getByRole('textbox', {name: 'Z2'});
+  const second = phone.field('Z2');
   await second.fill('75');
   await phone.tap('Save');
   await expect(page.getByRole('alert')).toHaveText(

@@ -19,12 +19,11 @@ test('signing up checks each field, and then asks for a horse', async ({
     'Enter your email address.',
     'Use at least 8 characters.',
   ]);
-  await phone.expectAccessible();
-  await phone.screenshot('sign-up');
+  await phone.inspect('sign-up');
 
   await type(page, ` ${randomUUID()}@example.com `, TEST_PASSWORD);
   await phone.tap('Sign up');
-  await expect(page.getByRole('button', {name: 'Add horse'})).toBeVisible();
+  await expect(phone.button('Add horse')).toBeVisible();
 });
 
 test('a refused or unreachable sign-in says why in plain words', async ({
@@ -57,17 +56,14 @@ test('a stalled sign-in spins, and offers "Try again" after 15 s', async ({
 
   await page.clock.fastForward(15_000);
   await phone.tap('Try again');
-  await expect(
-    page.getByRole('heading', {name: 'Horses', exact: true}),
-  ).toBeVisible();
+  await expect(phone.heading('Horses')).toBeVisible();
 });
 
 test('a reset link is sent to the typed address', async ({phone, page}) => {
   const {email} = await newRider();
   await phone.tap('Forgot password?');
-  await page.getByRole('textbox', {name: 'Email'}).fill(email);
-  await phone.expectAccessible();
-  await phone.screenshot('reset');
+  await phone.field('Email').fill(email);
+  await phone.inspect('reset');
   const answer = page.waitForResponse(/sendOobCode/);
   await phone.tap('Send link');
   expect(await (await answer).json()).toMatchObject({email});

@@ -1,32 +1,26 @@
 import {steadyRoute} from '../../dev/routes/routes';
 import {shiftDay} from '../../src/training/days';
 import {samplesOf} from '../../src/training/ride/samplesOf';
-import {admin, newRider} from '../support/riders';
+import {newRider} from '../support/riders';
+import {admin, allOnServer} from '../support/server';
+import {logSession, openSyncPage} from './support/journeys';
 import {expect, test} from './support/test';
-import {logSession, notSynced, openSyncPage, shown} from './support/syncing';
 
-const sessionsOnServer = async ({id}) =>
-  (
-    await admin.firestore
-      .collection('sessions')
-      .where('ownerId', '==', id)
-      .get()
-  ).docs.map(session => session.data());
+const sessionsOnServer = ({id}) => allOnServer('sessions', 'ownerId', id);
 
 test('acceptance 8: a session saved offline shows "Not synced" until soon after reconnecting', async ({
   phone,
-  page,
   context,
 }) => {
   const rider = await newRider();
   await phone.openHorse(rider);
   await context.setOffline(true);
   await logSession(phone);
-  await expect(notSynced(page)).toBeVisible();
+  await expect(phone.shown('Not synced')).toBeVisible();
   expect(await sessionsOnServer(rider)).toEqual([]);
 
   await context.setOffline(false);
-  await expect(notSynced(page)).toBeHidden({timeout: 30_000});
+  await expect(phone.shown('Not synced')).toBeHidden({timeout: 30_000});
   expect(await sessionsOnServer(rider)).toHaveLength(1);
 });
 
@@ -57,10 +51,10 @@ test('acceptance 8: the tag clears as soon after an outage in which the back-off
       await expect.poll(attempts, {timeout: 2000}).toBeGreaterThan(before);
     }).toPass();
   }
-  await expect(notSynced(page)).toBeVisible();
+  await expect(phone.shown('Not synced')).toBeVisible();
 
   await context.setOffline(false);
-  await expect(notSynced(page)).toBeHidden({timeout: 30_000});
+  await expect(phone.shown('Not synced')).toBeHidden({timeout: 30_000});
   expect(await sessionsOnServer(rider)).toHaveLength(1);
 });
 
@@ -72,13 +66,10 @@ test('the app opens with its log on a stalled network, and with none', async ({
   const opensWithLog = async () => {
     await phone.restart();
     await page.getByRole('tab', {name: 'Log'}).click({timeout: 10_000});
-    await expect(
-      page.getByRole('button', {name: /Dressage.*45 min/}),
-    ).toBeVisible();
+    await expect(phone.button(/Dressage.*45 min/)).toBeVisible();
   };
   await openSyncPage(phone, 'All synced');
-  await phone.expectAccessible();
-  await phone.screenshot('synced');
+  await phone.inspect('synced');
 
   await page.route(/googleapis|firestore|\/v1\/projects/, () => undefined);
   await opensWithLog();
@@ -112,23 +103,20 @@ test('a second phone shows its progress, downloads samples on opening, and follo
     await route.continue();
   });
   await phone.openHorse(rider);
-  await expect(shown(page, 'Downloading sessions: 200 of 251')).toBeVisible();
-  await phone.expectAccessible();
-  await phone.screenshot('downloading');
+  await expect(phone.shown('Downloading sessions: 200 of 251')).toBeVisible();
+  await phone.inspect('downloading');
   release();
-  await expect(shown(page, /Downloading sessions/)).toBeHidden();
+  await expect(phone.shown(/Downloading sessions/)).toBeHidden();
 
   await secondPhone.openHorse(rider);
   await logSession(secondPhone);
-  await page.getByRole('tab', {name: 'Log'}).click();
-  await expect(
-    page.getByRole('button', {name: /Today|Yesterday/}),
-  ).toBeVisible();
+  await phone.openTab('Log');
+  await expect(phone.button(/Today|Yesterday/)).toBeVisible();
 
   const chart = page.getByRole('img', {name: /^Chart of/});
   await phone.set({airplaneMode: true});
-  await page.getByRole('button', {name: /Endurance.*14 Sep/}).click();
-  await expect(shown(page, /No connection/)).toBeVisible();
+  await phone.tap(/Endurance.*14 Sep/);
+  await expect(phone.shown(/No connection/)).toBeVisible();
   await phone.set({airplaneMode: false});
   await expect(chart).toBeVisible();
 });
@@ -150,26 +138,21 @@ test('a session whose horse was deleted on another phone can be moved to another
     .set({ownerId: rider.id, deleted: true, syncedAt: new Date()});
 
   await phone.set({airplaneMode: false});
-  await expect(shown(page, /A horse is not on the server/)).toBeVisible();
-  await expect(page.getByRole('heading', {name: 'Horses'})).toBeVisible();
+  await expect(phone.shown(/A horse is not on the server/)).toBeVisible();
+  await expect(phone.heading('Horses')).toBeVisible();
   await phone.restart();
   await openSyncPage(phone, '1 change refused');
-  await expect(
-    page.getByRole('heading', {name: 'A deleted horse'}),
-  ).toBeVisible();
-  await phone.expectAccessible();
-  await phone.screenshot('refused');
+  await expect(phone.heading('A deleted horse')).toBeVisible();
+  await phone.inspect('refused');
   await phone.tap('Move to another horse');
-  await phone.expectAccessible();
-  await phone.screenshot('move');
+  await phone.inspect('move');
   await page.getByRole('dialog').getByRole('button', {name}).click();
-  await expect(page.getByRole('heading', {name: 'All synced'})).toBeVisible();
+  await expect(phone.heading('All synced')).toBeVisible();
   expect(await sessionsOnServer(rider)).toMatchObject([{horseId: kept}]);
 });
 
 test('a session refused after a lapse stays marked, and can be discarded', async ({
   phone,
-  page,
 }) => {
   const rider = await newRider({premium: true, horses: [{}, {name: 'Comet'}]});
   await phone.openHorse(rider, 'Comet');
@@ -179,15 +162,15 @@ test('a session refused after a lapse stays marked, and can be discarded', async
     .doc(`users/${rider.id}`)
     .update({premiumUntil: new Date()});
   await phone.set({airplaneMode: false});
-  await expect(shown(page, /some changes stay on this phone/)).toBeVisible();
-  await expect(notSynced(page)).toBeVisible();
+  await expect(phone.shown(/some changes stay on this phone/)).toBeVisible();
+  await expect(phone.shown('Not synced')).toBeVisible();
 
   await phone.restart();
   await openSyncPage(phone, '1 change refused');
   await phone.screenshot('lapsed');
   await phone.tap('Discard');
   await phone.screenshot('discard');
-  await page.getByRole('dialog').getByRole('button', {name: 'Discard'}).click();
-  await expect(page.getByRole('heading', {name: 'All synced'})).toBeVisible();
+  await phone.answer('Discard');
+  await expect(phone.heading('All synced')).toBeVisible();
   expect(await sessionsOnServer(rider)).toEqual([]);
 });

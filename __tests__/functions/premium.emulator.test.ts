@@ -4,15 +4,16 @@ import {dailyUpkeep, verifyPurchase} from '../../functions/src';
 import {recordPurchase} from '../../functions/src/premium/purchases';
 import {accountTokenOf} from '../../src/training/accountToken';
 import {closeClients} from '../support/clients';
+import {onServer} from '../support/server';
 import {newChain} from './support/appStoreChain';
-import {admit, DAY, db, newOwner, newViewer, read} from './support/server';
+import {admit, DAY, db, newOwner, newViewer} from './support/callers';
 
 afterAll(closeClients);
 afterEach(() => jest.restoreAllMocks());
 
 const NOW = Date.now();
 const premiumEndOf = async userId =>
-  (await read(`users/${userId}`))?.premiumUntil.toMillis();
+  (await onServer(`users/${userId}`))?.premiumUntil.toMillis();
 
 describe('the deployed verifyPurchase', () => {
   const send = (uid, token) =>
@@ -60,7 +61,7 @@ describe('the deployed verifyPurchase', () => {
     const [buyer, other] = [randomUUID(), randomUUID()];
     const token = await (await configure(buyer))();
     expect(await send(buyer, token)).toEqual({premiumUntil: NOW + 29 * DAY});
-    const granted = await read(`users/${buyer}`);
+    const granted = await onServer(`users/${buyer}`);
     expect(granted).toMatchObject({
       premiumSource: 'appStore',
       email: 'rider@example.com',
@@ -70,7 +71,7 @@ describe('the deployed verifyPurchase', () => {
     });
 
     await send(buyer, token);
-    expect(await read(`users/${buyer}`)).toEqual(granted);
+    expect(await onServer(`users/${buyer}`)).toEqual(granted);
     await expect(send(other, token)).rejects.toHaveProperty(
       'details.reason',
       'other-account',
@@ -144,10 +145,10 @@ describe('a lapse', () => {
     ]);
     const shareId = await admit(owner, viewer);
     const marks = async () => ({
-      paused: (await read(`shares/${shareId}`)).paused,
+      paused: (await onServer(`shares/${shareId}`)).paused,
       readOnly: await Promise.all(
         owner.horseIds.map(async id =>
-          Boolean((await read(`horses/${id}`)).readOnly),
+          Boolean((await onServer(`horses/${id}`)).readOnly),
         ),
       ),
     });
@@ -165,15 +166,15 @@ describe('a lapse', () => {
     await owner.call('revokeShare', {id: revokedId});
     await owner.call('verifyPurchase', fakeReceipt(NOW + 30 * DAY));
     expect(await marks()).toEqual(RUNNING);
-    expect(await read(`shares/${shareId}`)).toMatchObject({
+    expect(await onServer(`shares/${shareId}`)).toMatchObject({
       status: 'active',
       accessUntil: NOW + 30 * DAY,
     });
-    expect(await read(`shares/${revokedId}`)).toMatchObject({
+    expect(await onServer(`shares/${revokedId}`)).toMatchObject({
       status: 'revoked',
       accessUntil: NOW,
     });
-    expect((await read(`horses/${owner.horseIds[1]}`)).updatedAt).toBe(1);
+    expect((await onServer(`horses/${owner.horseIds[1]}`)).updatedAt).toBe(1);
   });
 
   test('is marked by the daily job, once, and not before it is due', async () => {

@@ -3,18 +3,9 @@ import {fakeReceipt} from '../../dev/standIns/fakeReceipts';
 import {dailyUpkeep} from '../../functions/src/endpoints';
 import {removeAccount} from '../../functions/src/removal/account';
 import {closeClients} from '../support/clients';
-import {admin} from '../support/riders';
-import {
-  admit,
-  DAY,
-  db,
-  eventually,
-  find,
-  newOwner,
-  newViewer,
-  read,
-  reasonOf,
-} from './support/server';
+import {admin, allOnServer, onServer} from '../support/server';
+import {eventually} from '../support/waiting';
+import {admit, DAY, db, newOwner, newViewer, reasonOf} from './support/callers';
 
 afterAll(closeClients);
 
@@ -77,7 +68,7 @@ test('a deleted session loses its samples, ratings and comments, and keeps its t
   await eventually(async () =>
     expect(await existing(childrenOf(doomed))).toEqual([]),
   );
-  expect((await read(`sessions/${doomed.id}`)).deleted).toBe(true);
+  expect((await onServer(`sessions/${doomed.id}`)).deleted).toBe(true);
   expect(await existing(childrenOf(edited))).toHaveLength(4);
 });
 
@@ -95,12 +86,12 @@ test('a deleted horse loses its log and shares, and the next becomes the free on
   await eventually(async () =>
     expect(await existing(pathsUnder(doomed))).toEqual([]),
   );
-  expect((await read(`horses/${doomed.horse.id}`)).deleted).toBe(true);
+  expect((await onServer(`horses/${doomed.horse.id}`)).deleted).toBe(true);
   expect(await existing(pathsUnder(kept))).toHaveLength(13);
-  expect(await find('shares', 'ownerId', owner.id)).toMatchObject([
+  expect(await allOnServer('shares', 'ownerId', owner.id)).toMatchObject([
     {id: keptShare},
   ]);
-  expect((await read(`horses/${kept.horse.id}`)).readOnly).toBe(false);
+  expect((await onServer(`horses/${kept.horse.id}`)).readOnly).toBe(false);
 });
 
 test('a deleted account leaves only tombstones, and the logs of others whole', async () => {
@@ -123,20 +114,20 @@ test('a deleted account leaves only tombstones, and the logs of others whole', a
   await leaver.call('deleteAccount', {});
 
   const tombstone = {deleted: true, syncedAt: expect.anything()};
-  expect(await read(`users/${leaver.id}`)).toEqual({
+  expect(await onServer(`users/${leaver.id}`)).toEqual({
     ...tombstone,
     horseIds: [],
   });
-  expect(await read(comment)).toEqual({...tombstone, ...onFriend});
+  expect(await onServer(comment)).toEqual({...tombstone, ...onFriend});
   expect([
     ...(await existing([
       ...leaver.logs.flatMap(pathsUnder),
       `joinAttempts/${leaver.id}`,
     ])),
-    ...(await find('horses', 'ownerId', leaver.id)),
-    ...(await find('shares', 'ownerId', leaver.id)),
-    ...(await find('shares', 'viewerId', leaver.id)),
-    ...(await find('purchases', 'userId', leaver.id)),
+    ...(await allOnServer('horses', 'ownerId', leaver.id)),
+    ...(await allOnServer('shares', 'ownerId', leaver.id)),
+    ...(await allOnServer('shares', 'viewerId', leaver.id)),
+    ...(await allOnServer('purchases', 'userId', leaver.id)),
   ]).toEqual([]);
   await expect(admin.auth.getUser(leaver.id)).rejects.toHaveProperty(
     'code',
@@ -154,10 +145,10 @@ test('deleting an account needs a sign-in of the last 5 minutes, and can be repe
     'details.reason',
     'stale-login',
   );
-  expect(await read(`horses/${horseId}`)).toBeDefined();
+  expect(await onServer(`horses/${horseId}`)).toBeDefined();
   await remove(300_000);
   await remove(0);
-  expect(await read(`horses/${horseId}`)).toBeUndefined();
+  expect(await onServer(`horses/${horseId}`)).toBeUndefined();
 });
 
 test('a half-deleted account gets nothing new, and the daily job finishes it', async () => {
@@ -171,6 +162,6 @@ test('a half-deleted account gets nothing new, and the daily job finishes it', a
   );
 
   await dailyUpkeep.run({});
-  expect(await read(`horses/${horseId}`)).toBeUndefined();
-  expect(await read(`users/${id}`)).not.toHaveProperty('removing');
+  expect(await onServer(`horses/${horseId}`)).toBeUndefined();
+  expect(await onServer(`users/${id}`)).not.toHaveProperty('removing');
 });

@@ -4,7 +4,8 @@ import {findSessions, saveSession} from '../../src/store/sessions';
 import {closeClients} from '../support/clients';
 import {newRider, shareHorse} from '../support/riders';
 import {samplesOf, SyncedPhone} from '../support/SyncedPhone';
-import {db, eventually} from './support/server';
+import {eventually} from '../support/waiting';
+import {db} from './support/callers';
 
 afterAll(closeClients);
 

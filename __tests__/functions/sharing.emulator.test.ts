@@ -2,17 +2,9 @@ import {randomUUID} from 'node:crypto';
 import {connectCloud} from '../../src/cloud/Cloud';
 import {shareSchema} from '../../src/training/records/share';
 import {closeClients, newClient} from '../support/clients';
-import {
-  admit,
-  DAY,
-  db,
-  eventually,
-  find,
-  newOwner,
-  newViewer,
-  read,
-  reasonOf,
-} from './support/server';
+import {allOnServer, onServer} from '../support/server';
+import {eventually} from '../support/waiting';
+import {admit, DAY, db, newOwner, newViewer, reasonOf} from './support/callers';
 
 afterAll(closeClients);
 
@@ -61,7 +53,7 @@ test('an invite is a code for 7 days, and a repeat gives the same one', async ()
   expect(invite.code).toMatch(/^[2-9A-HJKMNP-Z]{8}$/);
   expect(await inviteOf(owner, {inviteId})).toEqual(invite);
 
-  const [stored, ...others] = await find('shares', 'ownerId', owner.id);
+  const [stored, ...others] = await allOnServer('shares', 'ownerId', owner.id);
   expect(others).toEqual([]);
   expect(shareSchema.parse(stored)).toMatchObject({
     code: invite.code,
@@ -109,7 +101,7 @@ test('joining turns the invite into a share with no code and no email', async ()
     horseName: 'Storm',
   });
   expect(await viewer.call('joinShare', {code})).toEqual({horseName: 'Storm'});
-  expect(await find('shares', 'ownerId', owner.id)).toEqual([
+  expect(await allOnServer('shares', 'ownerId', owner.id)).toEqual([
     {
       id: `${owner.horseId}_${viewer.id}`,
       horseId: owner.horseId,
@@ -151,7 +143,7 @@ test('a code works for no owner, no lapsed log, and not after its week', async (
   expect(await joining(viewer, code)).toBe('sharing-paused');
   await db.doc(`shares/${inviteId}`).update({expiresAt: Date.now()});
   expect(await joining(viewer, code)).toBe('expired-code');
-  expect(await find('shares', 'viewerId', viewer.id)).toEqual([]);
+  expect(await allOnServer('shares', 'viewerId', viewer.id)).toEqual([]);
 });
 
 test('five wrong guesses lock out even the right code for an hour', async () => {
@@ -192,7 +184,7 @@ test('a lapsed owner can revoke a viewer and an invite, and a stranger cannot', 
   for (const revoked of [id, id, inviteId, inviteId]) {
     await owner.call('revokeShare', {id: revoked});
   }
-  expect(await find('shares', 'ownerId', owner.id)).toMatchObject([
+  expect(await allOnServer('shares', 'ownerId', owner.id)).toMatchObject([
     {id, status: 'revoked'},
   ]);
 });
@@ -204,9 +196,9 @@ test('a viewer who leaves needs a new code to come back', async () => {
   const id = `${owner.horseId}_${viewer.id}`;
   await viewer.call('revokeShare', {id});
   expect(await joining(viewer, code)).toBe('unknown-code');
-  expect((await read(`shares/${id}`)).status).toBe('revoked');
+  expect((await onServer(`shares/${id}`)).status).toBe('revoked');
   await admit(owner, viewer);
-  expect((await read(`shares/${id}`)).status).toBe('active');
+  expect((await onServer(`shares/${id}`)).status).toBe('active');
 });
 
 test('new names reach a share, but not a revoked one', async () => {
@@ -226,10 +218,10 @@ test('new names reach a share, but not a revoked one', async () => {
   ]) {
     await db.doc(path).update(change);
     await eventually(async () =>
-      expect(await read(`shares/${id}`)).toMatchObject(copy),
+      expect(await onServer(`shares/${id}`)).toMatchObject(copy),
     );
   }
-  expect(await read(`shares/${formerId}`)).toMatchObject({
+  expect(await onServer(`shares/${formerId}`)).toMatchObject({
     horseName: 'Storm',
     ownerName: 'Owner',
   });

@@ -7,10 +7,9 @@ import {openStore} from '../../src/store/sqlite/openStore';
 import {openRecorder} from '../../src/tasks/recorder/recorder';
 import {rideSession} from '../../src/training/ride/rideSession';
 import {aHorse} from './records';
+import {settled} from './waiting';
 
 export const START = Date.UTC(2026, 8, 12, 8);
-
-export const settled = () => new Promise(setImmediate);
 
 /** A real SQLite file on a disk that can fill up, or lose its app after so many statements. */
 const onDisk = (file, disk) => ({

@@ -1,15 +1,11 @@
 import {addDays} from 'date-fns';
 import {randomUUID} from 'node:crypto';
-import {TEST_PORTS} from '../../dev/node/ports';
 import {putAccount, shareDocument} from '../../dev/server/accounts';
-import {adminOf} from '../../dev/server/admin';
 import {putDocuments} from '../../dev/server/documents';
 import {blankProfile} from '../../src/training/records/profile';
 import {figuresOf} from '../../src/training/ride/figuresOf';
 import {aGoal, aHorse, aPlan, aSession} from './records';
-
-/** The tests' emulators, with the server's rights. */
-export const admin = adminOf(TEST_PORTS);
+import {admin} from './server';
 
 const measured = ({samples}) =>
   samples && {

@@ -1,4 +1,4 @@
-export const settled = () => new Promise(setImmediate);
+import {settled} from './waiting';
 
 const shortName = permission => permission.split('.').pop();
 

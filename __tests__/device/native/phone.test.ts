@@ -1,10 +1,6 @@
 import {nativePhone} from '../../../src/device/native/nativePhone';
-import {
-  ANDROID_14,
-  IOS,
-  scriptedSystem,
-  settled,
-} from '../../support/scriptedSystem';
+import {ANDROID_14, IOS, scriptedSystem} from '../../support/scriptedSystem';
+import {settled} from '../../support/waiting';
 
 const phoneWith = (
   os = ANDROID_14,

@@ -4,8 +4,8 @@ import {
   ANDROID_14,
   IOS,
   scriptedSystem,
-  settled,
 } from '../../support/scriptedSystem';
+import {settled} from '../../support/waiting';
 
 const base64 = (...bytes) => Buffer.from(bytes).toString('base64');
 

@@ -3,6 +3,7 @@ import {join} from 'node:path';
 import {PHONE_EVENT} from '../../../dev/browser/phoneEvents';
 import {TEST_PASSWORD} from '../../../dev/logins';
 import {animationsEnded, expectAccessible} from './accessibility';
+import {Finders} from './Finders';
 
 const SLIDER_THUMB = 28;
 const SMALL_PHONE = {width: 320, height: 568};
@@ -15,14 +16,14 @@ const FAILED_REQUESTS = [
 ];
 
 /** One phone with the app on it: a page in a browser context of its own. */
-export class TestPhone {
+export class TestPhone extends Finders {
   /** What the app asked of the system, as `{kind, detail}`. */
   events = [];
   errors = [];
   allowed = [...FAILED_REQUESTS];
 
   constructor(page) {
-    this.page = page;
+    super(page);
     page.on('pageerror', error => this.errors.push(error.stack));
     page.on('console', message => {
       if (message.type() === 'error') {
@@ -50,7 +51,7 @@ export class TestPhone {
   /** Signs in through the screen, which leads to Horses. */
   async signIn({email}) {
     const password = this.page.getByLabel('Password', {exact: true});
-    await this.page.getByRole('textbox', {name: 'Email'}).fill(email);
+    await this.field('Email').fill(email);
     await password.fill(TEST_PASSWORD);
     await this.tap('Sign in');
     await expect(password).toBeHidden();
@@ -64,7 +65,20 @@ export class TestPhone {
   }
 
   tap(name) {
-    return this.page.getByRole('button', {name, exact: true}).click();
+    return this.button(name).click();
+  }
+
+  /** Taps a button of the open dialog. */
+  answer(name) {
+    return this.page.getByRole('dialog').locator(this.button(name)).click();
+  }
+
+  choose(name) {
+    return this.page.getByRole('radio', {name}).click();
+  }
+
+  openTab(name) {
+    return this.page.getByRole('tab', {name}).click();
   }
 
   async slide(name, value) {
@@ -98,6 +112,16 @@ export class TestPhone {
 
   expirePremium() {
     return this.page.evaluate(() => window.standIns.expirePremium());
+  }
+
+  expectScreen(name) {
+    return expect(this.heading(name)).toBeVisible({timeout: 60_000});
+  }
+
+  /** Checks that the screen is accessible, and takes its screenshots. */
+  async inspect(name) {
+    await this.expectAccessible();
+    await this.screenshot(name);
   }
 
   /** axe finds no violation, and each control is large enough for a thumb. */

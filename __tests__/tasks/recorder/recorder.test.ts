@@ -7,12 +7,8 @@ import {getUnsavedRide} from '../../../src/store/unsavedRide';
 import {OVER_CEILING, TROUBLE} from '../../../src/tasks/recorder/alerts';
 import {figuresOf} from '../../../src/training/ride/figuresOf';
 import {samplesOf} from '../../../src/training/ride/samplesOf';
-import {
-  recordingPhone,
-  reviewOf,
-  settled,
-  START,
-} from '../../support/recorders';
+import {recordingPhone, reviewOf, START} from '../../support/recorders';
+import {settled} from '../../support/waiting';
 
 const phaseOf = ride => ride.state.get().phase;
 

@@ -6,12 +6,8 @@ import {getUnsavedRide} from '../../../src/store/unsavedRide';
 import {TROUBLE} from '../../../src/tasks/recorder/alerts';
 import {lastingRecorder} from '../../../src/tasks/recorder/lastingRecorder';
 import {leaseStore} from '../../../src/tasks/storeLeases';
-import {
-  recordingPhone,
-  reviewOf,
-  settled,
-  START,
-} from '../../support/recorders';
+import {recordingPhone, reviewOf, START} from '../../support/recorders';
+import {settled} from '../../support/waiting';
 
 const act = fc.record({
   press: fc.constantFrom('resume', 'resume', 'pause', 'finish', 'skipRecovery'),

@@ -4,7 +4,8 @@ import {deleteSessions, saveSession} from '../../../src/store/sessions';
 import {updateContact} from '../../../src/store/sync/contact';
 import {closeClients} from '../../support/clients';
 import {aSession} from '../../support/records';
-import {admin, newRider} from '../../support/riders';
+import {newRider} from '../../support/riders';
+import {admin, onServer} from '../../support/server';
 import {
   losingReply,
   samplesOf,
@@ -15,8 +16,6 @@ import {
 afterAll(closeClients);
 
 const YEAR_MS = 365 * 24 * 3600_000;
-
-const onServer = async path => (await admin.firestore.doc(path).get()).data();
 
 const twoPhones = async (
   account = {horses: [{sessions: [{}], plans: [{}]}]},

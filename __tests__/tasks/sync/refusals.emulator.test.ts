@@ -6,7 +6,8 @@ import {moveWork} from '../../../src/store/sync/moveWork';
 import {getRefusedWork} from '../../../src/store/sync/refused';
 import {closeClients} from '../../support/clients';
 import {aComment, aHorse, aPlan, aSession} from '../../support/records';
-import {admin, newRider} from '../../support/riders';
+import {newRider} from '../../support/riders';
+import {admin} from '../../support/server';
 import {samplesOf, SyncedPhone, syncInTurn} from '../../support/SyncedPhone';
 
 afterAll(closeClients);

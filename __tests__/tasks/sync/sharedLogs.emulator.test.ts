@@ -10,7 +10,8 @@ import {getCursors} from '../../../src/store/sync/cursors';
 import {stableOf} from '../../../src/training/premium';
 import {closeClients} from '../../support/clients';
 import {aComment, aGoal, aPlan, aSession} from '../../support/records';
-import {admin, newRider, shareHorse} from '../../support/riders';
+import {newRider, shareHorse} from '../../support/riders';
+import {admin} from '../../support/server';
 import {
   losingReply,
   noSignal,

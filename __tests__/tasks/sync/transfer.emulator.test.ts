@@ -8,14 +8,13 @@ import {getSkipped} from '../../../src/store/sync/skipped';
 import {shiftDay} from '../../../src/training/days';
 import {closeClients} from '../../support/clients';
 import {aComment, aGoal, aHorse, aPlan, aSession} from '../../support/records';
-import {admin, newRider} from '../../support/riders';
+import {newRider} from '../../support/riders';
+import {admin, onServer} from '../../support/server';
 import {noSignal, samplesOf, SyncedPhone} from '../../support/SyncedPhone';
 
 afterAll(closeClients);
 
 const TYPES = ['profile', 'horse', 'session', 'goal', 'plan', 'comment'];
-
-const onServer = async path => (await admin.firestore.doc(path).get()).data();
 
 const manySessions = count =>
   Array.from({length: count}, (_, i) => ({day: shiftDay('2020-01-01', i)}));
