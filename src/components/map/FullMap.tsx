@@ -2,7 +2,7 @@ import {useState} from 'react';
 import type {ReactElement} from 'react';
 import {Modal, StyleSheet} from 'react-native';
 import {SafeAreaProvider, SafeAreaView} from 'react-native-safe-area-context';
-import {mapColors} from '../../theme';
+import {mapColors, space} from '../../theme';
 import {
   cameraOn,
   MAX_ZOOM,
@@ -70,7 +70,14 @@ const FullMap = ({content, onClose}: Props): ReactElement => {
 
 const styles = StyleSheet.create({
   page: {flex: 1, backgroundColor: mapColors.land},
-  map: {flex: 1, borderRadius: 0, boxShadow: 'none'},
+  map: {
+    flex: 1,
+    flexDirection: 'row-reverse',
+    alignItems: 'flex-start',
+    gap: space.xs,
+    borderRadius: 0,
+    boxShadow: 'none',
+  },
 });
 
 export default FullMap;

@@ -61,12 +61,14 @@ const Following = ({
   return (
     <>
       <MapSheet {...{outline, tip, horseAt, units, camera, size}} />
-      <MapButton
-        icon={whole ? 'crosshairs-gps' : 'map-outline'}
-        label={whole ? 'Follow the horse' : 'Show the whole ride'}
-        size={target.glove}
-        onPress={toggleWhole}
-      />
+      {track.length > 0 && (
+        <MapButton
+          icon={whole ? 'crosshairs-gps' : 'map-outline'}
+          label={whole ? 'Follow the horse' : 'Show the whole ride'}
+          size={target.glove}
+          onPress={toggleWhole}
+        />
+      )}
     </>
   );
 };

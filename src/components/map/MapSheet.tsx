@@ -83,6 +83,10 @@ const MapSheet = ({
       ),
     [outline, ridden, finished, view],
   );
+  const marks = [
+    ...(outline.track.length > 0 ? landmarks : []),
+    ...(horseAt ? [{id: 'horse', at: horseAt, view: HORSE}] : []),
+  ];
 
   return (
     <View
@@ -95,11 +99,7 @@ const MapSheet = ({
         size={size}
         layers={layers}
         lineGroups={[grid, track, tip ? trackLines(tip, view) : []]}
-        marks={
-          horseAt
-            ? [...landmarks, {id: 'horse', at: horseAt, view: HORSE}]
-            : landmarks
-        }
+        marks={marks}
         onMove={onMove}
       />
       <MapLegend
