@@ -1,10 +1,7 @@
-import {
-  deleteHorse,
-  getPhoto,
-  getStableRecords,
-  saveHorse,
-} from '../../src/store/horses';
+import {deleteHorse, getStableRecords, saveHorse} from '../../src/store/horses';
+import {getPhoto} from '../../src/store/photos';
 import {saveRecords} from '../../src/store/records';
+import {getPackedSamples} from '../../src/store/samples';
 import {
   comments,
   photos,
@@ -15,7 +12,6 @@ import {
 import {outbox} from '../../src/store/schema/sync';
 import {
   deleteSessions,
-  getPackedSamples,
   getSession,
   saveSession,
 } from '../../src/store/sessions';

@@ -3,10 +3,9 @@ import {
   getFeedComments,
   getSessionComments,
 } from '../../src/store/comments';
-import {getFeedSessions} from '../../src/store/feed';
 import {putRecords} from '../../src/store/records';
 import {readMarks} from '../../src/store/schema/readMarks';
-import {findSessions} from '../../src/store/sessions';
+import {findSessions, getFeedSessions} from '../../src/store/sessions';
 import {countUnread, markAllRead, markRead} from '../../src/store/unread';
 import {aComment, aSession, aShare} from '../support/records';
 import {storeWithHorse} from '../support/stores';

@@ -3,7 +3,10 @@ import {
   showDayRange,
   showDistance,
   showDuration,
+  showFineDuration,
   showHours,
+  showMetresAMinute,
+  showPercent,
   showSpeed,
   showStopwatch,
 } from '../../src/training/readouts';
@@ -49,4 +52,25 @@ test('a date names its year only when that is not this one', () => {
   expect(showDayRange({from: '2026-12-28', to: '2027-01-03'}, today)).toBe(
     '28 Dec 2026 – 3 Jan 2027',
   );
+});
+
+test('a short time reads to the second', () => {
+  expect([0, 45, 120, 200].map(showFineDuration)).toEqual([
+    '0 s',
+    '45 s',
+    '2 min',
+    '3 min 20 s',
+  ]);
+});
+
+test('21 km/h is 350 metres a minute', () => {
+  expect(showMetresAMinute(21)).toBe('350 m/min');
+});
+
+test('a share reads 0% only when it is nothing', () => {
+  expect([0, 1, 380].map(part => showPercent(part, 1000))).toEqual([
+    '0%',
+    '<1%',
+    '38%',
+  ]);
 });

@@ -1,4 +1,4 @@
-import {AppState} from 'react-native';
+import {onForeground} from '../../src/device/onForeground';
 import type {Phone} from '../../src/device/Phone';
 import type {Observed} from '../../src/tasks/Observed';
 import {announce} from './phoneEvents';
@@ -15,12 +15,5 @@ export const browserPhone = (online: Observed<boolean>): Phone => ({
     onChange(online.get());
     return online.subscribe(() => onChange(online.get()));
   },
-  onForeground: listener => {
-    const subscription = AppState.addEventListener('change', state => {
-      if (state === 'active') {
-        listener();
-      }
-    });
-    return () => subscription.remove();
-  },
+  onForeground,
 });

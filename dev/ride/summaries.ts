@@ -1,5 +1,6 @@
 import {unpackSamples} from '../../src/formats/packedSamples';
-import {findSessions, getPackedSamples} from '../../src/store/sessions';
+import {getPackedSamples} from '../../src/store/samples';
+import {findSessions} from '../../src/store/sessions';
 import type {Db} from '../../src/store/Store';
 import {paceRunsOf, PACES, paceTotals} from '../../src/training/analysis/paces';
 import type {Draft} from '../../src/training/records/fields';

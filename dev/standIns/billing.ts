@@ -2,14 +2,7 @@ import {addMonths} from 'date-fns';
 import type {Billing, Receipt} from '../../src/device/Billing';
 import {fakeReceipt} from './fakeReceipts';
 
-export const BILLING_OUTCOMES = [
-  'succeed',
-  'cancel',
-  'pend',
-  'fail',
-  'hang',
-] as const;
-export type BillingOutcome = (typeof BILLING_OUTCOMES)[number];
+export type BillingOutcome = 'succeed' | 'cancel' | 'pend' | 'fail' | 'hang';
 
 export type FakeBilling = Billing & {
   /** How purchases and restores end from now on. */

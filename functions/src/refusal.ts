@@ -1,6 +1,6 @@
 import {HttpsError} from 'firebase-functions/https';
 import type {FunctionsErrorCode} from 'firebase-functions/https';
-import type {Refusal, RefusalReason} from '../../src/training/Refusal';
+import type {CallRefusal, RefusalReason} from '../../src/training/CallRefusal';
 
 const REFUSALS: Record<RefusalReason, [FunctionsErrorCode, string]> = {
   'signed-out': ['unauthenticated', 'Sign in again to do this.'],
@@ -68,6 +68,6 @@ const REFUSALS: Record<RefusalReason, [FunctionsErrorCode, string]> = {
  */
 export const refusal = (reason: RefusalReason, cause?: unknown): HttpsError => {
   const [code, message] = REFUSALS[reason];
-  const details: Refusal = {reason, message};
+  const details: CallRefusal = {reason, message};
   return Object.assign(new HttpsError(code, message, details), {cause});
 };

@@ -1,7 +1,7 @@
 import {FunctionsError, httpsCallable} from 'firebase/functions';
 import type {Functions} from 'firebase/functions';
+import type {CallRefusal, RefusalReason} from '../training/CallRefusal';
 import {PlainError} from '../training/PlainError';
-import type {Refusal, RefusalReason} from '../training/Refusal';
 import {inPlainWords} from './failures';
 
 /** Calls a Cloud Function. It settles within `patienceMs`, 15 s as a rule, and fails with a `PlainError`. */
@@ -15,7 +15,7 @@ export type Call = <Result>(
 export class RefusedCallError extends PlainError {
   reason: RefusalReason;
 
-  constructor({message, reason}: Refusal) {
+  constructor({message, reason}: CallRefusal) {
     super(message);
     this.reason = reason;
   }
@@ -32,7 +32,7 @@ export const caller =
         (error: unknown) => {
           // Our functions add details to each refusal. An outage has the same codes and none.
           throw error instanceof FunctionsError && error.details
-            ? new RefusedCallError(error.details as Refusal)
+            ? new RefusedCallError(error.details as CallRefusal)
             : new PlainError(
                 'The server could not be reached. Check your signal and try again.',
                 error,

@@ -1,11 +1,9 @@
 import type {SessionStart} from '../training/days';
 import type {Discipline} from '../training/disciplines';
 import {PlainError} from '../training/PlainError';
-import type {Figures, Session} from '../training/records/session';
+import type {Figures, Remarks} from '../training/records/session';
 import type {Newcomer} from '../training/sameSession';
 import type {PackedSamples} from '../training/samples';
-
-export type Remarks = Pick<Session, 'kind' | 'effort' | 'ratings' | 'notes'>;
 
 /** A session as a file has it, before it belongs to a horse. */
 export type FoundSession = {

@@ -1,5 +1,5 @@
 import {PbfReader, PbfWriter} from 'pbf';
-import {PlainError} from '../training/PlainError';
+import {asPlainError, PlainError} from '../training/PlainError';
 import {STEPS_PER} from '../training/samples';
 import type {
   HrSample,
@@ -145,7 +145,7 @@ const readWhole = <T>(bytes: Uint8Array, read: (from: PbfReader) => T): T => {
     }
     return result;
   } catch (error) {
-    throw error instanceof PlainError ? error : new PlainError(DAMAGED, error);
+    throw asPlainError(error, DAMAGED);
   }
 };
 

@@ -1,4 +1,4 @@
-import {and, eq} from 'drizzle-orm';
+import {eq} from 'drizzle-orm';
 import {v4 as uuid} from 'uuid';
 import type {Draft} from '../training/records/fields';
 import type {Horse} from '../training/records/horse';
@@ -30,20 +30,6 @@ export const getStableRecords = async (db: Db): Promise<StableRecords> => ({
   horses: await db.select().from(horses),
   shares: await db.select().from(shares),
 });
-
-/** The JPEG in base64, or null while this phone lacks the horse's present photo. */
-export const getPhoto = async (
-  db: Db,
-  horseId: string,
-  revision: string,
-): Promise<string | null> => {
-  const photo = await db
-    .select()
-    .from(photos)
-    .where(and(eq(photos.horseId, horseId), eq(photos.revision, revision)))
-    .get();
-  return photo?.jpegBase64 ?? null;
-};
 
 /** `newPhoto` is a JPEG in base64, null to remove the photo, or left out to keep it. */
 export const saveHorse = async (

@@ -1,18 +1,9 @@
-import {
-  and,
-  between,
-  count,
-  desc,
-  eq,
-  getTableColumns,
-  isNotNull,
-  sql,
-} from 'drizzle-orm';
+import {count, desc, eq, getTableColumns, isNotNull, sql} from 'drizzle-orm';
 import type {DayRange} from '../training/days';
 import type {LoggedSession} from '../training/sameSession';
 import {importedSessions, imports} from './schema/imports';
 import {sessions} from './schema/records';
-import {deleteSessions} from './sessions';
+import {deleteSessions, ofHorseIn} from './sessions';
 import {inSlices} from './sqlite/slices';
 import type {Db} from './Store';
 
@@ -29,7 +20,7 @@ const LISTED_IMPORTS = 20;
 export const getKnownSessions = (
   db: Db,
   horseId: string,
-  {from, to}: DayRange,
+  range: DayRange,
 ): Promise<KnownSession[]> =>
   db
     .select({
@@ -44,7 +35,7 @@ export const getKnownSessions = (
     })
     .from(sessions)
     .leftJoin(importedSessions, eq(importedSessions.sessionId, sessions.id))
-    .where(and(eq(sessions.horseId, horseId), between(sessions.day, from, to)));
+    .where(ofHorseIn(horseId, range));
 
 /** Notes that one file of an import made these sessions. */
 export const noteImportedFile = async (

@@ -2,6 +2,7 @@ import {and, eq, gt, inArray, ne} from 'drizzle-orm';
 import type {SQL} from 'drizzle-orm';
 import type {Day} from '../training/days';
 import type {Draft} from '../training/records/fields';
+import {OPEN} from '../training/records/plan';
 import type {Plan} from '../training/records/plan';
 import {
   following,
@@ -12,8 +13,6 @@ import type {SeriesChoice} from '../training/schedule/series';
 import {deleteRecords, saveRecords} from './records';
 import {plans} from './schema/records';
 import type {Db} from './Store';
-
-const REOPENED = {status: 'planned', sessionId: null} as const;
 
 const changePlans = async (
   db: Db,
@@ -73,12 +72,12 @@ export const linkPlan = async (
   planId: string,
   sessionId: string,
 ): Promise<void> => {
-  await changePlans(db, eq(plans.sessionId, sessionId), REOPENED);
+  await changePlans(db, eq(plans.sessionId, sessionId), OPEN);
   await changePlans(db, eq(plans.id, planId), {status: 'done', sessionId});
 };
 
 export const reopenPlan = (db: Db, planId: string): Promise<void> =>
-  changePlans(db, eq(plans.id, planId), REOPENED);
+  changePlans(db, eq(plans.id, planId), OPEN);
 
 export const skipPlans = (db: Db, planIds: string[]): Promise<void> =>
   changePlans(db, inArray(plans.id, planIds), {
@@ -88,7 +87,7 @@ export const skipPlans = (db: Db, planIds: string[]): Promise<void> =>
 
 /** A skipped plan that gets a new day is planned again. */
 export const movePlan = (db: Db, planId: string, day: Day): Promise<void> =>
-  changePlans(db, eq(plans.id, planId), {...REOPENED, day});
+  changePlans(db, eq(plans.id, planId), {...OPEN, day});
 
 export const deletePlans = (db: Db, doomed: Plan[]): Promise<void> =>
   deleteRecords(db, 'plan', doomed);

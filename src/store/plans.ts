@@ -13,9 +13,8 @@ import type {Day, DayRange} from '../training/days';
 import type {Plan} from '../training/records/plan';
 import {closestFirst, linkWindow} from '../training/schedule/matching';
 import type {LinkedPlan} from '../training/schedule/planState';
-import {ofHorseIn} from './reports/totals';
 import {plans, sessions} from './schema/records';
-import {findSessions} from './sessions';
+import {findSessions, ofHorseIn} from './sessions';
 import type {StoredSession} from './sessions';
 import type {Db} from './Store';
 

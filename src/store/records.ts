@@ -1,4 +1,4 @@
-import {and, eq, getTableColumns, inArray, sql} from 'drizzle-orm';
+import {getTableColumns, inArray, sql} from 'drizzle-orm';
 import type {ZodType} from 'zod';
 import {PlainError} from '../training/PlainError';
 import {commentSchema} from '../training/records/comment';
@@ -16,6 +16,7 @@ import {inSlices} from './sqlite/slices';
 import type {Db} from './Store';
 import {idsOf, queueDeletes, queueEdits} from './sync/outbox';
 import type {RecordKey} from './sync/outbox';
+import {getDeleted} from './sync/removals';
 
 export const RECORD_SCHEMAS: {[T in RecordType]: ZodType<RecordOf<T>>} = {
   profile: profileSchema,
@@ -63,8 +64,7 @@ export const saveRecords = <T extends RecordType>(
 ): Promise<void> =>
   inSlices(drafts, async slice => {
     const ids = idsOf(slice);
-    const gone = and(eq(tombstones.type, type), inArray(tombstones.id, ids));
-    if (await db.select().from(tombstones).where(gone).get()) {
+    if ((await getDeleted(db, type, ids)).size > 0) {
       throw new PlainError(`This ${type} has been deleted.`);
     }
     const stored = await getRecords(db, type, ids);

@@ -1,19 +1,29 @@
-import {and, desc, eq, getTableColumns, inArray} from 'drizzle-orm';
+import {and, between, desc, eq, getTableColumns, inArray} from 'drizzle-orm';
 import type {SQL} from 'drizzle-orm';
 import {v4 as uuid} from 'uuid';
+import type {DayRange} from '../training/days';
 import type {Unread} from '../training/news';
 import type {Draft} from '../training/records/fields';
+import {OPEN} from '../training/records/plan';
 import type {Session} from '../training/records/session';
 import type {PackedSamples} from '../training/samples';
 import {deleteRecords, saveRecords} from './records';
-import {comments, plans, samples, sessions} from './schema/records';
+import {putPackedSamples} from './samples';
+import {comments, plans, sessions} from './schema/records';
 import {outbox} from './schema/sync';
 import {inSlices} from './sqlite/slices';
 import type {Db} from './Store';
+import {idsOf} from './sync/outbox';
 import {isUnsynced} from './sync/unsynced';
-import {unreadOfSession} from './unread';
+import {isRecentSharedSession, unreadOfSession} from './unread';
 
 export type StoredSession = Session & {unsynced: boolean; unread: Unread};
+
+export const ofHorseIn = (
+  horseId: string,
+  {from, to}: DayRange,
+): SQL | undefined =>
+  and(eq(sessions.horseId, horseId), between(sessions.day, from, to));
 
 /** The sessions that meet a condition, newest first. */
 export const findSessions = (
@@ -38,31 +48,21 @@ export const getSession = async (
 ): Promise<StoredSession | null> =>
   (await findSessions(db, eq(sessions.id, sessionId)))[0] ?? null;
 
-/** Null for a session without samples, and while this phone lacks its present ones. */
-export const getPackedSamples = async (
+export const getLastSession = async (
   db: Db,
-  {id, samplesRevision}: Pick<Session, 'id' | 'samplesRevision'>,
-): Promise<PackedSamples | null> =>
-  (await db
-    .select({track: samples.track, heart: samples.heart})
-    .from(samples)
-    .where(
-      and(
-        eq(samples.sessionId, id),
-        eq(samples.revision, samplesRevision ?? ''),
-      ),
-    )
-    .get()) ?? null;
+  horseId: string,
+): Promise<StoredSession | null> =>
+  (await findSessions(db, eq(sessions.horseId, horseId), 1))[0] ?? null;
 
-export const putPackedSamples = async (
+/** The recent sessions of the shared ones among these horses, newest first. */
+export const getFeedSessions = (
   db: Db,
-  sessionId: string,
-  revision: string,
-  packed: PackedSamples,
-): Promise<void> => {
-  await db.delete(samples).where(eq(samples.sessionId, sessionId));
-  await db.insert(samples).values({sessionId, revision, ...packed});
-};
+  horseIds: string[],
+): Promise<StoredSession[]> =>
+  findSessions(
+    db,
+    and(inArray(sessions.horseId, horseIds), isRecentSharedSession(db)),
+  );
 
 /** With `newSamples` the session gets a new `samplesRevision`. Without, it keeps its samples. */
 export const saveSession = async (
@@ -84,7 +84,7 @@ export const deleteSessions = (
   doomed: Pick<Session, 'id' | 'horseId'>[],
 ): Promise<void> =>
   inSlices(doomed, async slice => {
-    const ids = slice.map(({id}) => id);
+    const ids = idsOf(slice);
     const fulfilled = await db
       .select()
       .from(plans)
@@ -92,7 +92,7 @@ export const deleteSessions = (
     await saveRecords(
       db,
       'plan',
-      fulfilled.map(plan => ({...plan, status: 'planned', sessionId: null})),
+      fulfilled.map(plan => ({...plan, ...OPEN})),
     );
     const onThem = inArray(comments.sessionId, ids);
     const commentIds = db

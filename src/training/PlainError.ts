@@ -8,6 +8,10 @@ export class PlainError extends Error {
   }
 }
 
+/** The error itself if it has words for the rider, or else these words with it as the cause. */
+export const asPlainError = (error: unknown, message: string): PlainError =>
+  error instanceof PlainError ? error : new PlainError(message, error);
+
 export const plainMessage = (error: unknown): string =>
   error instanceof PlainError
     ? error.message

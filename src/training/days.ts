@@ -25,6 +25,12 @@ export const shiftDay = (day: Day, days: number): Day =>
 export const daysBetween = (from: Day, to: Day): number =>
   differenceInCalendarDays(dateOf(to), dateOf(from));
 
+/** So many days that end with this one. */
+export const daysUpTo = (to: Day, days: number): DayRange => ({
+  from: shiftDay(to, 1 - days),
+  to,
+});
+
 /** The ISO week, Monday to Sunday, that holds a day. */
 export const weekOf = (day: Day): DayRange => {
   const from = dayOf(startOfISOWeek(dateOf(day)));

@@ -32,3 +32,7 @@ export const WORK_KINDS = [
   'competition',
 ] as const;
 export type WorkKind = (typeof WORK_KINDS)[number];
+
+/** Courses in these disciplines are timed in metres a minute. */
+export const usesMetresAMinute = (discipline: Discipline): boolean =>
+  discipline === 'eventing' || discipline === 'jumping';

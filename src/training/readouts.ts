@@ -93,3 +93,16 @@ export const showDayRange = ({from, to}: DayRange, today: Day): string => {
   const last = `d MMM${yearUnless(today, from) || yearUnless(today, to)}`;
   return `${format(dateOf(from), first)} – ${format(dateOf(to), last)}`;
 };
+
+export const showMetresAMinute = (kmh: number): string =>
+  `${Math.round((kmh * 1000) / 60)} m/min`;
+
+export const showFineDistance = (metres: number, units: Units): string =>
+  `${fromMetres(metres, units).toFixed(2)} ${units}`;
+
+/** "3 min 20 s". */
+export const showFineDuration = (seconds: number): string =>
+  [seconds - (seconds % 60), seconds % 60]
+    .filter(part => part > 0)
+    .map(showBriefDuration)
+    .join(' ') || '0 s';

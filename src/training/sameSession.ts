@@ -1,3 +1,4 @@
+import {millisecondsInDay, millisecondsInMinute} from 'date-fns/constants';
 import type {Discipline} from './disciplines';
 import type {Session} from './records/session';
 import {indexAt} from './ride/ridingTime';
@@ -13,9 +14,6 @@ export type LoggedSession = Pick<
 
 /** `timed` is false when only its date is known. */
 export type Newcomer = LoggedSession & {timed: boolean};
-
-const MINUTE_MS = 60_000;
-const DAY_MS = 86_400_000;
 
 const ratio = (a: number, b: number): number => Math.min(a, b) / Math.max(a, b);
 
@@ -48,7 +46,8 @@ export const isSameSession = (
   }
   return newcomer.recorded || logged.recorded
     ? coincide(newcomer, logged)
-    : asLong && Math.abs(newcomer.startAt - logged.startAt) < MINUTE_MS;
+    : asLong &&
+        Math.abs(newcomer.startAt - logged.startAt) < millisecondsInMinute;
 };
 
 /**
@@ -63,8 +62,8 @@ export const twinFinder = <Logged extends LoggedSession>(
     .sort((a, b) => a.t - b.t);
   return newcomer => {
     let nearest = {index: -1, apartMs: Infinity};
-    const end = indexAt(unclaimed, newcomer.startAt + DAY_MS);
-    let index = indexAt(unclaimed, newcomer.startAt - DAY_MS);
+    const end = indexAt(unclaimed, newcomer.startAt + millisecondsInDay);
+    let index = indexAt(unclaimed, newcomer.startAt - millisecondsInDay);
     for (; index < end && nearest.apartMs > 0; index += 1) {
       const {session} = unclaimed[index];
       const apartMs =

@@ -1,3 +1,4 @@
+import {sum} from 'simple-statistics';
 import {isWithin} from './days';
 import type {Day, DayRange} from './days';
 
@@ -22,4 +23,4 @@ export const totalsIn = (days: DayTotals[], range: DayRange): RangeTotals => {
 };
 
 export const trainedSeconds = (sessions: {durationSec: number}[]): number =>
-  sessions.reduce((sum, {durationSec}) => sum + durationSec, 0);
+  sum(sessions.map(({durationSec}) => durationSec));

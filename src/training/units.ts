@@ -6,11 +6,8 @@ export const SPEED_UNIT: Record<Units, string> = {km: 'km/h', mi: 'mph'};
 export const fromMetres = (metres: number, units: Units): number =>
   metres / METRES_PER[units];
 
-export const toMetres = (distance: number, units: Units): number =>
-  distance * METRES_PER[units];
-
 export const fromKmh = (kmh: number, units: Units): number =>
   fromMetres(kmh * 1000, units);
 
 export const toKmh = (speed: number, units: Units): number =>
-  toMetres(speed, units) / 1000;
+  (speed * METRES_PER[units]) / 1000;

@@ -52,3 +52,10 @@ export const intensityOf = (
   const score = effortScore(session);
   return score === null ? null : {scale: 'effort', score};
 };
+
+/** The five ranges that four lower limits make. A range of pulses ends `gap` under the next. */
+export const showZoneRanges = (floors: number[], gap: number): string[] => [
+  `under ${floors[0]}`,
+  ...floors.slice(1).map((next, zone) => `${floors[zone]}–${next - gap}`),
+  `from ${floors.at(-1)}`,
+];

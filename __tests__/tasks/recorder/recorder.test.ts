@@ -1,8 +1,9 @@
 import {hackRoute} from '../../../dev/routes/routes';
 import {unpackSamples} from '../../../src/formats/packedSamples';
 import {deleteHorse} from '../../../src/store/horses';
+import {getPackedSamples} from '../../../src/store/samples';
 import {outbox} from '../../../src/store/schema/sync';
-import {findSessions, getPackedSamples} from '../../../src/store/sessions';
+import {findSessions} from '../../../src/store/sessions';
 import {getUnsavedRide} from '../../../src/store/unsavedRide';
 import {OVER_CEILING, TROUBLE} from '../../../src/tasks/recorder/alerts';
 import {figuresOf} from '../../../src/training/ride/figuresOf';

@@ -1,4 +1,5 @@
-import {deleteHorse, getPhoto, saveHorse} from '../../../src/store/horses';
+import {deleteHorse, saveHorse} from '../../../src/store/horses';
+import {getPhoto} from '../../../src/store/photos';
 import {saveProfile} from '../../../src/store/profile';
 import {deleteSessions, saveSession} from '../../../src/store/sessions';
 import {updateContact} from '../../../src/store/sync/contact';

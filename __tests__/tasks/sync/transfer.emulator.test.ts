@@ -1,9 +1,11 @@
 import {randomUUID} from 'node:crypto';
 import {TEST_PASSWORD} from '../../../dev/logins';
-import {getPhoto, saveHorse} from '../../../src/store/horses';
+import {saveHorse} from '../../../src/store/horses';
+import {getPhoto} from '../../../src/store/photos';
 import {saveProfile} from '../../../src/store/profile';
 import {saveRecords} from '../../../src/store/records';
-import {getPackedSamples, saveSession} from '../../../src/store/sessions';
+import {getPackedSamples} from '../../../src/store/samples';
+import {saveSession} from '../../../src/store/sessions';
 import {getSkipped} from '../../../src/store/sync/skipped';
 import {shiftDay} from '../../../src/training/days';
 import {closeClients} from '../../support/clients';

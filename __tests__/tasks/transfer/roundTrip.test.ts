@@ -3,7 +3,8 @@ import {simulateRoute} from '../../../dev/routes/simulateRoute';
 import {withRecovery} from '../../../dev/routes/withRecovery';
 import {packSamples, unpackSamples} from '../../../src/formats/packedSamples';
 import {saveRecords} from '../../../src/store/records';
-import {getPackedSamples, saveSession} from '../../../src/store/sessions';
+import {getPackedSamples} from '../../../src/store/samples';
+import {saveSession} from '../../../src/store/sessions';
 import {exportLog, exportRide} from '../../../src/tasks/transfer/exportFiles';
 import {startingAt} from '../../../src/training/days';
 import {

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {sum} from 'simple-statistics';
 import {space} from '../../theme';
 import AppText from '../AppText';
 import Meter from '../figures/Meter';
@@ -16,7 +17,7 @@ export type Part = {
 
 /** The parts of a whole, each with a bar as long as its share. */
 const ShareBars = ({parts}: {parts: Part[]}): ReactElement => {
-  const whole = parts.reduce((sum, {amount}) => sum + amount, 0);
+  const whole = sum(parts.map(({amount}) => amount));
   return (
     <View style={styles.parts}>
       {parts.map(({label, note, figure, amount, color}) => (

@@ -4,7 +4,12 @@ import {pulseBinsOf} from '../../training/analysis/pulseBins';
 import {showBriefDuration, showPercent} from '../../training/readouts';
 import type {BpmSeconds} from '../../training/records/session';
 import {showNumber} from '../../training/typedNumbers';
-import {measuredSeconds, zoneFloors, zoneSeconds} from '../../training/zones';
+import {
+  measuredSeconds,
+  showZoneRanges,
+  zoneFloors,
+  zoneSeconds,
+} from '../../training/zones';
 import type {ZoneBasis} from '../../training/zones';
 import AppText from '../AppText';
 import BarsChart from './BarsChart';
@@ -18,17 +23,8 @@ type Props = {
   basis: ZoneBasis;
 };
 
-const zoneRange = (floors: number[], zone: number): string => {
-  if (zone === 0) {
-    return `under ${floors[0]} bpm`;
-  }
-  return zone === floors.length
-    ? `from ${floors[zone - 1]} bpm`
-    : `${floors[zone - 1]}–${floors[zone] - 1} bpm`;
-};
-
 const zoneParts = ({bpmSeconds, durationSec, basis}: Props): Part[] => {
-  const floors = zoneFloors(basis);
+  const ranges = showZoneRanges(zoneFloors(basis), 1);
   const timed = (amount: number): Pick<Part, 'amount' | 'figure'> => ({
     amount,
     figure: `${showBriefDuration(amount)} · ${showPercent(amount, durationSec)}`,
@@ -38,7 +34,7 @@ const zoneParts = ({bpmSeconds, durationSec, basis}: Props): Part[] => {
     ...zoneSeconds(bpmSeconds, basis).map((seconds, zone) => ({
       ...timed(seconds),
       label: `Z${zone + 1}`,
-      note: zoneRange(floors, zone),
+      note: `${ranges[zone]} bpm`,
     })),
     {...timed(unmeasured), label: 'No heart rate', color: colors.edge},
   ];

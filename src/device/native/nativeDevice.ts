@@ -4,7 +4,7 @@ import type {DB} from '@op-engineering/op-sqlite';
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import netInfo from '@react-native-community/netinfo';
 import * as documents from '@react-native-documents/picker';
-import {AppState, Linking, Platform, Vibration} from 'react-native';
+import {Linking, Platform, Vibration} from 'react-native';
 import background from 'react-native-background-actions';
 import {BleManager} from 'react-native-ble-plx';
 import geolocation from 'react-native-geolocation-service';
@@ -16,6 +16,7 @@ import {premiumProductId} from '../../../app.json';
 import tileLayers from '../../assets/tileLayers.json';
 import {systemClock} from '../Clock';
 import type {Device} from '../Device';
+import {onForeground} from '../onForeground';
 import {nativeSensor} from './bluetooth/nativeSensor';
 import {nativeLocation} from './location/nativeLocation';
 import {nativeMapCanvas} from './map/nativeMapCanvas';
@@ -33,14 +34,7 @@ type NativeDevice = Device & {openSqlFile: (name: string) => Promise<DB>};
 const system: System = {
   androidApi: Platform.OS === 'android' ? Platform.Version : null,
   permissions,
-  onForeground: listener => {
-    const changes = AppState.addEventListener('change', state => {
-      if (state === 'active') {
-        listener();
-      }
-    });
-    return () => changes.remove();
-  },
+  onForeground,
 };
 
 /** Hands each adapter its library. */

@@ -5,6 +5,7 @@ import {
   MAX_DISTANCE_M,
   MAX_DURATION_SEC,
   MIN_DURATION_SEC,
+  NO_REMARKS,
   typedFigures,
 } from '../../training/records/session';
 import type {Figures} from '../../training/records/session';
@@ -86,7 +87,7 @@ const measureRide = (ride: FileRide, now: number): FoundSession => {
     timed: true,
     figures,
     discipline: null,
-    remarks: {kind: null, effort: null, ratings: {}, notes: ''},
+    remarks: NO_REMARKS,
     samples: sampled ? packSamples(samples) : null,
   };
 };

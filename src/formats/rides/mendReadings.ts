@@ -1,3 +1,4 @@
+import {sum} from 'simple-statistics';
 import type {Reading} from '../../training/recording';
 import type {Break} from './Take';
 
@@ -60,7 +61,7 @@ export const unmarkedPauses = (
   const finish = marked.find(({to}) => to === Infinity)?.from;
   const spanMs = (finish ?? readings[readings.length - 1].at) - readings[0].at;
   const pauses = marked.filter(({from, to}) => from < to && to < Infinity);
-  const pausedMs = pauses.reduce((ms, pause) => ms + lengthOf(pause), 0);
+  const pausedMs = sum(pauses.map(lengthOf));
   let untimedMs = spanMs - pausedMs - timerSec * 1000;
   if (untimedMs < SHORTEST_PAUSE_MS) {
     return [];

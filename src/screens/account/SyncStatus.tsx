@@ -1,4 +1,3 @@
-import {lightFormat} from 'date-fns/lightFormat';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import AppText from '../../components/AppText';
@@ -18,8 +17,7 @@ import {getSkipped} from '../../store/sync/skipped';
 import {countUnsynced, countWaiting} from '../../store/sync/uploads';
 import type {UnsyncedCounts} from '../../store/sync/uploads';
 import {space} from '../../theme';
-import {dayOf} from '../../training/days';
-import {capitalised, showCount, showDay} from '../../training/readouts';
+import {capitalised, showCount, showMoment} from '../../training/readouts';
 import DownloadProgress from './DownloadProgress';
 import LostAccount from './LostAccount';
 import RefusedCard from './RefusedCard';
@@ -42,8 +40,7 @@ const Summary = ({unsynced}: {unsynced: UnsyncedCounts}): ReactElement => {
       )}
       {pulledAt ? (
         <AppText variant="small" centred>
-          Last synced: {showDay(dayOf(pulledAt), today)},{' '}
-          {lightFormat(pulledAt, 'HH:mm')}
+          Last synced: {showMoment(pulledAt, today)}
         </AppText>
       ) : null}
     </Card>

@@ -3,9 +3,13 @@ import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
 import {chartColors, colors, disc, space} from '../../theme';
-import {showFineDuration} from '../../training/analysis/fineReadouts';
 import {wholeSpanOf} from '../../training/analysis/spans';
-import {NO_FIGURE, showBriefDuration, showPulse} from '../../training/readouts';
+import {
+  NO_FIGURE,
+  showBriefDuration,
+  showFineDuration,
+  showPulse,
+} from '../../training/readouts';
 import type {Figures} from '../../training/records/session';
 import {secondsToTarget} from '../../training/ride/recovery';
 import type {Samples} from '../../training/samples';

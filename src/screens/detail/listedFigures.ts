@@ -1,13 +1,11 @@
 import type {Figure} from '../../components/figures/FigureGrid';
-import {
-  showFineDistance,
-  showMetresAMinute,
-  usesMetresAMinute,
-} from '../../training/analysis/fineReadouts';
+import {usesMetresAMinute} from '../../training/disciplines';
 import type {Discipline} from '../../training/disciplines';
 import {
   showDistance,
   showDuration,
+  showFineDistance,
+  showMetresAMinute,
   showPulse,
   showSpeed,
   showStopwatch,

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import HorsePicture from '../../components/badges/HorsePicture';
 import {useLiveQuery} from '../../contexts/useLiveQuery';
-import {getPhoto} from '../../store/horses';
+import {getPhoto} from '../../store/photos';
 import type {Horse} from '../../training/records/horse';
 
 type Props = {horse: Pick<Horse, 'id' | 'photoRevision'>; size?: number};

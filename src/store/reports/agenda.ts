@@ -1,10 +1,9 @@
 import type {Day, DayRange} from '../../training/days';
 import type {LinkedPlan} from '../../training/schedule/planState';
 import {getPlans} from '../plans';
-import {findSessions} from '../sessions';
+import {findSessions, ofHorseIn} from '../sessions';
 import type {StoredSession} from '../sessions';
 import type {Db} from '../Store';
-import {ofHorseIn} from './totals';
 
 /** What was planned and what was done over some days. */
 export type Agenda = {plans: LinkedPlan[]; sessions: StoredSession[]};

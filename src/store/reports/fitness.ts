@@ -1,12 +1,12 @@
-import {and, between, eq, isNotNull, min, or} from 'drizzle-orm';
-import type {SQL} from 'drizzle-orm';
+import {and, eq, isNotNull, min, or} from 'drizzle-orm';
 import {LOAD_DAYS} from '../../training/analysis/load';
 import type {LoadSession} from '../../training/analysis/load';
 import {SEASON_DAYS} from '../../training/analysis/trends';
-import {shiftDay} from '../../training/days';
+import {daysUpTo} from '../../training/days';
 import type {Day} from '../../training/days';
 import type {Session} from '../../training/records/session';
 import {sessions} from '../schema/records';
+import {ofHorseIn} from '../sessions';
 import type {Db} from '../Store';
 
 export type TrendFigure = 'v140Kmh' | 'v200Kmh' | 'recoveryHr';
@@ -27,23 +27,20 @@ export const getFitnessRecords = async (
 ): Promise<FitnessRecords> => {
   const {day, v140Kmh, v200Kmh, recoveryHr} = sessions;
   const {durationSec, effort, discipline, kind} = sessions;
-  const ofHorse = eq(sessions.horseId, horseId);
-  const inLast = (days: number): SQL | undefined =>
-    and(ofHorse, between(day, shiftDay(today, 1 - days), today));
   const measured = or(...[v140Kmh, v200Kmh, recoveryHr].map(isNotNull));
 
   const season = await db
     .select({day, v140Kmh, v200Kmh, recoveryHr})
     .from(sessions)
-    .where(and(inLast(SEASON_DAYS), measured))
+    .where(and(ofHorseIn(horseId, daysUpTo(today, SEASON_DAYS)), measured))
     .orderBy(day, sessions.startAt);
   const recent = await db
     .select({day, durationSec, effort, discipline, kind})
     .from(sessions)
-    .where(inLast(LOAD_DAYS));
+    .where(ofHorseIn(horseId, daysUpTo(today, LOAD_DAYS)));
   const [{firstDay}] = await db
     .select({firstDay: min(day)})
     .from(sessions)
-    .where(ofHorse);
+    .where(eq(sessions.horseId, horseId));
   return {season, recent, firstDay};
 };

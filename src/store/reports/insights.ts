@@ -8,8 +8,8 @@ import {workloadOf, workloadWindow} from '../../training/insights/workload';
 import type {Workload} from '../../training/insights/workload';
 import type {ZoneBasis} from '../../training/zones';
 import {sessions} from '../schema/records';
+import {ofHorseIn} from '../sessions';
 import type {Db} from '../Store';
-import {ofHorseIn} from './totals';
 
 /** A horse's strengths and development points, in one discipline or in all. */
 export const getRanking = async (

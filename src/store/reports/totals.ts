@@ -1,15 +1,10 @@
-import {and, between, count, eq, max, sql} from 'drizzle-orm';
+import {count, eq, max, sql} from 'drizzle-orm';
 import type {SQL, SQLWrapper} from 'drizzle-orm';
 import type {Day, DayRange} from '../../training/days';
 import type {DayTotals} from '../../training/totals';
 import {sessions} from '../schema/records';
+import {ofHorseIn} from '../sessions';
 import type {Db} from '../Store';
-
-export const ofHorseIn = (
-  horseId: string,
-  {from, to}: DayRange,
-): SQL | undefined =>
-  and(eq(sessions.horseId, horseId), between(sessions.day, from, to));
 
 /** A sum that is 0, not null, when there is nothing to add. */
 export const total = (amount: SQLWrapper): SQL<number> =>

@@ -1,6 +1,6 @@
 import {drizzle} from 'drizzle-orm/sqlite-proxy';
 import pLimit from 'p-limit';
-import {PlainError} from '../../training/PlainError';
+import {asPlainError} from '../../training/PlainError';
 import MIGRATIONS from '../migrations/embedded.json';
 import type {Db, Query, Store} from '../Store';
 import {migrate} from './migrate';
@@ -77,12 +77,10 @@ export const openStore = async (
     const result = await queue(() =>
       inTransaction(file, () => change(db)),
     ).catch((error: unknown) => {
-      throw error instanceof PlainError
-        ? error
-        : new PlainError(
-            'This could not be saved on the phone. Free some storage and try again.',
-            error,
-          );
+      throw asPlainError(
+        error,
+        'This could not be saved on the phone. Free some storage and try again.',
+      );
     });
     await Promise.all(
       [...watchers]

@@ -3,7 +3,7 @@ import type {BillingStatus, Receipt} from '../../device/Billing';
 import type {Stop} from '../../device/Clock';
 import {preferencesOf} from '../../device/Preferences';
 import {accountTokenOf} from '../../training/accountToken';
-import {PlainError} from '../../training/PlainError';
+import {asPlainError, PlainError} from '../../training/PlainError';
 import type {Services} from '../Services';
 import {receiptQueue} from './receipts';
 import type {ReceiptQueue, Verify} from './receipts';
@@ -31,9 +31,7 @@ const inTime = <T>(work: Promise<T>): Promise<T> =>
       'The store is taking too long to answer. If a payment goes through, Premium starts by itself.',
     ),
   }).catch((error: unknown) => {
-    throw error instanceof PlainError
-      ? error
-      : new PlainError('The store could not complete this.', error);
+    throw asPlainError(error, 'The store could not complete this.');
   });
 
 /** Work that nobody waits for is tried again later, so its failure needs no message. */

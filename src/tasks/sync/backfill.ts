@@ -1,3 +1,4 @@
+import {sum} from 'simple-statistics';
 import {getCursors} from '../../store/sync/cursors';
 import {unlessShareEnded} from './feeds';
 import type {Feed} from './feeds';
@@ -13,8 +14,8 @@ export const backfillOf = async (
   const cursors = await store.read(getCursors);
   const open = feeds.flatMap(({key}) => cursors.get(key)?.backfill ?? []);
   return {
-    total: open.reduce((sum, {total}) => sum + total, 0),
-    left: open.reduce((sum, {total, done}) => sum + total - done, 0),
+    total: sum(open.map(({total}) => total)),
+    left: sum(open.map(({total, done}) => total - done)),
   };
 };
 

@@ -1,12 +1,9 @@
 import {fromByteArray} from 'base64-js';
 import {heartPath, photoPath, trackPath} from '../../cloud/documents';
 import {unlessDenied} from '../../cloud/Server';
-import {
-  getPackedSamples,
-  getSession,
-  putPackedSamples,
-} from '../../store/sessions';
-import {getWantedPhotos, putPhoto} from '../../store/sync/looseEnds';
+import {getWantedPhotos, putPhoto} from '../../store/photos';
+import {getPackedSamples, putPackedSamples} from '../../store/samples';
+import {getSession} from '../../store/sessions';
 import {PlainError} from '../../training/PlainError';
 import type {Session} from '../../training/records/session';
 import type {PackedSamples} from '../../training/samples';

@@ -7,9 +7,9 @@ import {
   toDocument,
 } from '../../cloud/documents';
 import type {Upload} from '../../cloud/Server';
-import {getPhoto} from '../../store/horses';
+import {getPhoto} from '../../store/photos';
+import {getPackedSamples} from '../../store/samples';
 import type {RecordOf, RecordType} from '../../store/schema/records';
-import {getPackedSamples} from '../../store/sessions';
 import type {Db} from '../../store/Store';
 import type {Change} from '../../store/sync/outbox';
 import {

@@ -5,7 +5,7 @@ import {
   getServerNow,
   updateContact,
 } from '../../store/sync/contact';
-import {reopenOrphanedPlans} from '../../store/sync/looseEnds';
+import {reopenOrphanedPlans} from '../../store/sync/orphanedPlans';
 import {stampChanges} from '../../store/sync/stamps';
 import {measureClock} from './account';
 import {backfill, backfillOf} from './backfill';

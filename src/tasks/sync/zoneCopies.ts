@@ -1,6 +1,6 @@
 import {pathOf} from '../../cloud/documents';
 import {unlessDenied} from '../../cloud/Server';
-import {getWantedZoneCopies, putZoneCopy} from '../../store/sync/looseEnds';
+import {getWantedZoneCopies, putZoneCopy} from '../../store/sync/zoneCopies';
 import type {Link} from './Link';
 
 /**

@@ -10,7 +10,8 @@ import {
   getSessionsAfter,
 } from '../../store/exports';
 import type {OwnedType} from '../../store/exports';
-import {getPhoto, getStableRecords} from '../../store/horses';
+import {getStableRecords} from '../../store/horses';
+import {getPhoto} from '../../store/photos';
 import {startTimeOf} from '../../training/days';
 import type {Day} from '../../training/days';
 import {showCount, showDate} from '../../training/readouts';

@@ -7,10 +7,10 @@ import {writeGpx} from '../../formats/rides/writeGpx';
 import {asBytes} from '../../formats/zipWriter';
 import type {Fill} from '../../formats/zipWriter';
 import {countSessions, getSessionsAfter} from '../../store/exports';
-import {getPackedSamples} from '../../store/sessions';
+import {getPackedSamples} from '../../store/samples';
 import type {Db, Store} from '../../store/Store';
 import {startTimeOf} from '../../training/days';
-import {PlainError} from '../../training/PlainError';
+import {asPlainError} from '../../training/PlainError';
 import type {Horse} from '../../training/records/horse';
 import type {Session} from '../../training/records/session';
 import type {PackedSamples, Samples} from '../../training/samples';
@@ -46,12 +46,10 @@ export const shareFile = async <T>(
     return result;
   } catch (error) {
     await file.discard().catch(() => undefined);
-    throw error instanceof PlainError
-      ? error
-      : new PlainError(
-          'The file could not be written. Free some storage and try again.',
-          error,
-        );
+    throw asPlainError(
+      error,
+      'The file could not be written. Free some storage and try again.',
+    );
   }
 };
 

@@ -8,7 +8,7 @@ import {readFile} from '../../formats/readFile';
 import type {FileFindings} from '../../formats/readFile';
 import {MAX_FILE_BYTES, tooLarge} from '../../formats/refusals';
 import type {Store} from '../../store/Store';
-import {PlainError, plainMessage} from '../../training/PlainError';
+import {asPlainError, plainMessage} from '../../training/PlainError';
 import {observed} from '../Observed';
 import type {Observed} from '../Observed';
 import {pacer} from './pacing';
@@ -63,12 +63,10 @@ export const bytesOf = async (file: PickedFile): Promise<Uint8Array> => {
     throw tooLarge();
   }
   return file.read().catch((error: unknown) => {
-    throw error instanceof PlainError
-      ? error
-      : new PlainError(
-          'This file could not be opened. Save it on the phone and choose it again.',
-          error,
-        );
+    throw asPlainError(
+      error,
+      'This file could not be opened. Save it on the phone and choose it again.',
+    );
   });
 };
 

@@ -1,5 +1,5 @@
 import {mean, sum} from 'simple-statistics';
-import {daysBetween, shiftDay} from '../days';
+import {daysBetween, daysUpTo, isWithin, shiftDay} from '../days';
 import type {Day, DayRange} from '../days';
 import type {Discipline, WorkKind} from '../disciplines';
 import type {Session} from '../records/session';
@@ -29,11 +29,11 @@ export type Load = {
 export const daysOfHistory = (firstDay: Day | null, today: Day): number =>
   firstDay === null ? 0 : Math.max(0, daysBetween(firstDay, today) + 1);
 
-const within = (sessions: LoadSession[], {from, to}: DayRange): LoadSession[] =>
-  sessions.filter(({day}) => day >= from && day <= to);
+const within = (sessions: LoadSession[], range: DayRange): LoadSession[] =>
+  sessions.filter(({day}) => isWithin(day, range));
 
 const weekEnding = (sessions: LoadSession[], to: Day): LoadWeek => {
-  const range = {from: shiftDay(to, -6), to};
+  const range = daysUpTo(to, 7);
   const held = within(sessions, range);
   return {
     ...range,

@@ -2,7 +2,7 @@ import type {Span} from '../ride/ridingTime';
 import {keptSpan, trimmed} from '../ride/trim';
 import type {Samples} from '../samples';
 
-export const MIN_STRETCH_SEC = 10;
+const MIN_STRETCH_SEC = 10;
 
 /** A part of a ride that a rider has chosen to look at. */
 export type Stretch = {

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import type {Discipline} from '../disciplines';
-import {planSchema} from '../records/plan';
+import {OPEN, planSchema} from '../records/plan';
 import type {Plan} from '../records/plan';
 import {withDetails} from '../schedule/series';
 import type {SeriesChoice} from '../schedule/series';
@@ -29,8 +29,7 @@ export const blankPlan = (
   kind: 'training',
   plannedMin: USUAL_MINUTES,
   note: '',
-  status: 'planned',
-  sessionId: null,
+  ...OPEN,
   seriesId: null,
   updatedAt: 0,
 });

@@ -8,7 +8,7 @@ import {aspectsOf} from '../disciplines';
 import type {Discipline} from '../disciplines';
 import {day} from '../records/fields';
 import type {Units} from '../records/profile';
-import {sessionSchema, typedFigures} from '../records/session';
+import {NO_REMARKS, sessionSchema, typedFigures} from '../records/session';
 import type {Ratings, Session} from '../records/session';
 import {readConverted, showNumber} from '../typedNumbers';
 import {fromMetres, METRES_PER} from '../units';
@@ -46,10 +46,7 @@ export const blankSession = (
       subDays(began - (began % FIVE_MINUTES_MS), daysAgo).getTime(),
     ),
     source: 'manual',
-    kind: null,
-    effort: null,
-    ratings: {},
-    notes: '',
+    ...NO_REMARKS,
     samplesRevision: null,
     updatedAt: now,
   };

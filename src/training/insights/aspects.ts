@@ -1,5 +1,5 @@
 import {sum} from 'simple-statistics';
-import {shiftDay} from '../days';
+import {daysUpTo} from '../days';
 import type {Day, DayRange} from '../days';
 import {ASPECTS} from '../disciplines';
 import type {Aspect} from '../disciplines';
@@ -20,10 +20,8 @@ export type AspectSummary = {
 };
 
 /** The days whose ratings count. */
-export const insightWindow = (today: Day): DayRange => ({
-  from: shiftDay(today, 1 - WINDOW_DAYS),
-  to: today,
-});
+export const insightWindow = (today: Day): DayRange =>
+  daysUpTo(today, WINDOW_DAYS);
 
 /** Rounded as it is shown, so that means that read the same are the same. Null with too few ratings. */
 export const meanScore = (total: number, count: number): number | null =>

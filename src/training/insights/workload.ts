@@ -1,4 +1,4 @@
-import {isWithin, shiftDay, weekOf} from '../days';
+import {daysUpTo, isWithin, shiftDay, weekOf} from '../days';
 import type {Day, DayRange} from '../days';
 import type {BpmSeconds, Session} from '../records/session';
 import {trainedSeconds} from '../totals';
@@ -26,10 +26,8 @@ export type Workload = {
   bpmSeconds: BpmSeconds | null;
 };
 
-export const workloadWindow = (today: Day): DayRange => {
-  const {to} = weekOf(today);
-  return {from: shiftDay(to, 1 - 7 * WORKLOAD_WEEKS), to};
-};
+export const workloadWindow = (today: Day): DayRange =>
+  daysUpTo(weekOf(today).to, 7 * WORKLOAD_WEEKS);
 
 const pooledPulses = (sessions: WorkedSession[]): BpmSeconds | null => {
   const parts = sessions.flatMap(({bpmSeconds}) => bpmSeconds ?? []);

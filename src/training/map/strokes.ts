@@ -1,3 +1,4 @@
+import {sum} from 'simple-statistics';
 import type {Spot} from './mercator';
 import type {TrackSpot} from './outline';
 
@@ -14,7 +15,7 @@ export const strokesOf = (
   stretches: TrackSpot[][],
   runs: readonly ColorRun[],
 ): Stroke[] => {
-  const total = stretches.reduce((sum, spots) => sum + spots.length, 0);
+  const total = sum(stretches.map(spots => spots.length));
   const shortest = runs.length > STROKE_BUDGET ? total / STROKE_BUDGET : 0;
   const strokes: Stroke[] = [];
   let run = 0;

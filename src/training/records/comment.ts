@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {id, instant, name, textUpTo, underHorse} from './fields';
 
-export const MAX_COMMENT_LENGTH = 500;
+const MAX_COMMENT_LENGTH = 500;
 
 /** `ownerId` is the horse's owner; the writer is `authorId`. */
 export const commentSchema = z.object({

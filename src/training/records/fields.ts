@@ -17,7 +17,7 @@ export const bpm = z
   .min(MIN_BPM, BPM_RANGE)
   .max(MAX_BPM, BPM_RANGE);
 
-export const MAX_NAME_LENGTH = 40;
+const MAX_NAME_LENGTH = 40;
 export const name = z
   .string()
   .trim()

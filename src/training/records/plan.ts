@@ -37,3 +37,6 @@ export const planSchema = z
     error: 'A plan is done by linking a session to it.',
   });
 export type Plan = z.infer<typeof planSchema>;
+
+/** The fields of a plan that is neither done nor skipped. */
+export const OPEN = {status: 'planned', sessionId: null} as const;

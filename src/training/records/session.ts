@@ -115,3 +115,13 @@ export const typedFigures = (
   v140Kmh: null,
   v200Kmh: null,
 });
+
+/** What only the rider can say of a session. */
+export type Remarks = Pick<Session, 'kind' | 'effort' | 'ratings' | 'notes'>;
+
+export const NO_REMARKS: Remarks = {
+  kind: null,
+  effort: null,
+  ratings: {},
+  notes: '',
+};

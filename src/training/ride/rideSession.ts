@@ -1,5 +1,5 @@
 import {startingAt} from '../days';
-import {typedFigures} from '../records/session';
+import {NO_REMARKS, typedFigures} from '../records/session';
 import type {Figures, Session} from '../records/session';
 import type {Samples} from '../samples';
 import {distanceOf, figuresOf} from './figuresOf';
@@ -50,10 +50,7 @@ export const rideSession = (
       utcOffsetMin,
       source: 'gps',
       distanceM: null,
-      kind: null,
-      effort: null,
-      ratings: {},
-      notes: '',
+      ...NO_REMARKS,
       samplesRevision: null,
       updatedAt: startAt,
     },

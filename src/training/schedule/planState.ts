@@ -1,3 +1,4 @@
+import {sum} from 'simple-statistics';
 import {shiftDay} from '../days';
 import type {Day, DayRange} from '../days';
 import type {Plan} from '../records/plan';
@@ -35,10 +36,8 @@ export const overdueWindow = (today: Day): DayRange => ({
 
 /** The training time in some plans. Skipped ones are no longer planned. */
 export const plannedSeconds = (plans: Plan[]): number =>
-  plans.reduce(
-    (sum, plan) =>
-      plan.status === 'skipped' ? sum : sum + plan.plannedMin * 60,
-    0,
+  sum(
+    plans.map(plan => (plan.status === 'skipped' ? 0 : plan.plannedMin * 60)),
   );
 
 /** Whether it is open training whose day has come. */

@@ -1,5 +1,6 @@
 import {daysBetween, shiftDay} from '../days';
 import type {Draft} from '../records/fields';
+import {OPEN} from '../records/plan';
 import type {Plan} from '../records/plan';
 
 type Repeat = {seriesId: string; weeks: number};
@@ -23,8 +24,7 @@ export const weeklySeries = (
           ...first,
           id: `${seriesId}-${week}`,
           day: shiftDay(first.day, 7 * week),
-          status: 'planned',
-          sessionId: null,
+          ...OPEN,
           seriesId,
         },
   );
@@ -41,7 +41,7 @@ export const withDetails = (
   {kind, day, discipline, plannedMin, note}: PlanDetails,
 ): Draft<Plan> => ({
   ...plan,
-  ...(kind !== 'training' && {status: 'planned', sessionId: null}),
+  ...(kind !== 'training' && OPEN),
   kind,
   day,
   discipline,

@@ -1,8 +1,8 @@
 import {useMemo} from 'react';
 import type {ReactElement} from 'react';
-import {showFineDistance} from '../../../training/analysis/fineReadouts';
 import {distanceSplitsOf} from '../../../training/analysis/splits';
 import type {Split} from '../../../training/analysis/splits';
+import {showFineDistance} from '../../../training/readouts';
 import type {Span} from '../../../training/ride/ridingTime';
 import {METRES_PER} from '../../../training/units';
 import type {ShownRide} from '../Shown';

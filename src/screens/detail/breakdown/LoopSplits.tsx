@@ -3,12 +3,12 @@ import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import AppText from '../../../components/AppText';
 import {space} from '../../../theme';
-import {showFineDuration} from '../../../training/analysis/fineReadouts';
 import {loopSplitsOf} from '../../../training/analysis/splits';
 import type {Split} from '../../../training/analysis/splits';
 import {
   showBriefDuration,
   showDistance,
+  showFineDuration,
   showPulse,
 } from '../../../training/readouts';
 import {secondsToTarget} from '../../../training/ride/recovery';

@@ -4,12 +4,14 @@ import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import Touchable from '../../../components/Touchable';
 import {chartColors, colors, radius, space} from '../../../theme';
+import type {Split} from '../../../training/analysis/splits';
+import {usesMetresAMinute} from '../../../training/disciplines';
 import {
   showMetresAMinute,
-  usesMetresAMinute,
-} from '../../../training/analysis/fineReadouts';
-import type {Split} from '../../../training/analysis/splits';
-import {showPulse, showSpeed, showStopwatch} from '../../../training/readouts';
+  showPulse,
+  showSpeed,
+  showStopwatch,
+} from '../../../training/readouts';
 import type {Shown} from '../Shown';
 
 type Props = Shown & {

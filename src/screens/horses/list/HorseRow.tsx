@@ -10,7 +10,7 @@ import {useStable} from '../../../contexts/StableContext';
 import {useToday} from '../../../contexts/TodayContext';
 import {useLiveQuery} from '../../../contexts/useLiveQuery';
 import type {Navigation} from '../../../routes';
-import {getLastSession} from '../../../store/feed';
+import {getLastSession} from '../../../store/sessions';
 import {countUnread} from '../../../store/unread';
 import {space} from '../../../theme';
 import type {Day} from '../../../training/days';

@@ -4,7 +4,7 @@ import SessionRow from '../../../components/SessionRow';
 import {useStable} from '../../../contexts/StableContext';
 import {useToday} from '../../../contexts/TodayContext';
 import {useLiveQuery} from '../../../contexts/useLiveQuery';
-import {getFeedSessions} from '../../../store/feed';
+import {getFeedSessions} from '../../../store/sessions';
 import {NEWS_WEEKS} from '../../../training/news';
 import type {StabledHorse} from '../../../training/premium';
 import FeedList from './FeedList';

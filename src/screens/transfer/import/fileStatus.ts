@@ -1,3 +1,4 @@
+import {sum} from 'simple-statistics';
 import type {IconName} from '../../../components/Icon';
 import type {ImportFile, ImportState} from '../../../tasks/transfer/importer';
 import type {Tally} from '../../../tasks/transfer/saveFound';
@@ -10,10 +11,7 @@ const tallyOf = (file: ImportFile, {stage}: ImportState): Tally | undefined =>
   stage === 'preview' ? file.expected : file.saved;
 
 const totalOf = (state: ImportState, part: 'added' | 'repeated'): number =>
-  state.files.reduce(
-    (sum, file) => sum + (tallyOf(file, state)?.[part] ?? 0),
-    0,
-  );
+  sum(state.files.map(file => tallyOf(file, state)?.[part] ?? 0));
 
 /** The sessions that an import would add, or has added. */
 export const addedIn = (state: ImportState): number => totalOf(state, 'added');

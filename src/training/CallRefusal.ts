@@ -19,4 +19,4 @@ export type RefusalReason =
   | 'other-account';
 
 /** The `details` of the error with which a Cloud Function says no. */
-export type Refusal = {reason: RefusalReason; message: string};
+export type CallRefusal = {reason: RefusalReason; message: string};
