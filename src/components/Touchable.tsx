@@ -1,7 +1,9 @@
+import {useId} from 'react';
 import type {ReactElement, ReactNode} from 'react';
 import {Pressable, StyleSheet} from 'react-native';
 import type {PressableProps, StyleProp, ViewStyle} from 'react-native';
 import {target} from '../theme';
+import {isStrayTap} from './strayTaps';
 import {usePress} from './usePress';
 import type {PressHandler} from './usePress';
 
@@ -19,11 +21,12 @@ const Touchable = ({
   ...rest
 }: Props): ReactElement => {
   const {press, busy} = usePress(onPress);
+  const id = useId();
   return (
     <Pressable
       role="button"
       aria-busy={busy}
-      onPress={press}
+      onPress={tap => isStrayTap(id, tap) || press()}
       style={({pressed}) => [
         styles.target,
         style,

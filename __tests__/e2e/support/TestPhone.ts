@@ -1,5 +1,6 @@
 import {expect} from '@playwright/test';
 import {join} from 'node:path';
+import {paceTaps} from '../../../dev/browser/pacedTaps';
 import {PHONE_EVENT} from '../../../dev/browser/phoneEvents';
 import {TEST_PASSWORD} from '../../../dev/logins';
 import {animationsEnded, expectAccessible} from './accessibility';
@@ -40,6 +41,7 @@ export class TestPhone extends Finders {
       name => window.addEventListener(name, e => window.noteEvent(e.detail)),
       PHONE_EVENT,
     );
+    await this.page.addInitScript(paceTaps);
     await this.restart();
   }
 
