@@ -1,19 +1,24 @@
 import {useCallback, useEffect, useMemo, useState} from 'react';
 import {showProblem} from '../components/feedback/notices';
 import {preferencesOf} from '../device/Preferences';
+import type {Preferences} from '../device/Preferences';
 import {useServices} from './ServicesContext';
 import {useStore} from './StoreContext';
+
+export const useOwnPreferences = (): Preferences => {
+  const {preferences} = useServices();
+  const {userId} = useStore();
+  return useMemo(
+    () => preferencesOf(preferences, userId),
+    [preferences, userId],
+  );
+};
 
 /** A setting of this account on this phone: undefined while it loads, null when unset. */
 export const usePreference = (
   key: string,
 ): [string | null | undefined, (value: string) => void] => {
-  const {preferences} = useServices();
-  const {userId} = useStore();
-  const own = useMemo(
-    () => preferencesOf(preferences, userId),
-    [preferences, userId],
-  );
+  const own = useOwnPreferences();
   const [value, setValue] = useState<string | null>();
 
   useEffect(() => {

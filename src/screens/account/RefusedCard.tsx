@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
@@ -8,16 +7,19 @@ import Card from '../../components/Card';
 import Columns from '../../components/Columns';
 import {useConfirm} from '../../contexts/DialogContext';
 import {useStable} from '../../contexts/StableContext';
+import {useStore} from '../../contexts/StoreContext';
 import {useSync} from '../../contexts/SyncContext';
 import type {Navigation} from '../../routes';
+import {moveWork} from '../../store/sync/moveWork';
 import type {RefusedWork} from '../../store/sync/refused';
 import {colors, radius, space} from '../../theme';
-import MoveDialog from './MoveDialog';
+import MoveDialog from '../horses/MoveDialog';
 import {showContents, showExample, showReason} from './refusedWords';
 
 /** What the server refused under one horse, and the ways to deal with it. */
 const RefusedCard = ({work}: {work: RefusedWork}): ReactElement => {
   const navigation = useNavigation<Navigation>();
+  const store = useStore();
   const sync = useSync();
   const confirm = useConfirm();
   const {horses, profile} = useStable();
@@ -79,8 +81,8 @@ const RefusedCard = ({work}: {work: RefusedWork}): ReactElement => {
       </Columns>
       {moving && (
         <MoveDialog
-          fromHorseId={subjectId}
           targets={targets}
+          onMove={id => store.write(db => moveWork(db, subjectId, id))}
           onClose={() => setMoving(false)}
         />
       )}

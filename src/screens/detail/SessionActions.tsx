@@ -9,6 +9,7 @@ import type {Navigation} from '../../routes';
 import {deleteSessions} from '../../store/sessions';
 import TrimButton from '../ride/TrimButton';
 import ExportGpxButton from '../transfer/export/ExportGpxButton';
+import MoveButton from './MoveButton';
 import type {Shown} from './Shown';
 
 const SessionActions = ({session, horse}: Omit<Shown, 'units'>): ReactNode => {
@@ -40,11 +41,12 @@ const SessionActions = ({session, horse}: Omit<Shown, 'units'>): ReactNode => {
           <ExportGpxButton horse={horse} session={session} />
         </Columns>
       )}
+      {writable && <MoveButton session={session} />}
       {writable && (
         <Button
           label="Delete session"
-          icon="trash-can-outline"
-          look="link"
+          icon="delete-outline"
+          look="outlined"
           tone="red"
           onPress={remove}
         />

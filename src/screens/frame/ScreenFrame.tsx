@@ -13,12 +13,7 @@ import RideBar from '../ride/RideBar';
 import HorseGate from './HorseGate';
 import {openTab, startOver} from './moves';
 
-const NEEDS_HORSE: RouteName[] = [
-  ...TAB_ROUTES,
-  'ManualLog',
-  'GoalForm',
-  'PlanForm',
-];
+const NEEDS_HORSE: RouteName[] = [...TAB_ROUTES, 'GoalForm', 'PlanForm'];
 
 const ScreenFailure = (props: FallbackProps): ReactElement => {
   const navigation = useNavigation<Navigation>();

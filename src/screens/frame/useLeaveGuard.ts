@@ -6,7 +6,10 @@ import {useConfirm} from '../../contexts/DialogContext';
  * Asks before an edited form is left, by any means. Call the returned function
  * after saving or deleting, and the screen leaves without a question.
  */
-export const useLeaveGuard = (edited: boolean): (() => void) => {
+export const useLeaveGuard = (
+  edited: boolean,
+  onDiscard?: () => void,
+): (() => void) => {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const released = useRef(false);
@@ -22,6 +25,7 @@ export const useLeaveGuard = (edited: boolean): (() => void) => {
         destructive: true,
       }));
     if (leaves) {
+      onDiscard?.();
       navigation.dispatch(data.action);
     }
   });

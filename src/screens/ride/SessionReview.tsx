@@ -1,11 +1,13 @@
-import {useState} from 'react';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import Button from '../../components/Button';
 import EmptyState from '../../components/feedback/EmptyState';
+import Loading from '../../components/feedback/Loading';
 import Screen from '../../components/Screen';
 import {useRide} from '../../contexts/RideContext';
-import {useStable} from '../../contexts/StableContext';
+import {useLiveQuery} from '../../contexts/useLiveQuery';
 import type {ScreenProps} from '../../routes';
+import {getLastRecordedDiscipline} from '../../store/reports/precedent';
+import {useHorsePick} from '../session/useHorsePick';
 import DiscardRide from './review/DiscardRide';
 import ReviewForm, {REVIEW_TITLE} from './review/ReviewForm';
 
@@ -14,13 +16,20 @@ const SessionReview = ({
 }: ScreenProps<'SessionReview'>): ReactElement => {
   // Held on to, so that the form stays in view between Save and the next screen.
   const [ride] = useState(useRide());
-  // A horse that has turned read-only since Start still takes its ride.
-  const horses = useStable().horses.filter(
-    ({id, access}) => access === 'write' || id === ride?.horseId,
-  );
+  const {horse, field} = useHorsePick(ride?.horseId);
+  const last = useLiveQuery(getLastRecordedDiscipline, horse?.id ?? '');
 
-  if (ride && horses.length > 0) {
-    return <ReviewForm ride={ride} horses={horses} />;
+  if (ride && horse) {
+    return last === undefined ? (
+      <Loading />
+    ) : (
+      <ReviewForm
+        ride={ride}
+        horse={horse}
+        horseField={field}
+        usualDiscipline={last ?? horse.mainDiscipline}
+      />
+    );
   }
   return (
     <Screen title={REVIEW_TITLE} onBack={navigation.goBack}>

@@ -1,20 +1,20 @@
-import {useState} from 'react';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {v4 as uuid} from 'uuid';
 import Loading from '../../components/feedback/Loading';
-import {useChosenHorse} from '../../contexts/StableContext';
+import {useStable} from '../../contexts/StableContext';
 import {useStore} from '../../contexts/StoreContext';
 import {useLiveQuery} from '../../contexts/useLiveQuery';
 import type {ScreenProps} from '../../routes';
 import {linkPlan} from '../../store/planChanges';
-import {getPrecedent} from '../../store/reports/precedent';
-import type {Precedent} from '../../store/reports/precedent';
+import {getPrecedent, type Precedent} from '../../store/reports/precedent';
 import {saveSession} from '../../store/sessions';
 import {blankSession} from '../../training/entries/sessionEntry';
+import {PlainError} from '../../training/PlainError';
 import type {Horse} from '../../training/records/horse';
 import type {Session} from '../../training/records/session';
 import {usePlanOffer} from '../schedule/usePlanOffer';
 import SessionForm from './SessionForm';
+import {useHorsePick} from './useHorsePick';
 
 const USUAL_DURATION_SEC = 45 * 60;
 
@@ -38,19 +38,23 @@ const ManualLog = ({
   route,
 }: ScreenProps<'ManualLog'>): ReactElement => {
   const store = useStore();
-  const horse = useChosenHorse();
+  const [firstId] = useState(useStable().chosen?.id);
+  const {horse, orphaned, field} = useHorsePick(firstId);
   const offerPlan = usePlanOffer();
   const planId = route.params?.planId;
-  const precedent = useLiveQuery(getPrecedent, horse.id, planId ?? null);
+  const precedent = useLiveQuery(getPrecedent, firstId ?? '', planId ?? null);
   const [draft, setDraft] = useState<Session>();
-  if (precedent && !draft) {
+  if (horse && precedent && !draft) {
     setDraft(firstDraft(horse, precedent));
   }
 
   const save = (session: Session): Promise<void> =>
     store.write(async db => {
-      await saveSession(db, session);
-      if (planId) {
+      if (!horse) {
+        throw new PlainError('There is no horse to save this session for.');
+      }
+      await saveSession(db, {...session, horseId: horse.id});
+      if (planId && !orphaned) {
         await linkPlan(db, planId, session.id);
       }
     });
@@ -58,8 +62,9 @@ const ManualLog = ({
   return draft ? (
     <SessionForm
       title="Log a session"
-      horseName={horse.name}
+      horseName={horse?.name}
       session={draft}
+      above={orphaned && field}
       onSave={save}
       onSaved={session => {
         navigation.replace('SessionDetail', {sessionId: session.id});

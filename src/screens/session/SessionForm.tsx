@@ -6,8 +6,10 @@ import {
   sessionEntryOf,
   sessionEntrySchema,
 } from '../../training/entries/sessionEntry';
+import type {SessionEntry} from '../../training/entries/sessionEntry';
 import type {Session} from '../../training/records/session';
 import FormScreen from '../frame/FormScreen';
+import {useDraft} from '../frame/useDraft';
 import {useLeaveGuard} from '../frame/useLeaveGuard';
 import TimingFields from './TimingFields';
 import WorkFields from './WorkFields';
@@ -19,6 +21,8 @@ type Props = {
   session: Session;
   /** Whether its duration comes from samples. */
   measured?: boolean;
+  /** The fields that are kept on the phone until the session is saved or released. */
+  drafted?: readonly (keyof SessionEntry)[];
   onSave: (session: Session) => Promise<unknown>;
   /** Leaves the screen after a save. */
   onSaved: (session: Session) => unknown;
@@ -33,6 +37,7 @@ const SessionForm = ({
   horseName,
   session,
   measured = false,
+  drafted,
   onSave,
   onSaved,
   above,
@@ -43,7 +48,16 @@ const SessionForm = ({
     sessionEntryOf(session, units),
     sessionEntrySchema(session, units, Date.now),
   );
-  const release = useLeaveGuard(form.edited);
+  const forget = useDraft(session.id, form, drafted);
+  const letLeave = useLeaveGuard(
+    Object.keys(form.formState.dirtyFields).some(
+      edited => !drafted?.some(name => name === edited),
+    ),
+  );
+  const release = (): void => {
+    forget();
+    letLeave();
+  };
 
   const save = async (checked: Session): Promise<void> => {
     await onSave(checked);

@@ -33,7 +33,7 @@ export const getPrecedent = async (
 export const getLastRecordedDiscipline = async (
   db: Db,
   horseId: string,
-): Promise<Discipline | undefined> =>
+): Promise<Discipline | null> =>
   (await findSessions(db, eq(sessions.horseId, horseId), RECENT_SESSIONS)).find(
     ({source}) => source === 'gps',
-  )?.discipline;
+  )?.discipline ?? null;

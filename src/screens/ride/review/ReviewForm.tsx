@@ -1,13 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
-import {useMemo, useState} from 'react';
-import type {ReactElement} from 'react';
-import Banner from '../../../components/feedback/Banner';
-import PickerField from '../../../components/form/PickerField';
-import {useLiveQuery} from '../../../contexts/useLiveQuery';
+import {useMemo, useState, type ReactElement} from 'react';
 import {useObserved} from '../../../contexts/useObserved';
 import type {Navigation} from '../../../routes';
-import {getLastRecordedDiscipline} from '../../../store/reports/precedent';
 import type {OpenRide} from '../../../tasks/recorder/OpenRide';
+import type {Discipline} from '../../../training/disciplines';
 import type {Horse} from '../../../training/records/horse';
 import type {Session} from '../../../training/records/session';
 import {rideSession} from '../../../training/ride/rideSession';
@@ -19,18 +15,28 @@ import RideRecap from './RideRecap';
 
 export const REVIEW_TITLE = 'Review ride';
 
-/** `horses` are those that the ride may be saved for. */
-type Props = {ride: OpenRide; horses: Horse[]};
+/** What the rider says of a ride stays with it. Its times and distance change if it is resumed. */
+const DRAFTED = ['discipline', 'kind', 'effort', 'ratings', 'notes'] as const;
 
-const ReviewForm = ({ride, horses}: Props): ReactElement => {
+type Props = {
+  ride: OpenRide;
+  horse: Horse;
+  horseField: ReactElement;
+  usualDiscipline: Discipline;
+};
+
+const ReviewForm = ({
+  ride,
+  horse,
+  horseField,
+  usualDiscipline,
+}: Props): ReactElement => {
   const navigation = useNavigation<Navigation>();
   const offerPlan = usePlanOffer();
   const state = useObserved(ride.state);
-  const [pickedId, pick] = useState(ride.horseId);
-  const horse = horses.find(({id}) => id === pickedId) ?? horses[0];
   const {id: horseId, ownerId} = horse;
-  const discipline =
-    useLiveQuery(getLastRecordedDiscipline, horseId) ?? horse.mainDiscipline;
+  // It does not follow a change of horse, which would drop ratings unasked.
+  const [discipline] = useState(usualDiscipline);
 
   const measured = useMemo(
     () => rideSession(state, ride.samples(), {horseId, ownerId, discipline}),
@@ -45,20 +51,8 @@ const ReviewForm = ({ride, horses}: Props): ReactElement => {
   const above = (
     <>
       <StorageBanner ride={ride} />
-      {!horses.some(({id}) => id === ride.horseId) && (
-        <Banner
-          message={`This ride's horse was deleted. It will be saved for ${horse.name}.`}
-        />
-      )}
+      {horseField}
       <RideRecap {...measured} />
-      {horses.length > 1 && (
-        <PickerField
-          label="Horse"
-          options={horses.map(({id, name}) => ({value: id, label: name}))}
-          value={horseId}
-          onChange={pick}
-        />
-      )}
     </>
   );
 
@@ -78,6 +72,7 @@ const ReviewForm = ({ride, horses}: Props): ReactElement => {
       horseName={horse.name}
       session={measured.session}
       measured
+      drafted={DRAFTED}
       onSave={session => ride.save(session, measured.samples)}
       onSaved={showSaved}
       above={above}

@@ -7,16 +7,19 @@ import {useStore} from '../../../contexts/StoreContext';
 import {addComment} from '../../../store/comments';
 import {commentSchema} from '../../../training/records/comment';
 import type {Session} from '../../../training/records/session';
+import {useDraft} from '../../frame/useDraft';
 import {useLeaveGuard} from '../../frame/useLeaveGuard';
 import {useDisplayName} from '../useDisplayName';
 
 const SCHEMA = commentSchema.pick({text: true});
+const DRAFTED = ['text'] as const;
 
 const CommentForm = ({session}: {session: Session}): ReactElement => {
   const store = useStore();
   const {needName, nameDialog} = useDisplayName();
   const form = useEntryForm({text: ''}, SCHEMA);
-  useLeaveGuard(form.edited);
+  const forget = useDraft(`comment/${session.id}`, form, DRAFTED);
+  useLeaveGuard(form.edited, forget);
 
   const send = form.handleSubmit(async ({text}) => {
     const authorName = await needName();
@@ -25,6 +28,7 @@ const CommentForm = ({session}: {session: Session}): ReactElement => {
         addComment(db, session, {id: uuid(), text, authorName}),
       );
       form.reset({text: ''}, {keepDirtyValues: false, keepDirty: false});
+      forget();
     }
   });
 

@@ -3,22 +3,31 @@ import type {ReactElement} from 'react';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import Dialog from '../../components/Dialog';
+import Banner from '../../components/feedback/Banner';
 import {showNotice} from '../../components/feedback/notices';
 import Row from '../../components/Row';
-import {useStore} from '../../contexts/StoreContext';
 import type {Navigation} from '../../routes';
-import {moveWork} from '../../store/sync/moveWork';
 import type {Horse} from '../../training/records/horse';
-import HorsePhoto from '../horses/HorsePhoto';
+import HorsePhoto from './HorsePhoto';
 
-type Props = {fromHorseId: string; targets: Horse[]; onClose: () => void};
+type Props = {
+  targets: Horse[];
+  /** What the move would lose, if anything. */
+  warning?: string | false;
+  onMove: (horseId: string) => Promise<void>;
+  onClose: () => void;
+};
 
-const MoveDialog = ({fromHorseId, targets, onClose}: Props): ReactElement => {
+const MoveDialog = ({
+  targets,
+  warning,
+  onMove,
+  onClose,
+}: Props): ReactElement => {
   const navigation = useNavigation<Navigation>();
-  const store = useStore();
 
   const moveTo = async ({id, name}: Horse): Promise<void> => {
-    await store.write(db => moveWork(db, fromHorseId, id));
+    await onMove(id);
     onClose();
     showNotice(`Moved to ${name}.`);
   };
@@ -29,6 +38,7 @@ const MoveDialog = ({fromHorseId, targets, onClose}: Props): ReactElement => {
 
   return (
     <Dialog title="Move to which horse?" onClose={onClose}>
+      {warning && <Banner tone="red" message={warning} />}
       {targets.map(horse => (
         <Row
           key={horse.id}
