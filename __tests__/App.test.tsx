@@ -1,11 +1,12 @@
 import {
+  act,
   fireEvent,
   render,
   screen,
   userEvent,
   configure,
 } from '@testing-library/react-native';
-import {View} from 'react-native';
+import {DeviceEventEmitter, View} from 'react-native';
 import {logOf, OWN_HORSES} from '../dev/demo/horses';
 import {TEST_PASSWORD} from '../dev/logins';
 import {memorySqlFile} from '../dev/node/sqlFiles';
@@ -61,6 +62,13 @@ const see = async text => {
 const press = async (name, role = 'button') =>
   userEvent.press((await screen.findAllByRole(role, {name}))[0]);
 
+const keyboard = event =>
+  act(async () =>
+    DeviceEventEmitter.emit(event, {
+      endCoordinates: {screenY: 300, height: 300},
+    }),
+  );
+
 test("React Native's own components draw a rider's screens", async () => {
   const errors = jest.spyOn(console, 'error');
   const {horse, ...log} = logOf({...OWN_HORSES[0], weeks: 6}, '', Date.now());
@@ -87,6 +95,9 @@ test("React Native's own components draw a rider's screens", async () => {
   await press('Back');
 
   await press('Log', 'tab');
+  await keyboard('keyboardDidShow');
+  expect(screen.queryAllByRole('tab')).toHaveLength(0);
+  await keyboard('keyboardDidHide');
   await press(/^Eventing/);
   await see('Select a stretch');
   await press('Back');

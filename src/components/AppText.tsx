@@ -10,7 +10,8 @@ type Props = TextProps & {
 };
 
 /** Text that is large already grows less with the system's text size. */
-const growthLimit = (fontSize: number): number => (fontSize >= 24 ? 1.3 : 2);
+const growthLimit = (fontSize: number): number =>
+  Math.min(2, Math.max(1.3, 32 / fontSize));
 
 const AppText = ({
   variant = 'body',

@@ -4,13 +4,14 @@ import {colors, radius, shadow, space} from '../theme';
 import AppText from './AppText';
 import IconDisc from './badges/IconDisc';
 import type {IconName} from './Icon';
+import {useCramped} from './useCramped';
 
 type Props = {icon: IconName; title: string; message: string};
 
 /** The teal card that heads the Premium and sharing screens. */
 const HeroCard = ({icon, title, message}: Props): ReactElement => (
   <View style={styles.card}>
-    <IconDisc icon={icon} tone="teal" size={50} />
+    {!useCramped() && <IconDisc icon={icon} tone="teal" size={50} />}
     <View style={styles.words}>
       <AppText variant="heading" role="heading" color={colors.white}>
         {title}

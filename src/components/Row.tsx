@@ -7,6 +7,7 @@ import IconDisc from './badges/IconDisc';
 import Icon from './Icon';
 import type {IconName} from './Icon';
 import Touchable from './Touchable';
+import {useCramped} from './useCramped';
 import type {PressHandler} from './usePress';
 
 type Props = {
@@ -37,9 +38,10 @@ const Row = ({
   onPress,
   children,
 }: Props): ReactElement => {
+  const cramped = useCramped();
   const content = (
     <>
-      {icon ? <IconDisc icon={icon} tone={tone} /> : leading}
+      {!cramped && (icon ? <IconDisc icon={icon} tone={tone} /> : leading)}
       <View style={styles.text}>
         <AppText variant="strong">{title}</AppText>
         {detail ? <AppText variant="small">{detail}</AppText> : null}

@@ -36,11 +36,18 @@ const Screen = ({
       {onBack && <IconButton icon="arrow-left" label="Back" onPress={onBack} />}
       {leading}
       <View style={styles.fill}>
-        <AppText variant="title" role="heading" numberOfLines={1}>
+        <AppText
+          variant="title"
+          role="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.2}>
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="small" numberOfLines={1}>
+          <AppText
+            variant="small"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}>
             {subtitle}
           </AppText>
         ) : null}

@@ -108,6 +108,19 @@ export class TestPhone extends Finders {
     );
   }
 
+  /** While it is full, SQLite refuses every insert. */
+  setStorageFull(full) {
+    return this.page.evaluate(refuses => {
+      window.postToWorker ??= Worker.prototype.postMessage;
+      Worker.prototype.postMessage = function (message) {
+        if (refuses && /"insert /i.test(JSON.stringify(message))) {
+          throw new Error('database or disk is full');
+        }
+        window.postToWorker.call(this, message);
+      };
+    }, full);
+  }
+
   renewPremium() {
     return this.page.evaluate(() => window.standIns.renewPremium());
   }

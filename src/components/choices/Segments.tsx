@@ -45,7 +45,12 @@ const Segments = <T,>({
 };
 
 const styles = StyleSheet.create({
-  track: {flexDirection: 'row', padding: 3, backgroundColor: colors.track},
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    padding: 3,
+    backgroundColor: colors.track,
+  },
   segment: {
     flexGrow: 1,
     flexShrink: 1,

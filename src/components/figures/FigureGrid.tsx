@@ -52,7 +52,7 @@ const styles = StyleSheet.create({
     rowGap: space.m,
     marginHorizontal: -space.s,
   },
-  half: {width: '50%'},
+  half: {width: '50%', flexGrow: 1},
   third: {width: '33.3%'},
 });
 

@@ -10,14 +10,19 @@ type Props = {scaleLabel: string; scaleWidth: number; credit: string};
 const MapLegend = ({scaleLabel, scaleWidth, credit}: Props): ReactElement => (
   <View style={styles.legend}>
     <View style={[styles.plate, styles.scale]}>
-      <AppText variant="caption" color={colors.teal}>
+      <AppText
+        variant="caption"
+        color={colors.teal}
+        maxFontSizeMultiplier={1.3}>
         {scaleLabel}
       </AppText>
       <View style={[styles.bar, {width: scaleWidth}]} />
     </View>
     {credit !== '' && (
       <View style={[styles.plate, styles.credit]}>
-        <AppText variant="caption">{credit}</AppText>
+        <AppText variant="caption" maxFontSizeMultiplier={1.3}>
+          {credit}
+        </AppText>
       </View>
     )}
   </View>

@@ -32,7 +32,7 @@ const DeleteAccount = ({
     if (agreed) {
       await confirmPassword(password);
       await deleteAccount();
-      showNotice('Your account has been deleted.');
+      showNotice('Your account has been deleted');
     }
   };
 

@@ -33,7 +33,7 @@ const SignInAgain = (): ReactElement => {
         look="link"
         onPress={() =>
           sendReset(email).then(() =>
-            showNotice(`A link is on its way to ${email}.`),
+            showNotice(`A link is on its way to ${email}`),
           )
         }
       />

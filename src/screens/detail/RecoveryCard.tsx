@@ -63,7 +63,7 @@ const RecoveryCard = ({session, samples, targetHr}: Props): ReactNode => {
                 {bpm ?? NO_FIGURE}
               </AppText>
             </View>
-            <AppText variant="caption" centred>
+            <AppText variant="caption" centred maxFontSizeMultiplier={1.2}>
               {label}
             </AppText>
           </View>
@@ -82,6 +82,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
+    gap: space.xs,
   },
   pulse: {alignItems: 'center', gap: space.xs},
   disc: {...disc(46), backgroundColor: chartColors.recovery},

@@ -1,5 +1,6 @@
 import {useRef} from 'react';
 import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
 import type {ScrollView} from 'react-native';
 import EmptyState from '../../components/feedback/EmptyState';
 import Loading from '../../components/feedback/Loading';
@@ -10,6 +11,7 @@ import {useToday} from '../../contexts/TodayContext';
 import {useLiveQuery} from '../../contexts/useLiveQuery';
 import type {ScreenProps} from '../../routes';
 import {getSession} from '../../store/sessions';
+import {space} from '../../theme';
 import {startTimeOf} from '../../training/days';
 import {capitalised, showDay} from '../../training/readouts';
 import LapsedBanner from '../horses/LapsedBanner';
@@ -43,6 +45,7 @@ const SessionDetail = ({
   const {sessionId} = route.params;
   const {horses, profile} = useStable();
   const page = useRef<ScrollView>(null);
+  const commentsTop = useRef(0);
   const today = useToday();
   const session = useLiveQuery(getSession, sessionId);
   const horse = horses.find(({id}) => id === session?.horseId);
@@ -57,6 +60,7 @@ const SessionDetail = ({
     );
   }
   const shown = {session, horse, units: profile.units};
+  const scrollTo = (y: number): void => page.current?.scrollTo({y});
   return (
     <Screen
       title={capitalised(session.discipline)}
@@ -72,19 +76,27 @@ const SessionDetail = ({
           />
         )
       }>
-      <LapsedBanner horse={horse} />
-      <NewCommentBanner
-        sessionId={sessionId}
-        onRead={() => page.current?.scrollToEnd()}
-      />
-      <SummaryCard {...shown} />
-      <RecordedParts {...shown} scrollTo={y => page.current?.scrollTo({y})} />
-      <Impressions session={session} />
-      <IntensityCard {...shown} />
+      <View
+        style={styles.parts}
+        onLayout={({nativeEvent}) => {
+          commentsTop.current = nativeEvent.layout.height;
+        }}>
+        <LapsedBanner horse={horse} />
+        <NewCommentBanner
+          sessionId={sessionId}
+          onRead={() => scrollTo(commentsTop.current)}
+        />
+        <SummaryCard {...shown} />
+        <RecordedParts {...shown} scrollTo={scrollTo} />
+        <Impressions session={session} />
+        <IntensityCard {...shown} />
+      </View>
       <SessionComments session={session} />
       <SessionActions {...shown} />
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({parts: {gap: space.card}});
 
 export default SessionDetail;

@@ -32,7 +32,7 @@ const SummaryCard = ({session, horse, units}: Shown): ReactElement => {
         <View style={styles.words}>
           <AppText variant="strong">{horse.name}</AppText>
           <View style={styles.origin}>
-            <AppText variant="small">
+            <AppText variant="small" style={styles.wrapping}>
               {origin.filter(Boolean).join(' · ')}
             </AppText>
             {session.unsynced && <UnsyncedTag />}
@@ -55,6 +55,7 @@ const styles = StyleSheet.create({
   card: {gap: space.m},
   head: {flexDirection: 'row', alignItems: 'center', gap: space.m},
   words: {flex: 1},
+  wrapping: {flexShrink: 1},
   origin: {
     flexDirection: 'row',
     flexWrap: 'wrap',

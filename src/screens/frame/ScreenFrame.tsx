@@ -12,6 +12,7 @@ import SyncBar from '../account/SyncBar';
 import RideBar from '../ride/RideBar';
 import HorseGate from './HorseGate';
 import {openTab, startOver} from './moves';
+import {useKeyboardShown} from './useKeyboardShown';
 
 const NEEDS_HORSE: RouteName[] = [...TAB_ROUTES, 'GoalForm', 'PlanForm'];
 
@@ -35,6 +36,8 @@ const ScreenFrame = ({
 }: PropsWithChildren<{name: RouteName}>): ReactElement => {
   const navigation = useNavigation<Navigation>();
   const tab = TAB_ROUTES.find(route => route === name);
+  // Over a keyboard the bars would leave a small phone no room for what is typed.
+  const typing = useKeyboardShown();
   return (
     <Backdrop>
       <ErrorBoundary FallbackComponent={ScreenFailure}>
@@ -44,10 +47,17 @@ const ScreenFrame = ({
           children
         )}
       </ErrorBoundary>
-      {(tab || name === 'Horses') && <SyncBar />}
-      <RideBar route={name} />
-      {tab && (
-        <TabBar current={tab} onSelect={next => openTab(navigation, next)} />
+      {!typing && (
+        <>
+          {(tab || name === 'Horses') && <SyncBar />}
+          <RideBar route={name} />
+          {tab && (
+            <TabBar
+              current={tab}
+              onSelect={next => openTab(navigation, next)}
+            />
+          )}
+        </>
       )}
     </Backdrop>
   );

@@ -14,7 +14,7 @@ const TabActions = (): ReactElement => {
         <IconButton
           icon="barn"
           label="Horses"
-          onPress={() => navigation.navigate('Horses')}
+          onPress={() => navigation.navigate('Horses', undefined, {pop: true})}
         />
         <UnreadDot />
       </View>

@@ -6,7 +6,18 @@ export const startOver = (
   name: 'Horses' | 'HorseHome',
 ): void => navigation.reset({routes: [{name}]});
 
-/** Every other tab lies directly on Horse Home, so Back leads there and then out of the app. */
+/** An instructor goes from pupil to pupil, so Back from a shared horse leads to the list as it was left. */
+export const openHorse = (navigation: Navigation, shared: boolean): void => {
+  const list = navigation.getState().routes.at(-1);
+  navigation.reset({
+    routes: [
+      ...(shared ? [{name: 'Horses' as const, key: list?.key}] : []),
+      {name: 'HorseHome'},
+    ],
+  });
+};
+
+/** Every other tab lies directly on Horse Home, so Back leads there. */
 export const openTab = <Tab extends TabRoute>(
   navigation: Pick<Navigation, 'reset' | 'getState'>,
   tab: Tab,
@@ -15,10 +26,15 @@ export const openTab = <Tab extends TabRoute>(
   const keyOf = (name: TabRoute): string | undefined =>
     navigation.getState().routes.find(route => route.name === name)?.key;
   const home = {name: 'HorseHome' as const, key: keyOf('HorseHome')};
+  const [first] = navigation.getState().routes;
+  const base =
+    first.name === 'Horses'
+      ? [{name: first.name, key: first.key}, home]
+      : [home];
   navigation.reset({
     routes:
       tab === 'HorseHome'
-        ? [home]
-        : [home, {name: tab, key: keyOf(tab), params}],
+        ? base
+        : [...base, {name: tab, key: keyOf(tab), params}],
   });
 };

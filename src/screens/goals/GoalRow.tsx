@@ -58,7 +58,7 @@ const GoalRow = ({
           color={tones[TONES[status]].ink}
         />
         <View style={styles.figures}>
-          <AppText variant="label">
+          <AppText variant="label" style={styles.figure}>
             {inPeriod ? `${figure} this ${goal.period}` : figure}
           </AppText>
           {achieved && <Tag label="Achieved" tone="green" icon="check" />}
@@ -74,6 +74,7 @@ const GoalRow = ({
 
 const styles = StyleSheet.create({
   progress: {gap: space.xs, marginTop: space.xs},
+  figure: {flexShrink: 1},
   figures: {
     flexDirection: 'row',
     flexWrap: 'wrap',

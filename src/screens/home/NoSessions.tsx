@@ -1,13 +1,9 @@
 import type {ReactElement} from 'react';
 import EmptyState from '../../components/feedback/EmptyState';
-import Loading from '../../components/feedback/Loading';
-import {useSyncStatus} from '../../contexts/SyncContext';
+import OnceDownloaded from '../account/OnceDownloaded';
 
-/** A log that is still being downloaded is not called empty. */
-const NoSessions = ({writable}: {writable: boolean}): ReactElement =>
-  useSyncStatus().download ? (
-    <Loading />
-  ) : (
+const NoSessions = ({writable}: {writable: boolean}): ReactElement => (
+  <OnceDownloaded>
     <EmptyState
       icon="horseshoe"
       title="No sessions yet"
@@ -17,6 +13,7 @@ const NoSessions = ({writable}: {writable: boolean}): ReactElement =>
           : 'Sessions show here as they are logged.'
       }
     />
-  );
+  </OnceDownloaded>
+);
 
 export default NoSessions;

@@ -16,7 +16,7 @@ const WeekSessions = ({sessions, lastDay, onOpenLog}: Props): ReactElement => {
   const [showsAll, setShowsAll] = useState(false);
   const shown = showsAll ? sessions : sessions.slice(0, SHOWN_AT_FIRST);
   return (
-    <Section title="This week’s sessions">
+    <Section title="This week's sessions">
       <SessionRows sessions={shown} />
       {shown.length < sessions.length && (
         <Button

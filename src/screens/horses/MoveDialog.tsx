@@ -29,7 +29,7 @@ const MoveDialog = ({
   const moveTo = async ({id, name}: Horse): Promise<void> => {
     await onMove(id);
     onClose();
-    showNotice(`Moved to ${name}.`);
+    showNotice(`Moved to ${name}`);
   };
   const addHorse = (): void => {
     onClose();

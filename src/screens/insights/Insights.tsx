@@ -33,7 +33,7 @@ const Insights = ({navigation}: ScreenProps<'Insights'>): ReactElement => {
     <Screen title="Insights" subtitle={horse.name} actions={<TabActions />}>
       <View style={styles.scope}>
         <AppText variant="small" style={styles.words}>
-          Ratings in the last 8 weeks
+          Ratings, last 8 weeks
         </AppText>
         <FilterChip
           label="Discipline"
@@ -62,8 +62,14 @@ const Insights = ({navigation}: ScreenProps<'Insights'>): ReactElement => {
 };
 
 const styles = StyleSheet.create({
-  scope: {flexDirection: 'row', alignItems: 'center', gap: space.s},
-  words: {flex: 1},
+  scope: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    alignItems: 'center',
+    gap: space.s,
+  },
+  words: {flexShrink: 1},
 });
 
 export default Insights;

@@ -3,6 +3,7 @@ import {ScrollView, StyleSheet} from 'react-native';
 import Button from '../../components/Button';
 import EmptyState from '../../components/feedback/EmptyState';
 import {space} from '../../theme';
+import OnceDownloaded from '../account/OnceDownloaded';
 import StartButtons from '../session/StartButtons';
 
 type Props = {
@@ -24,9 +25,11 @@ const EmptyLog = ({mayAdd, onClearFilters}: Props): ReactElement => (
         />
       </EmptyState>
     ) : (
-      <EmptyState icon="notebook-outline" title="No sessions yet">
-        {mayAdd && <StartButtons />}
-      </EmptyState>
+      <OnceDownloaded>
+        <EmptyState icon="notebook-outline" title="No sessions yet">
+          {mayAdd && <StartButtons />}
+        </EmptyState>
+      </OnceDownloaded>
     )}
   </ScrollView>
 );

@@ -19,12 +19,12 @@ const WeekHeading = ({week, today, units}: Props): ReactElement => {
   const days = weekOf(week.monday);
   return (
     <View style={styles.heading}>
-      <AppText variant="strong" role="heading">
+      <AppText variant="strong" role="heading" style={styles.words}>
         {days.from <= today && today <= days.to
           ? 'This week'
           : showDayRange(days, today)}
       </AppText>
-      <AppText variant="small">
+      <AppText variant="small" style={styles.words}>
         {[
           showCount(week.sessions, 'session'),
           showHours(week.durationSec),
@@ -38,6 +38,7 @@ const WeekHeading = ({week, today, units}: Props): ReactElement => {
 };
 
 const styles = StyleSheet.create({
+  words: {flexShrink: 1},
   heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -27,6 +27,9 @@ const ICONS: Record<RidePhase, IconName> = {
   review: 'content-save-alert',
 };
 
+/** The bar keeps to one line. */
+const TEXT_GROWTH = 1.2;
+
 const OpenRideBar = ({ride}: {ride: OpenRide}): ReactElement => {
   const navigation = useNavigation<Navigation>();
   const {phase} = useWhileFocused(ride.state);
@@ -40,10 +43,18 @@ const OpenRideBar = ({ride}: {ride: OpenRide}): ReactElement => {
       onPress={() => navigation.navigate(screen, undefined, {pop: true})}
       style={[styles.bar, full && styles.alarmed]}>
       <Icon name={ICONS[phase]} color={colors.white} />
-      <AppText variant="strong" color={colors.white} style={styles.words}>
+      <AppText
+        variant="strong"
+        color={colors.white}
+        maxFontSizeMultiplier={TEXT_GROWTH}
+        style={styles.words}>
         {words}
       </AppText>
-      <AppText variant="heading" color={colors.white} style={styles.time}>
+      <AppText
+        variant="heading"
+        color={colors.white}
+        maxFontSizeMultiplier={TEXT_GROWTH}
+        style={styles.time}>
         {showStopwatch(durationSec)}
       </AppText>
       <Icon name="chevron-right" color={colors.white} />

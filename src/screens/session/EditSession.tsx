@@ -31,7 +31,10 @@ const EditSession = ({
   ) : (
     <Screen title={TITLE} onBack={navigation.goBack}>
       {session === null ? (
-        <EmptyState icon="delete-outline" title="This session was deleted" />
+        <EmptyState
+          icon="delete-outline"
+          title="This session has been deleted"
+        />
       ) : (
         <Loading />
       )}

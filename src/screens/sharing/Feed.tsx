@@ -1,8 +1,7 @@
-import {useCallback, useState} from 'react';
-import type {ReactElement} from 'react';
+import {useCallback, useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import Button from '../../components/Button';
 import Segments from '../../components/choices/Segments';
+import IconButton from '../../components/IconButton';
 import Screen from '../../components/Screen';
 import {useStable} from '../../contexts/StableContext';
 import {useStore} from '../../contexts/StoreContext';
@@ -40,11 +39,11 @@ const Feed = ({navigation}: ScreenProps<'Feed'>): ReactElement => {
       onBack={navigation.goBack}
       actions={
         unread.sessions + unread.comments > 0 && (
-          <Button
+          <IconButton
+            icon="check-all"
             label="Mark all read"
-            look="link"
+            filled
             tone="teal"
-            style={styles.action}
             onPress={() => store.write(db => markAllRead(db, horseIds))}
           />
         )
@@ -79,7 +78,6 @@ const Feed = ({navigation}: ScreenProps<'Feed'>): ReactElement => {
 };
 
 const styles = StyleSheet.create({
-  action: {paddingHorizontal: 10},
   tabs: {paddingHorizontal: space.gutter, paddingBottom: space.s},
 });
 

@@ -63,7 +63,7 @@ const ExportData = ({navigation}: ScreenProps<'ExportData'>): ReactElement => {
       )}
       <Card title="Everything, to keep">
         <AppText variant="small">
-          One zip with all your records, each horse’s log as a spreadsheet, and
+          One zip with all your records, each horse's log as a spreadsheet, and
           each recorded ride as GPX.
         </AppText>
         <Button

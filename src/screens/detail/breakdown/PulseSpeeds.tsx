@@ -41,7 +41,7 @@ const PulseSpeeds = ({samples, units}: ShownRide): ReactElement => {
         }))}
       />
       <AppText variant="small">
-        These are the speeds at 140 and 200 bpm, read from the ride’s steady
+        These are the speeds at 140 and 200 bpm, read from the ride's steady
         stretches.
       </AppText>
       {missing && (

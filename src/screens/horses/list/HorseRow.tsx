@@ -7,6 +7,7 @@ import UnreadTag from '../../../components/badges/UnreadTag';
 import IconButton from '../../../components/IconButton';
 import Row from '../../../components/Row';
 import {useStable} from '../../../contexts/StableContext';
+import {useSyncStatus} from '../../../contexts/SyncContext';
 import {useToday} from '../../../contexts/TodayContext';
 import {useLiveQuery} from '../../../contexts/useLiveQuery';
 import type {Navigation} from '../../../routes';
@@ -18,7 +19,7 @@ import {readableHorseIds} from '../../../training/premium';
 import type {StabledHorse} from '../../../training/premium';
 import {capitalised, showDay, showDuration} from '../../../training/readouts';
 import type {Session} from '../../../training/records/session';
-import {startOver} from '../../frame/moves';
+import {openHorse} from '../../frame/moves';
 import HorsePhoto from '../HorsePhoto';
 
 const unbroken = (words: string): string => words.replace(/ /g, '\u00a0');
@@ -34,6 +35,7 @@ const HorseRow = ({horse}: {horse: StabledHorse}): ReactElement => {
   const today = useToday();
   const {id: horseId, name, share, access} = horse;
   const last = useLiveQuery(getLastSession, horseId);
+  const arriving = useSyncStatus().download !== null && !last;
   const unread = useLiveQuery(countUnread, readableHorseIds([horse]));
   const news = unread ? unread.sessions + unread.comments : 0;
 
@@ -49,7 +51,7 @@ const HorseRow = ({horse}: {horse: StabledHorse}): ReactElement => {
       }
       onPress={() => {
         choose(horseId);
-        startOver(navigation, 'HorseHome');
+        openHorse(navigation, share !== null);
       }}
       action={
         <IconButton
@@ -63,7 +65,7 @@ const HorseRow = ({horse}: {horse: StabledHorse}): ReactElement => {
       }>
       {access !== 'paused' && (
         <AppText variant="small">
-          {last === undefined ? ' ' : showLast(last, today)}
+          {last === undefined || arriving ? ' ' : showLast(last, today)}
         </AppText>
       )}
       <View style={styles.tags}>

@@ -52,7 +52,7 @@ const TrendCard = ({topic, season}: Props): ReactElement => {
         summary={`${sentence} The latest was ${topic.show(rides[rides.length - 1].value)}.`}
       />
       <AppText variant="small">
-        {trend.weekly && 'Each point is a week’s average. '}
+        {trend.weekly && "Each point is a week's average. "}
         {topic.meaning}
       </AppText>
     </Card>

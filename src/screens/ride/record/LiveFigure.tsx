@@ -33,6 +33,7 @@ const LiveFigure = ({
       variant="hero"
       color={color}
       numberOfLines={1}
+      maxFontSizeMultiplier={1}
       adjustsFontSizeToFit
       style={{fontSize}}>
       {value ?? NO_FIGURE}

@@ -20,6 +20,9 @@ type Props = {
   pulseUnit: string;
 };
 
+/** The figures shrink once the stopwatch shows hours, to stay clear of the card's edges. */
+const WITH_HOURS = 0.9;
+
 const LiveFigures = ({
   live,
   units,
@@ -28,11 +31,13 @@ const LiveFigures = ({
   alone,
   pulseUnit,
 }: Props): ReactElement => {
-  const fontSize =
-    saddleSizes(useWindowDimensions()).figure * (alone ? 1.5 : 1);
   const distance = fromMetres(live.distanceM, units);
   const time = showStopwatch(live.durationSec);
   const wide = Math.max(1, time.length / 5.4);
+  const fontSize =
+    saddleSizes(useWindowDimensions()).figure *
+    (alone ? 1.5 : 1) *
+    (wide > 1 ? WITH_HOURS : 1);
   return (
     <Card style={[styles.card, alone && styles.alone]}>
       <View style={styles.line}>
@@ -72,7 +77,7 @@ const LiveFigures = ({
 };
 
 const styles = StyleSheet.create({
-  card: {paddingHorizontal: 0, paddingVertical: space.s},
+  card: {paddingHorizontal: space.xs, paddingVertical: space.s},
   alone: {flexGrow: 1, justifyContent: 'center'},
   line: {flexDirection: 'row'},
 });

@@ -98,7 +98,7 @@ const RideSetup = (): ReactElement => {
       )}
       {indoor ? (
         <EmptyState
-          icon="barn"
+          icon="warehouse"
           title="Time and heart rate"
           hint="GPS stays off."
         />

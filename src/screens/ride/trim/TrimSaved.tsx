@@ -73,7 +73,10 @@ const TrimSaved = ({sessionId}: {sessionId: string}): ReactElement => {
   ) : (
     <Notice>
       {session === null ? (
-        <EmptyState icon="delete-outline" title="This session was deleted" />
+        <EmptyState
+          icon="delete-outline"
+          title="This session has been deleted"
+        />
       ) : (
         <Loading />
       )}

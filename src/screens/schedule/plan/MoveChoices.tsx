@@ -25,7 +25,7 @@ const MoveChoices = ({plan, onMoved}: Props): ReactElement => {
   const move = async (): Promise<void> => {
     await store.write(db => movePlan(db, plan.id, day));
     onMoved();
-    showNotice(`Moved to ${showDate(day)}.`);
+    showNotice(`Moved to ${showDate(day)}`);
   };
 
   return (

@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Loading from '../../../components/feedback/Loading';
 import {space} from '../../../theme';
+import OnceDownloaded from '../../account/OnceDownloaded';
 
 type Props<T> = {
   items: T[] | undefined;
@@ -22,7 +23,11 @@ const FeedList = <T extends {id: string}>({
       renderItem={({item}) => (
         <View style={styles.item}>{renderRow(item)}</View>
       )}
-      ListEmptyComponent={<View style={styles.item}>{empty}</View>}
+      ListEmptyComponent={
+        <View style={styles.item}>
+          <OnceDownloaded>{empty}</OnceDownloaded>
+        </View>
+      }
       maintainVisibleContentPosition={{disabled: true}}
     />
   ) : (
