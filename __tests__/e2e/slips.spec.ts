@@ -1,7 +1,5 @@
 import {simulateRoute} from '../../dev/routes/simulateRoute';
 import {samplesOf} from '../../src/training/ride/samplesOf';
-import {button, heading, shown} from './support/finders';
-import {openTab} from './support/thursday';
 import {newRider} from '../support/riders';
 import {expect, test} from './support/test';
 
@@ -12,14 +10,14 @@ test('a double tap on Back leaves one screen, and one on an arrow turns two page
   await page.clock.setSystemTime(new Date('2026-09-17T12:00'));
   await phone.openHorse(await newRider());
   await phone.tap('Settings');
-  await button(phone, /^Heart rate zones/).click();
-  await button(phone, 'Back').dblclick();
-  await expect(heading(phone, 'Settings')).toBeVisible();
+  await phone.tap(/^Heart rate zones/);
+  await phone.button('Back').dblclick();
+  await expect(phone.heading('Settings')).toBeVisible();
 
   await phone.tap('Back');
-  await openTab(page, 'Schedule');
-  await button(phone, 'Previous week').dblclick();
-  await expect(heading(phone, '31 Aug – 6 Sep')).toBeVisible();
+  await phone.openTab('Schedule');
+  await phone.button('Previous week').dblclick();
+  await expect(phone.heading('31 Aug – 6 Sep')).toBeVisible();
 });
 
 test('a ride logged for the wrong horse moves with its recording, and warns of its comments', async ({
@@ -32,25 +30,24 @@ test('a ride logged for the wrong horse moves with its recording, and warns of i
     horses: [{sessions: [{samples}]}, {name: 'Comet'}],
   });
   await phone.openHorse(rider);
-  await openTab(phone.page, 'Log');
-  await button(phone, /^Dressage/).click();
-  await expect(button(phone, 'Enlarge map')).toBeVisible();
+  await phone.openTab('Log');
+  await phone.tap(/^Dressage/);
+  await expect(phone.button('Enlarge map')).toBeVisible();
   await phone.page.getByLabel('Add a comment').fill('Keen today');
   await phone.tap('Send comment');
   await phone.tap('Move to another horse');
   await expect(
-    shown(phone, 'Moving deletes its 1 comment for good.'),
+    phone.shown('Moving deletes its 1 comment for good.'),
   ).toBeVisible();
-  await phone.expectAccessible();
-  await phone.screenshot('move-session');
+  await phone.inspect('move-session');
   await phone.tap('Comet');
-  await expect(shown(phone, 'Moved to Comet')).toBeVisible();
-  await expect(shown(phone, 'Comet')).toBeVisible();
+  await expect(phone.shown('Moved to Comet')).toBeVisible();
+  await expect(phone.shown('Comet')).toBeVisible();
   await phone.tap('Back');
-  await expect(shown(phone, 'No sessions yet')).toBeVisible();
+  await expect(phone.shown('No sessions yet')).toBeVisible();
 
   await secondPhone.openHorse(rider, 'Comet');
-  await openTab(secondPhone.page, 'Log');
-  await button(secondPhone, /^Dressage/).click();
-  await expect(button(secondPhone, 'Enlarge map')).toBeVisible();
+  await secondPhone.openTab('Log');
+  await secondPhone.tap(/^Dressage/);
+  await expect(secondPhone.button('Enlarge map')).toBeVisible();
 });

@@ -1,17 +1,8 @@
 import {FieldValue} from 'firebase-admin/firestore';
-import {button, heading, shown} from './support/finders';
-import {openTab} from './support/thursday';
-import {admin, newRider, shareHorse} from '../support/riders';
-import {
-  figure,
-  finishRide,
-  lookAt,
-  prepareRide,
-  rideUntil,
-} from './support/riding';
+import {admin} from '../support/server';
+import {newRider, shareHorse} from '../support/riders';
+import {finishRide, prepareRide, rideUntil} from './support/riding';
 import {expect, test} from './support/test';
-
-const field = ({page}, name) => page.getByRole('textbox', {name});
 
 test('what is entered in Review outlasts Back, Resume and the app', async ({
   phone,
@@ -24,32 +15,32 @@ test('what is entered in Review outlasts Back, Resume and the app', async ({
   await page.getByLabel('Discipline').selectOption('endurance');
   await phone.slide('Effort', 7);
   await phone.slide('Hydration', 4);
-  await field(phone, 'Notes').fill('Drank at the ford');
+  await phone.field('Notes').fill('Drank at the ford');
   await phone.tap('Back');
-  await button(phone, /Return to the ride/).click();
-  await expect(field(phone, 'Notes')).toHaveValue('Drank at the ford');
+  await phone.tap(/Return to the ride/);
+  await expect(phone.field('Notes')).toHaveValue('Drank at the ford');
   await phone.tap('Resume');
   await finishRide(phone);
   await phone.slide('Pace', 3);
 
   await phone.restart();
   await phone.tap('Finish');
-  await expect(field(phone, 'Notes')).toHaveValue('Drank at the ford');
+  await expect(phone.field('Notes')).toHaveValue('Drank at the ford');
   await phone.tap('Trim');
   await phone.tap('End 30 seconds earlier');
   await phone.tap('Keep this part');
-  await field(phone, 'Notes').scrollIntoViewIfNeeded();
+  await phone.field('Notes').scrollIntoViewIfNeeded();
   await phone.screenshot('review-reopened');
   await phone.tap('Save');
-  await expect(heading(phone, 'Endurance')).toBeVisible();
+  await expect(phone.heading('Endurance')).toBeVisible();
   for (const score of [
     'Effort: 7 of 10',
     'Hydration: 4 of 5',
     'Pace: 3 of 5',
   ]) {
-    await expect(figure(page, score)).toBeVisible();
+    await expect(phone.figure(score)).toBeVisible();
   }
-  await expect(shown(phone, 'Drank at the ford')).toBeVisible();
+  await expect(phone.shown('Drank at the ford')).toBeVisible();
 });
 
 test('a full phone says so, and the ride and its form wait for room', async ({
@@ -57,22 +48,22 @@ test('a full phone says so, and the ride and its form wait for room', async ({
 }) => {
   await prepareRide(phone);
   await phone.tap('Start');
-  await expect(heading(phone, 'Recording')).toBeVisible();
+  await expect(phone.heading('Recording')).toBeVisible();
   await phone.setStorageFull(true);
   await rideUntil(phone, 70);
-  await expect(shown(phone, /^The phone cannot store the ride/)).toBeVisible();
-  await lookAt(phone, 'storage-full');
+  await expect(phone.shown(/^The phone cannot store the ride/)).toBeVisible();
+  await phone.inspect('storage-full');
   await finishRide(phone);
   await phone.slide('Effort', 5);
-  await field(phone, 'Notes').fill('Windy');
+  await phone.field('Notes').fill('Windy');
   await phone.tap('Save');
-  await expect(shown(phone, /^This could not be saved/)).toBeVisible();
+  await expect(phone.shown(/^This could not be saved/)).toBeVisible();
   await phone.screenshot('save-failed');
 
   await phone.setStorageFull(false);
   await phone.tap('Save');
-  await expect(heading(phone, 'Hacking')).toBeVisible();
-  await expect(shown(phone, 'Windy')).toBeVisible();
+  await expect(phone.heading('Hacking')).toBeVisible();
+  await expect(phone.shown('Windy')).toBeVisible();
 });
 
 test('a session being typed when its horse is deleted elsewhere is saved for another', async ({
@@ -82,7 +73,7 @@ test('a session being typed when its horse is deleted elsewhere is saved for ano
   await phone.openHorse(rider, 'Comet');
   await phone.tap('Log manually');
   await phone.slide('Effort', 5);
-  await field(phone, 'Notes').fill('Good halts');
+  await phone.field('Notes').fill('Good halts');
   await admin.firestore.doc(`horses/${rider.logs[1].horse.id}`).set({
     ownerId: rider.id,
     deleted: true,
@@ -90,11 +81,11 @@ test('a session being typed when its horse is deleted elsewhere is saved for ano
   });
   await phone.set({airplaneMode: true});
   await phone.set({airplaneMode: false});
-  await expect(shown(phone, /It will be saved for Storm/)).toBeVisible();
+  await expect(phone.shown(/It will be saved for Storm/)).toBeVisible();
   await phone.tap('Save');
-  await expect(button(phone, 'Edit session')).toBeVisible();
-  await expect(shown(phone, 'Good halts')).toBeVisible();
-  await expect(shown(phone, 'Storm')).toBeVisible();
+  await expect(phone.button('Edit session')).toBeVisible();
+  await expect(phone.shown('Good halts')).toBeVisible();
+  await expect(phone.shown('Storm')).toBeVisible();
 });
 
 test('a half-written comment waits out a lapse, until it is discarded', async ({
@@ -112,23 +103,23 @@ test('a half-written comment waits out a lapse, until it is discarded', async ({
     [viewer, instructor],
   ]) {
     await phone.openHorse(rider, 'Comet');
-    await openTab(phone.page, 'Log');
-    await button(phone, /^Dressage/).click();
+    await phone.openTab('Log');
+    await phone.tap(/^Dressage/);
   }
-  await field(viewer, 'Add a comment').fill('More inside leg');
+  await viewer.field('Add a comment').fill('More inside leg');
 
   await owner.expirePremium();
-  await expect(shown(owner, /^Comet is read-only/)).toBeVisible();
-  await expect(button(owner, /^(Edit|Delete|Move)/)).toHaveCount(0);
-  await lookAt(owner, 'detail-lapsed');
-  await expect(heading(viewer, 'Sharing paused')).toBeVisible();
-  await lookAt(viewer, 'detail-paused');
+  await expect(owner.shown(/^Comet is read-only/)).toBeVisible();
+  await expect(owner.button(/^(Edit|Delete|Move)/)).toHaveCount(0);
+  await owner.inspect('detail-lapsed');
+  await expect(viewer.heading('Sharing paused')).toBeVisible();
+  await viewer.inspect('detail-paused');
 
   await owner.renewPremium();
-  await expect(field(viewer, 'Add a comment')).toHaveValue('More inside leg');
+  await expect(viewer.field('Add a comment')).toHaveValue('More inside leg');
   await viewer.tap('Back');
   await viewer.tap('Discard');
-  await button(viewer, /^Dressage/).click();
+  await viewer.tap(/^Dressage/);
   await viewer.expectAccessible();
-  await expect(field(viewer, 'Add a comment')).toHaveValue('');
+  await expect(viewer.field('Add a comment')).toHaveValue('');
 });
