@@ -1,10 +1,7 @@
 import {saveHorse} from '../../src/store/horses';
 import {moveSession} from '../../src/store/moveSession';
-import {
-  getPackedSamples,
-  getSession,
-  saveSession,
-} from '../../src/store/sessions';
+import {getPackedSamples} from '../../src/store/samples';
+import {getSession, saveSession} from '../../src/store/sessions';
 import {aHorse, aSession} from '../support/records';
 import {storeWithHorse} from '../support/stores';
 

@@ -1,10 +1,6 @@
 import {PlainError} from '../training/PlainError';
-import {
-  deleteSessions,
-  getPackedSamples,
-  getSession,
-  saveSession,
-} from './sessions';
+import {getPackedSamples} from './samples';
+import {deleteSessions, getSession, saveSession} from './sessions';
 import type {Db} from './Store';
 
 /**
