@@ -1,7 +1,6 @@
 import {readFile, stat} from 'node:fs/promises';
 import {basename, resolve} from 'node:path';
 import type {PickedFile} from '../../src/device/Files';
-import {readRecording} from '../../src/formats/rides/readRides';
 import {saveHorse} from '../../src/store/horses';
 import {openStore} from '../../src/store/sqlite/openStore';
 import {PlainError} from '../../src/training/PlainError';
@@ -10,6 +9,7 @@ import {memorySqlFile} from '../node/sqlFiles';
 import {importFile} from '../ride/importFile';
 import {rideLive} from '../ride/live';
 import {summariesIn} from '../ride/summaries';
+import {readRecording} from '../routes/readRecording';
 
 const HORSE = {...blankHorse('horse', Date.now()), name: 'Horse'};
 

@@ -3,7 +3,7 @@ import type {FitEncoderField} from 'fit-file-parser';
 import type {Reading, Recording} from '../../src/training/recording';
 
 /** Message and field numbers are those of the FIT profile. */
-export type FitMessage = [number: number, fields: FitEncoderField[][]];
+type FitMessage = [number: number, fields: FitEncoderField[][]];
 
 const SIZES = {Enum: 1, Uint8: 1, Uint16: 2, Sint32: 4, Uint32: 4};
 const SEMICIRCLES = 2 ** 31 / 180;

@@ -1,7 +1,7 @@
 import type {Chance} from './chance';
 
 /** Metres east and north of the yard. */
-export type Place = {x: number; y: number};
+type Place = {x: number; y: number};
 
 /** The place after so many metres. Asked in rising order. */
 export type Path = (metres: number) => Place;

@@ -4,7 +4,7 @@ import {fakeReceipt} from './fakeReceipts';
 
 export type BillingOutcome = 'succeed' | 'cancel' | 'pend' | 'fail' | 'hang';
 
-export type FakeBilling = Billing & {
+type FakeBilling = Billing & {
   /** How purchases and restores end from now on. */
   setOutcome(outcome: BillingOutcome): void;
   /** False is a device that cannot buy, as on Android. */

@@ -14,7 +14,7 @@ export type ReplayLocation = Location & {
   playhead(): Playhead | null;
 };
 
-export type Playhead = {reading: Reading; ageMs: number; ended: boolean};
+type Playhead = {reading: Reading; ageMs: number; ended: boolean};
 
 type Watch = {
   onFix: (fix: Fix) => void;

@@ -9,7 +9,7 @@ import type {SimulatedSensor} from './sensor';
 
 export type PulseSource = 'steady' | 'route';
 
-export type RideRig = {
+type RideRig = {
   rideClock: Clock;
   location: ReplayLocation;
   sensor: SimulatedSensor;

@@ -7,7 +7,7 @@ import {memoryPreferences} from './preferences';
 import {simulatedSensor} from './sensor';
 import type {SimulatedSensor} from './sensor';
 
-export type SteppedRig = RecorderServices & {
+type SteppedRig = RecorderServices & {
   rideClock: SteppedClock;
   location: ReplayLocation;
   sensor: SimulatedSensor;

@@ -15,7 +15,7 @@ import {refusal} from './refusal';
 
 type Synced = {deleted?: boolean; syncedAt: Timestamp};
 
-export type UserDocument = Synced &
+type UserDocument = Synced &
   Partial<Omit<Profile, 'id' | 'premiumUntil'>> & {
     horseIds: string[];
     email?: string;

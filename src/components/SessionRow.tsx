@@ -1,5 +1,5 @@
 import {memo} from 'react';
-import type {ReactElement, ReactNode} from 'react';
+import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {colors} from '../theme';
 import {startTimeOf} from '../training/days';
@@ -28,8 +28,6 @@ type Props = {
   /** Heads the row, and the discipline moves under the date. */
   title?: string;
   onOpen: (sessionId: string) => unknown;
-  /** More tags. */
-  children?: ReactNode;
 };
 
 const showWork = ({discipline, kind}: Session): string =>
@@ -42,7 +40,6 @@ const SessionRow = ({
   horseName,
   title,
   onOpen,
-  children,
 }: Props): ReactElement => (
   <Row
     icon={DISCIPLINE_ICONS[session.discipline]}
@@ -80,7 +77,6 @@ const SessionRow = ({
     {session.unread === 'session' && <UnreadTag />}
     {session.unread === 'comment' && <UnreadTag label="New comment" />}
     {session.unsynced && <UnsyncedTag />}
-    {children}
   </Row>
 );
 

@@ -5,7 +5,7 @@ import {plainMessage} from '../training/PlainError';
 import type {Samples} from '../training/samples';
 import {useSync} from './SyncContext';
 
-export type LoadedSamples =
+type LoadedSamples =
   | {state: 'none'}
   | {state: 'loading'}
   | {state: 'ready'; samples: Samples}

@@ -10,7 +10,7 @@ export type BillingStatus = {
   receipt: Receipt | null;
 };
 
-export type PurchaseResult =
+type PurchaseResult =
   {outcome: 'bought'; receipt: Receipt} | {outcome: 'cancelled' | 'pending'};
 
 /** The app store's billing. A failed call rejects. */

@@ -1,7 +1,7 @@
 import {Deflate, strToU8, Zip, ZipPassThrough} from 'fflate';
 
 /** Adds a piece to the end of a file. Text is written as UTF-8. */
-export type Write = (piece: string | Uint8Array) => Promise<void>;
+type Write = (piece: string | Uint8Array) => Promise<void>;
 
 /** Writes one whole file, piece by piece. */
 export type Fill<T = void> = (write: Write) => Promise<T>;

@@ -18,7 +18,7 @@ import {
 import {outbox} from './schema/sync';
 import type {Db} from './Store';
 
-export type StableRecords = {
+type StableRecords = {
   profile: Profile;
   horses: Horse[];
   shares: Share[];

@@ -17,7 +17,7 @@ export const getPhoto = async (
   return photo?.jpegBase64 ?? null;
 };
 
-export type WantedPhoto = Pick<Horse, 'id' | 'photoRevision'>;
+type WantedPhoto = Pick<Horse, 'id' | 'photoRevision'>;
 
 /** The horses whose photo on this phone is not their present one. */
 export const getWantedPhotos = (db: Db): Promise<WantedPhoto[]> =>

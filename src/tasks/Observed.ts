@@ -4,7 +4,7 @@ export type Observed<T> = {
   subscribe: (listener: () => void) => () => void;
 };
 
-export type Settable<T> = Observed<T> & {set: (value: T) => void};
+type Settable<T> = Observed<T> & {set: (value: T) => void};
 
 export const observed = <T>(initial: T): Settable<T> => {
   let current = initial;

@@ -17,7 +17,7 @@ export const isSharePaused = (
  * while Premium has `lapsed`, `view` another rider's, or nothing while that
  * share is `paused`.
  */
-export type Access = 'write' | 'lapsed' | 'view' | 'paused';
+type Access = 'write' | 'lapsed' | 'view' | 'paused';
 
 export type StabledHorse = Horse & {
   access: Access;

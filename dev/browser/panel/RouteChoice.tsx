@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import type {ReactElement} from 'react';
-import {readRecording} from '../../../src/formats/rides/readRides';
 import {plainMessage} from '../../../src/training/PlainError';
+import {readRecording} from '../../routes/readRecording';
 import {ROUTES} from '../../routes/routes';
 import type {Conditions} from '../../standIns/conditions';
 import type {Controls} from '../../standIns/standIns';

@@ -1,7 +1,7 @@
 import type {Purchase} from '../premium/Verifier';
 
 /** A genuine purchase in this app, not yet known to be the caller's or the right kind. */
-export type StorePurchase = Purchase & {
+type StorePurchase = Purchase & {
   productId: string;
   accountToken: string | undefined;
   environment: string;

@@ -27,7 +27,7 @@ const transactionSchema = z.object({
 });
 type Transaction = z.infer<typeof transactionSchema>;
 
-export type AppStoreSettings = {
+type AppStoreSettings = {
   bundleId: string;
   /** In base64 or PEM. */
   rootCertificate: string;

@@ -30,7 +30,7 @@ const subscriptionSchema = z.object({
     .optional(),
 });
 
-export type GooglePlaySettings = {
+type GooglePlaySettings = {
   packageName: string;
   /** The origin of the Google Play Developer API. */
   origin: string;

@@ -6,7 +6,7 @@ import ChartBox from './ChartBox';
 import {chartFont, chartTheme} from './chartTheme';
 
 /** No two bars of a chart share a label. */
-export type Bar = {label: string; value: number; color?: string};
+type Bar = {label: string; value: number; color?: string};
 
 type Props = {
   bars: Bar[];

@@ -1,6 +1,6 @@
 import Slider from '@react-native-community/slider';
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {colors, target} from '../../theme';
 
 type Props = {
@@ -13,7 +13,7 @@ type Props = {
   onChange: (value: number) => void;
 };
 
-/** A slider over whole numbers, in the app's colours. */
+/** A slider over whole numbers, which takes the free width of its line. */
 const RangeSlider = ({
   label,
   min,
@@ -22,27 +22,32 @@ const RangeSlider = ({
   valueText,
   onChange,
 }: Props): ReactElement => (
-  <Slider
-    aria-label={label}
-    accessibilityLabel={label}
-    aria-valuemin={min}
-    aria-valuemax={max}
-    aria-valuenow={value}
-    aria-valuetext={valueText}
-    minimumValue={min}
-    maximumValue={max}
-    step={1}
-    tapToSeek
-    value={value}
-    onValueChange={onChange}
-    thumbSize={28}
-    thumbTintColor={colors.navy}
-    minimumTrackTintColor={colors.navy}
-    maximumTrackTintColor={colors.edge}
-    style={styles.slider}
-  />
+  <View style={styles.fill}>
+    <Slider
+      aria-label={label}
+      accessibilityLabel={label}
+      aria-valuemin={min}
+      aria-valuemax={max}
+      aria-valuenow={value}
+      aria-valuetext={valueText}
+      minimumValue={min}
+      maximumValue={max}
+      step={1}
+      tapToSeek
+      value={value}
+      onValueChange={onChange}
+      thumbSize={28}
+      thumbTintColor={colors.navy}
+      minimumTrackTintColor={colors.navy}
+      maximumTrackTintColor={colors.edge}
+      style={styles.slider}
+    />
+  </View>
 );
 
-const styles = StyleSheet.create({slider: {height: target.thumb}});
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  slider: {height: target.thumb},
+});
 
 export default RangeSlider;

@@ -34,17 +34,15 @@ const ScoreField = ({max, value, onChange, ...field}: Props): ReactElement => {
         </AppText>
       }>
       <View style={styles.line}>
-        <View style={styles.slider}>
-          <RangeSlider
-            key={clearings}
-            label={field.label}
-            min={0}
-            max={max}
-            value={value ?? 0}
-            valueText={valueText}
-            onChange={score => onChange(score || null)}
-          />
-        </View>
+        <RangeSlider
+          key={clearings}
+          label={field.label}
+          min={0}
+          max={max}
+          value={value ?? 0}
+          valueText={valueText}
+          onChange={score => onChange(score || null)}
+        />
         <IconButton
           icon="close-circle-outline"
           label={`Clear ${field.label.toLowerCase()}`}
@@ -58,7 +56,6 @@ const ScoreField = ({max, value, onChange, ...field}: Props): ReactElement => {
 
 const styles = StyleSheet.create({
   line: {flexDirection: 'row', alignItems: 'center'},
-  slider: {flex: 1},
 });
 
 export default ScoreField;

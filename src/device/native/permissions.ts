@@ -2,7 +2,7 @@ import type * as Library from 'react-native-permissions';
 import type {Permission} from 'react-native-permissions';
 import type {Phone} from '../Phone';
 
-export type Permissions = Pick<
+type Permissions = Pick<
   typeof Library,
   | 'checkMultiple'
   | 'requestMultiple'
@@ -19,8 +19,8 @@ export type System = {
   onForeground: Phone['onForeground'];
 };
 
-export type Grant = 'granted' | 'askable' | 'blocked';
-export type Gate = {read(): Promise<Grant>; ask(): Promise<Grant>};
+type Grant = 'granted' | 'askable' | 'blocked';
+type Gate = {read(): Promise<Grant>; ask(): Promise<Grant>};
 
 export const FINE_LOCATION = 'android.permission.ACCESS_FINE_LOCATION';
 export const COARSE_LOCATION = 'android.permission.ACCESS_COARSE_LOCATION';

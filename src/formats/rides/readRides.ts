@@ -1,10 +1,7 @@
 import {legacyHookDecode} from '@exodus/bytes/encoding-lite.js';
 import {PlainError} from '../../training/PlainError';
-import type {Recording} from '../../training/recording';
 import {MIN_DURATION_SEC} from '../../training/records/session';
-import {contentOf} from '../fileContent';
 import type {FileContent} from '../fileContent';
-import {unwatched} from '../Progress';
 import type {Progress} from '../Progress';
 import {readFit} from './readFit';
 import {readGpx} from './readGpx';
@@ -52,7 +49,3 @@ export const readRides = async (
   const rides = all.filter(ride => !isScrap(ride));
   return rides.length > 0 ? rides : [all[0]];
 };
-
-/** The first ride in a GPX, TCX or FIT file. */
-export const readRecording = async (file: Uint8Array): Promise<Recording> =>
-  (await readRides(await contentOf(file, unwatched), unwatched))[0].recording;

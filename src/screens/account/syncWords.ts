@@ -4,7 +4,7 @@ import type {SyncStatus} from '../../tasks/sync/status';
 import type {Tone} from '../../theme';
 import {showCount} from '../../training/readouts';
 
-export type Headline = {title: string; icon: IconName; tone: Tone};
+type Headline = {title: string; icon: IconName; tone: Tone};
 
 /** The one thing that a rider most needs to know about syncing. */
 export const headlineOf = (

@@ -1,4 +1,4 @@
-export type SqlValue =
+type SqlValue =
   string | number | boolean | null | ArrayBuffer | ArrayBufferView;
 
 /** An open SQLite file, as op-sqlite gives it on a phone, in Node and in a browser. */

@@ -3,7 +3,7 @@ import {inTransaction} from './SqlFile';
 import type {SqlFile} from './SqlFile';
 
 /** The statements that take the file from one version to the next. */
-export type Migration = readonly string[];
+type Migration = readonly string[];
 
 /** Runs the migrations that the file lacks, each wholly or not at all. */
 export const migrate = async (

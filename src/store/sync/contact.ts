@@ -1,7 +1,7 @@
 import {contact} from '../schema/sync';
 import type {Db} from '../Store';
 
-export type Contact = typeof contact.$inferSelect;
+type Contact = typeof contact.$inferSelect;
 
 const NONE_YET: Contact = {id: 1, offsetMs: 0, measuredAt: 0, pulledAt: null};
 

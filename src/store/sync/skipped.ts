@@ -3,7 +3,7 @@ import type {RecordType} from '../schema/records';
 import {skipped} from '../schema/sync';
 import type {Db} from '../Store';
 
-export type Skipped = typeof skipped.$inferSelect;
+type Skipped = typeof skipped.$inferSelect;
 
 export const getSkipped = (db: Db): Promise<Skipped[]> =>
   db.select().from(skipped);

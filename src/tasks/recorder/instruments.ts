@@ -9,7 +9,7 @@ import type {RideKit} from './OpenRide';
 
 export type Listening = 'off' | 'pulse' | 'pulseAndGps';
 
-export type RideListener = GpsListener & {
+type RideListener = GpsListener & {
   onSecond(): void;
   onPulse(bpm: number): void;
   onLimits(limits: PulseLimits): void;

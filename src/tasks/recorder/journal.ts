@@ -10,7 +10,7 @@ const RETRY_MS = 3000;
 /** A backlog is written in parts, so that a retry costs the same however long the disk has been full. */
 const BATCH = 400;
 
-export type Journal = {
+type Journal = {
   /** True from a failed write until all that waited is stored. */
   failing: Observed<boolean>;
   /** Stores them at once, or with the next write if one is under way. */

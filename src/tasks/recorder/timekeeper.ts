@@ -5,7 +5,7 @@ const SLACK_MS = 1000;
 /** A phone that is kept awake may still doze between readings, but not for this long. */
 const LONGEST_DOZE_MS = 30_000;
 
-export type RideTime = {
+type RideTime = {
   /** Real seconds since the start. */
   t: number;
   /** The start by the phone's clock as that is set now. */

@@ -7,7 +7,7 @@ const RETRY_MS = 5000;
 const CONNECTING_MS = 20_000;
 const SILENCE_MS = HEART_GAP_SEC * 1000;
 
-export type PulseListener = {
+type PulseListener = {
   /** Valid readings only. */
   onPulse(bpm: number): void;
   onBattery(percent: number): void;

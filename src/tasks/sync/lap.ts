@@ -21,7 +21,7 @@ import type {SyncStatus} from './status';
 import {copyZoneLimits} from './zoneCopies';
 
 /** A short turn at each job of a sync, so that none starves another. Tells whether more is left. */
-export type Lap = () => Promise<boolean>;
+type Lap = () => Promise<boolean>;
 
 export const getOthersFeeds = async (db: Db): Promise<Feed[]> =>
   othersFeeds(

@@ -17,7 +17,7 @@ import {inBatches, readWave} from './waves';
 import type {Parcel} from './waves';
 
 /** Uploads the next changes, and tells whether there were any. */
-export type Push = () => Promise<boolean>;
+type Push = () => Promise<boolean>;
 
 export const createPush = (link: Link, puller: Puller): Push => {
   const {store, server, report} = link;

@@ -13,7 +13,7 @@ export type LoadSession = Pick<
   'day' | 'durationSec' | 'effort' | 'discipline' | 'kind'
 >;
 
-export type LoadWeek = DayRange & {score: number; restDays: number};
+type LoadWeek = DayRange & {score: number; restDays: number};
 
 export type Load = {
   /** Five runs of 7 days, the last of which ends today. */

@@ -13,7 +13,7 @@ export type Pace = (typeof PACES)[number] | 'unknown';
 
 export type PaceRun = Span & {pace: Pace; distanceM: number};
 
-export type PaceTotals = Record<Pace, {seconds: number; distanceM: number}>;
+type PaceTotals = Record<Pace, {seconds: number; distanceM: number}>;
 
 /**
  * The riding time of a ride, cut wherever the pace changes. The runs' times and

@@ -19,7 +19,7 @@ const MIN_R_SQUARED = 0.8;
 export type Shortfall =
   'fewStretches' | 'narrowSpeeds' | 'narrowPulses' | 'poorFit' | 'outOfReach';
 
-export type SpeedAtPulse = {kmh: number} | {kmh: null; shortfall: Shortfall};
+type SpeedAtPulse = {kmh: number} | {kmh: null; shortfall: Shortfall};
 
 const lacking = (shortfall: Shortfall): SpeedAtPulse => ({
   kmh: null,

@@ -5,7 +5,7 @@ import type {Day} from '../days';
 export const SEASON_DAYS = 182;
 export const MIN_TREND_RIDES = 3;
 
-export type TrendPoint = {day: Day; value: number};
+type TrendPoint = {day: Day; value: number};
 
 export type Trend = {
   /** Oldest first: the mean of each day's rides, or of each week's when there are many. */

@@ -3,7 +3,7 @@ import {profileChoicesSchema} from '../records/profile';
 import type {ZoneLimits} from '../records/profile';
 import {readNumber} from '../typedNumbers';
 
-export type ZoneEntry = {zoneLimits: string[]};
+type ZoneEntry = {zoneLimits: string[]};
 
 export const zoneEntrySchema: z.ZodType<{zoneLimits: ZoneLimits}, ZoneEntry> = z
   .custom<ZoneEntry>()

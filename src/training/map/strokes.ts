@@ -5,7 +5,7 @@ import type {TrackSpot} from './outline';
 /** The track has this colour from `fromT` until the next run begins. */
 export type ColorRun = {fromT: number; color: string};
 
-export type Stroke = {color: string; spots: Spot[]};
+type Stroke = {color: string; spots: Spot[]};
 
 /** Each stroke is a native view, so colours that change faster than this allows are sampled. */
 const STROKE_BUDGET = 150;

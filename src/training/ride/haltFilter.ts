@@ -17,7 +17,7 @@ const SHARPEST_BEND = {corner: Math.PI / 2, circle: (Math.PI * 3) / 4};
 /** How much one bend of a circle may differ from the next. */
 const EVEN_BEND = Math.PI / 6;
 
-export type HaltFilter = {
+type HaltFilter = {
   add(step: Step): void;
   /** Decides the steps still in doubt, where a line ends. */
   settle(): void;

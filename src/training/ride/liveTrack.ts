@@ -24,7 +24,7 @@ export type TrackReadout = {
   strayed: boolean;
 };
 
-export type LiveTrack = {
+type LiveTrack = {
   /** Tells whether the fix became part of the ride. `ridingSince` is null in a pause. */
   add(fix: TimedFix, ridingSince: number | null): boolean;
   endStretch(): void;

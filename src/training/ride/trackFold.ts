@@ -7,7 +7,7 @@ import {haltFilter} from './haltFilter';
 import type {TimedFix} from './steps';
 import {zigzagFactors} from './zigzag';
 
-export type TrackFold = {
+type TrackFold = {
   add(fix: TimedFix): void;
   /** Ends a stretch, at Pause or Finish. Nothing is counted from here to the next fix. */
   endStretch(): void;

@@ -38,21 +38,19 @@ const StretchPicker = ({
         <AppText variant="caption">{label}</AppText>
         <AppText variant="label">{showStopwatch(t)}</AppText>
       </View>
-      <View style={styles.slider}>
-        <RangeSlider
-          label={`${label} of the stretch`}
-          min={0}
-          max={SLIDER_STEPS}
-          value={Math.round(
-            ((t - view.fromT) / (view.toT - view.fromT)) * SLIDER_STEPS,
-          )}
-          valueText={showStopwatch(t)}
-          onChange={step => {
-            const moved = secondIn(view, step / SLIDER_STEPS);
-            onChange(spanBetween(moved, otherEnd(moved), view));
-          }}
-        />
-      </View>
+      <RangeSlider
+        label={`${label} of the stretch`}
+        min={0}
+        max={SLIDER_STEPS}
+        value={Math.round(
+          ((t - view.fromT) / (view.toT - view.fromT)) * SLIDER_STEPS,
+        )}
+        valueText={showStopwatch(t)}
+        onChange={step => {
+          const moved = secondIn(view, step / SLIDER_STEPS);
+          onChange(spanBetween(moved, otherEnd(moved), view));
+        }}
+      />
     </View>
   );
   return (
@@ -70,7 +68,6 @@ const StretchPicker = ({
 const styles = StyleSheet.create({
   end: {flexDirection: 'row', alignItems: 'center', gap: space.s},
   words: {minWidth: 62},
-  slider: {flex: 1},
 });
 
 export default StretchPicker;

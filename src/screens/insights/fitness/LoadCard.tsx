@@ -22,7 +22,7 @@ type Props = {records: FitnessRecords; today: Day};
 
 const TITLE = 'Training load';
 
-const showScore = (score: number): string => showNumber(score, 0);
+const showLoad = (score: number): string => showNumber(score, 0);
 
 const comparison = ({latest, usual}: Load): string => {
   if (usual.score === 0) {
@@ -62,8 +62,8 @@ const LoadCard = ({
       )}
       <FigureGrid
         figures={[
-          {label: 'Last 7 days', value: showScore(latest.score)},
-          {label: 'Usual week', value: showScore(usual.score)},
+          {label: 'Last 7 days', value: showLoad(latest.score)},
+          {label: 'Usual week', value: showLoad(usual.score)},
           {label: 'Rest days', value: `${latest.restDays} of 7`},
         ]}
       />
@@ -74,8 +74,8 @@ const LoadCard = ({
           color: week === latest ? colors.navy : shades[2],
         }))}
         name="Load"
-        showValue={showScore}
-        summary={`Load in five runs of 7 days, oldest first: ${weeks.map(({score}) => showScore(score)).join(', ')}.`}
+        showValue={showLoad}
+        summary={`Load in five runs of 7 days, oldest first: ${weeks.map(({score}) => showLoad(score)).join(', ')}.`}
       />
       <AppText variant="small">
         {`Load is minutes × effort ÷ 2, for the 7 days up to each date. A rest day has no session; the usual week had ${showNumber(usual.restDays, 1)}.`}

@@ -11,7 +11,7 @@ import {WORKLOAD_WEEKS} from '../../../training/insights/workload';
 import type {Horse} from '../../../training/records/horse';
 import {trainedSeconds} from '../../../training/totals';
 import HoursCard from './HoursCard';
-import IntensityCard from './IntensityCard';
+import WeeklyIntensityCard from './WeeklyIntensityCard';
 
 /** The Premium cards on how much and how hard the horse has worked. */
 const WorkloadCards = ({horse}: {horse: Horse}): ReactNode => {
@@ -44,7 +44,7 @@ const WorkloadCards = ({horse}: {horse: Horse}): ReactNode => {
           </AppText>
         )}
       </Card>
-      {durationSec > 0 && <IntensityCard weeks={weeks} />}
+      {durationSec > 0 && <WeeklyIntensityCard weeks={weeks} />}
     </Section>
   );
 };

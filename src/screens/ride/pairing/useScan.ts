@@ -2,7 +2,7 @@ import {useEffect, useState} from 'react';
 import {useServices} from '../../../contexts/ServicesContext';
 import type {FoundStrap} from '../../../device/HeartRateSensor';
 
-export type Scan = {found: FoundStrap[]; failed: boolean; retry: () => void};
+type Scan = {found: FoundStrap[]; failed: boolean; retry: () => void};
 
 /** The straps in reach, in the order they were found, so that a row never moves under the thumb. */
 export const useScan = (): Scan => {

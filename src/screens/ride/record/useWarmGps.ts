@@ -21,7 +21,7 @@ const ON_SCREEN: Observed<boolean> = {
   },
 };
 
-export type WarmGps = {
+type WarmGps = {
   /** Null until the phone has said. */
   access: LocationAccess | null;
   fix: Fix | null;

@@ -34,9 +34,7 @@ const CutField = (props: Props): ReactElement => {
           label={`${label} ${NUDGE_SEC} seconds earlier`}
           onPress={() => onChange(value - NUDGE_SEC)}
         />
-        <View style={styles.slider}>
-          <RangeSlider {...props} min={0} />
-        </View>
+        <RangeSlider {...props} min={0} />
         <IconButton
           icon="chevron-right"
           label={`${label} ${NUDGE_SEC} seconds later`}
@@ -49,7 +47,6 @@ const CutField = (props: Props): ReactElement => {
 
 const styles = StyleSheet.create({
   line: {flexDirection: 'row', alignItems: 'center'},
-  slider: {flex: 1},
 });
 
 export default CutField;

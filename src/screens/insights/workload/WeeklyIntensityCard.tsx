@@ -30,7 +30,7 @@ const SCALES: Record<Scale, {name: string; method: string}> = {
   },
 };
 
-const IntensityCard = ({weeks}: {weeks: WorkWeek[]}): ReactElement => {
+const WeeklyIntensityCard = ({weeks}: {weeks: WorkWeek[]}): ReactElement => {
   const [chosen, choose] = useState<Scale>();
   const latest = weeks.filter(week => week.sessions > 0).at(-1);
   const scale =
@@ -72,4 +72,4 @@ const IntensityCard = ({weeks}: {weeks: WorkWeek[]}): ReactElement => {
   );
 };
 
-export default IntensityCard;
+export default WeeklyIntensityCard;
