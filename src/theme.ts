@@ -85,6 +85,13 @@ export const shadow: ViewStyle = {
   boxShadow: '0 2px 6px rgba(17, 77, 91, 0.16)',
 };
 
+/** A line whose ends are pushed apart, and which wraps when they do not fit. */
+export const spread: ViewStyle = {
+  flexDirection: 'row',
+  flexWrap: 'wrap',
+  justifyContent: 'space-between',
+};
+
 /** A circle with its content centred. */
 export const disc = (size: number): ViewStyle => ({
   width: size,

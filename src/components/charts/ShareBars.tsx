@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {sum} from 'simple-statistics';
-import {space} from '../../theme';
+import {space, spread} from '../../theme';
 import AppText from '../AppText';
 import Meter from '../figures/Meter';
 
@@ -54,12 +54,7 @@ const ShareBars = ({parts}: {parts: Part[]}): ReactElement => {
 const styles = StyleSheet.create({
   parts: {gap: 10},
   part: {gap: space.xs},
-  words: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: space.s,
-  },
+  words: {...spread, columnGap: space.s},
   note: {fontWeight: '400'},
 });
 

@@ -1,4 +1,7 @@
+import {DISCIPLINES} from '../../training/disciplines';
+import type {Discipline} from '../../training/disciplines';
 import {capitalised} from '../../training/readouts';
+import type {Horse} from '../../training/records/horse';
 
 export type Option<T> = {value: T; label: string};
 
@@ -14,3 +17,14 @@ export type ChoiceProps<T> = {
 /** Options for values that are words already, such as disciplines. */
 export const optionsOf = <T extends string>(words: readonly T[]): Option<T>[] =>
   words.map(value => ({value, label: capitalised(value)}));
+
+/** Null stands for all of them. */
+export const disciplineFilters = (
+  disciplines: readonly Discipline[] = DISCIPLINES,
+): Option<Discipline | null>[] => [
+  {value: null, label: 'All disciplines'},
+  ...optionsOf(disciplines),
+];
+
+export const horseOptions = (horses: Horse[]): Option<string>[] =>
+  horses.map(({id, name}) => ({value: id, label: name}));

@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
 import Card from '../../components/Card';
-import {chartColors, colors, disc, space} from '../../theme';
+import {chartColors, colors, disc, space, spread} from '../../theme';
 import {wholeSpanOf} from '../../training/analysis/spans';
 import {
   NO_FIGURE,
@@ -78,12 +78,7 @@ const RecoveryCard = ({session, samples, targetHr}: Props): ReactNode => {
 
 const styles = StyleSheet.create({
   card: {gap: space.m},
-  pulses: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    gap: space.xs,
-  },
+  pulses: {...spread, gap: space.xs},
   pulse: {alignItems: 'center', gap: space.xs},
   disc: {...disc(46), backgroundColor: chartColors.recovery},
   unmeasured: {backgroundColor: colors.tealTint},

@@ -8,7 +8,7 @@ import LapsedBanner from '../horses/LapsedBanner';
 
 type Props = {
   title: string;
-  horse: StabledHorse;
+  horse?: StabledHorse;
   noun: string;
   /** Undefined while it loads. */
   record: unknown;
@@ -18,10 +18,10 @@ type Props = {
 const NotEditable = ({title, horse, noun, record}: Props): ReactElement => {
   const navigation = useNavigation();
   return (
-    <Screen title={title} subtitle={horse.name} onBack={navigation.goBack}>
-      <LapsedBanner horse={horse} />
+    <Screen title={title} subtitle={horse?.name} onBack={navigation.goBack}>
+      {horse && <LapsedBanner horse={horse} />}
       {record === undefined && <Loading />}
-      {record === null && horse.access === 'write' && (
+      {record === null && (!horse || horse.access === 'write') && (
         <EmptyState
           icon="delete-outline"
           title={`This ${noun} has been deleted`}

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import type {Control} from 'react-hook-form';
-import {optionsOf} from '../../components/choices/options';
+import {disciplineFilters, optionsOf} from '../../components/choices/options';
 import type {Option} from '../../components/choices/options';
 import Segments from '../../components/choices/Segments';
 import BoundTextField from '../../components/form/BoundTextField';
@@ -85,10 +85,7 @@ const GoalFields = ({control, choices, units}: Props): ReactElement => {
       )}
       <PickerField
         label="Discipline"
-        options={[
-          {value: null, label: 'All disciplines'},
-          ...optionsOf(disciplines),
-        ]}
+        options={disciplineFilters(disciplines)}
         {...useBound(control, 'discipline')}
         value={choices.discipline}
       />

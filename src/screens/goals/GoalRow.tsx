@@ -6,7 +6,7 @@ import Tag from '../../components/badges/Tag';
 import Meter from '../../components/figures/Meter';
 import Row from '../../components/Row';
 import type {TrackedGoal} from '../../store/goals';
-import {space, tones} from '../../theme';
+import {space, spread, tones} from '../../theme';
 import type {Tone} from '../../theme';
 import type {Day} from '../../training/days';
 import {hasEnded} from '../../training/goals/periods';
@@ -75,13 +75,7 @@ const GoalRow = ({
 const styles = StyleSheet.create({
   progress: {gap: space.xs, marginTop: space.xs},
   figure: {flexShrink: 1},
-  figures: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: space.xs,
-  },
+  figures: {...spread, alignItems: 'center', gap: space.xs},
 });
 
 export default GoalRow;

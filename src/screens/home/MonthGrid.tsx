@@ -10,7 +10,7 @@ import Pager from '../../components/choices/Pager';
 import {DAY_SHADES, WEEKDAYS} from '../../components/figures/DaySquare';
 import {useLiveQuery} from '../../contexts/useLiveQuery';
 import {getDayTotals} from '../../store/reports/totals';
-import {space} from '../../theme';
+import {space, spread} from '../../theme';
 import {dateOf, dayOf, monthOf} from '../../training/days';
 import type {Day} from '../../training/days';
 import {showCount, showDuration} from '../../training/readouts';
@@ -77,13 +77,7 @@ const styles = StyleSheet.create({
   card: {gap: space.xs, padding: space.s},
   weekdays: {flexDirection: 'row'},
   fill: {flex: 1},
-  foot: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: space.s,
-    padding: space.xs,
-  },
+  foot: {...spread, columnGap: space.s, padding: space.xs},
   legend: {flexDirection: 'row', alignItems: 'center', gap: 3},
   swatch: {width: 10, height: 10, borderRadius: 3},
 });

@@ -5,7 +5,7 @@ import Tag from '../../components/badges/Tag';
 import Meter from '../../components/figures/Meter';
 import type {IconName} from '../../components/Icon';
 import Row from '../../components/Row';
-import {space, tones} from '../../theme';
+import {space, spread, tones} from '../../theme';
 import type {Tone} from '../../theme';
 import {showMean} from '../../training/insights/aspects';
 import type {AspectSummary, Trend} from '../../training/insights/aspects';
@@ -55,13 +55,7 @@ const AspectRow = ({summary, side, action}: Props): ReactElement => {
 
 const styles = StyleSheet.create({
   figures: {gap: space.s, marginTop: space.xs},
-  foot: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: space.s,
-  },
+  foot: {...spread, alignItems: 'center', columnGap: space.s},
 });
 
 export default AspectRow;

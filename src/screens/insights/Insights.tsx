@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
 import FilterChip from '../../components/choices/FilterChip';
-import {optionsOf} from '../../components/choices/options';
+import {disciplineFilters} from '../../components/choices/options';
 import Loading from '../../components/feedback/Loading';
 import Screen from '../../components/Screen';
 import {useChosenHorse} from '../../contexts/StableContext';
@@ -11,19 +11,13 @@ import {useToday} from '../../contexts/TodayContext';
 import {useLiveQuery} from '../../contexts/useLiveQuery';
 import type {ScreenProps} from '../../routes';
 import {getRanking} from '../../store/reports/insights';
-import {space} from '../../theme';
-import {DISCIPLINES} from '../../training/disciplines';
+import {space, spread} from '../../theme';
 import type {Discipline} from '../../training/disciplines';
 import TabActions from '../frame/TabActions';
 import FitnessCards from './fitness/FitnessCards';
 import LockedPreview from './LockedPreview';
 import RankedAspects from './RankedAspects';
 import WorkloadCards from './workload/WorkloadCards';
-
-const FILTERS = [
-  {value: null, label: 'All disciplines'},
-  ...optionsOf(DISCIPLINES),
-];
 
 const Insights = ({navigation}: ScreenProps<'Insights'>): ReactElement => {
   const horse = useChosenHorse();
@@ -37,7 +31,7 @@ const Insights = ({navigation}: ScreenProps<'Insights'>): ReactElement => {
         </AppText>
         <FilterChip
           label="Discipline"
-          options={FILTERS}
+          options={disciplineFilters()}
           value={discipline}
           onChange={setDiscipline}
         />
@@ -62,13 +56,7 @@ const Insights = ({navigation}: ScreenProps<'Insights'>): ReactElement => {
 };
 
 const styles = StyleSheet.create({
-  scope: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    alignItems: 'center',
-    gap: space.s,
-  },
+  scope: {...spread, alignItems: 'center', gap: space.s},
   words: {flexShrink: 1},
 });
 

@@ -8,23 +8,20 @@ import MomentField from '../../components/form/MomentField';
 import {useToday} from '../../contexts/TodayContext';
 import {shiftDay} from '../../training/days';
 import type {Day, DayRange} from '../../training/days';
-import {day} from '../../training/records/fields';
+import {faultOfDay} from '../../training/records/fields';
 
 type Props = {
   value: DayRange | null;
   onChoose: (days: DayRange | null) => void;
 };
 
-const faultOf = (typed: string): string | undefined =>
-  day.safeParse(typed).error?.issues[0].message;
-
 const DatesDialog = ({value, onChoose}: Props): ReactElement => {
   const today = useToday();
   const [from, setFrom] = useState(value?.from ?? shiftDay(today, -29));
   const [to, setTo] = useState(value?.to ?? today);
-  const fromFault = faultOf(from);
+  const fromFault = faultOfDay(from);
   const toFault =
-    faultOf(to) ?? (to < from ? 'This is before the first day.' : undefined);
+    faultOfDay(to) ?? (to < from ? 'This is before the first day.' : undefined);
 
   return (
     <Dialog title="Dates" onClose={() => onChoose(value)}>

@@ -3,13 +3,15 @@ import type {ReactElement} from 'react';
 import {ScrollView, StyleSheet, TextInput, View} from 'react-native';
 import Chip from '../../components/choices/Chip';
 import FilterChip from '../../components/choices/FilterChip';
-import {optionsOf} from '../../components/choices/options';
+import {
+  disciplineFilters,
+  horseOptions,
+} from '../../components/choices/options';
 import Icon from '../../components/Icon';
 import IconButton from '../../components/IconButton';
 import {useToday} from '../../contexts/TodayContext';
 import type {LogFilter} from '../../store/reports/log';
 import {colors, radius, space, target, typeScale} from '../../theme';
-import {DISCIPLINES} from '../../training/disciplines';
 import {showDayRange} from '../../training/readouts';
 import type {Horse} from '../../training/records/horse';
 import DatesDialog from './DatesDialog';
@@ -60,7 +62,7 @@ const LogFilters = ({horses, choices, onChange}: Props): ReactElement => {
             label="Horse"
             options={[
               {value: null, label: 'All horses'},
-              ...horses.map(({id, name}) => ({value: id, label: name})),
+              ...horseOptions(horses),
             ]}
             value={choices.horseId}
             onChange={horseId => onChange({horseId})}
@@ -68,10 +70,7 @@ const LogFilters = ({horses, choices, onChange}: Props): ReactElement => {
         )}
         <FilterChip
           label="Discipline"
-          options={[
-            {value: null, label: 'All disciplines'},
-            ...optionsOf(DISCIPLINES),
-          ]}
+          options={disciplineFilters()}
           value={choices.discipline}
           onChange={discipline => onChange({discipline})}
         />

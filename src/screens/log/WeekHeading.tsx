@@ -2,8 +2,8 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
 import type {WeekTotal} from '../../store/reports/log';
-import {space} from '../../theme';
-import {weekOf} from '../../training/days';
+import {space, spread} from '../../theme';
+import {isWithin, weekOf} from '../../training/days';
 import type {Day} from '../../training/days';
 import {
   showCount,
@@ -20,9 +20,7 @@ const WeekHeading = ({week, today, units}: Props): ReactElement => {
   return (
     <View style={styles.heading}>
       <AppText variant="strong" role="heading" style={styles.words}>
-        {days.from <= today && today <= days.to
-          ? 'This week'
-          : showDayRange(days, today)}
+        {isWithin(today, days) ? 'This week' : showDayRange(days, today)}
       </AppText>
       <AppText variant="small" style={styles.words}>
         {[
@@ -40,10 +38,8 @@ const WeekHeading = ({week, today, units}: Props): ReactElement => {
 const styles = StyleSheet.create({
   words: {flexShrink: 1},
   heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
+    ...spread,
     alignItems: 'baseline',
-    justifyContent: 'space-between',
     columnGap: space.m,
     paddingTop: space.s,
   },

@@ -1,12 +1,10 @@
 import type {ReactElement} from 'react';
-import EmptyState from '../../components/feedback/EmptyState';
-import Loading from '../../components/feedback/Loading';
-import Screen from '../../components/Screen';
 import {useStable} from '../../contexts/StableContext';
 import {useStore} from '../../contexts/StoreContext';
 import {useLiveQuery} from '../../contexts/useLiveQuery';
 import type {ScreenProps} from '../../routes';
 import {getSession, saveSession} from '../../store/sessions';
+import NotEditable from '../frame/NotEditable';
 import SessionForm from './SessionForm';
 
 const TITLE = 'Edit session';
@@ -29,16 +27,7 @@ const EditSession = ({
       onSaved={() => navigation.goBack()}
     />
   ) : (
-    <Screen title={TITLE} onBack={navigation.goBack}>
-      {session === null ? (
-        <EmptyState
-          icon="delete-outline"
-          title="This session has been deleted"
-        />
-      ) : (
-        <Loading />
-      )}
-    </Screen>
+    <NotEditable title={TITLE} noun="session" record={session} />
   );
 };
 

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import type {ReactElement} from 'react';
+import {horseOptions} from '../../components/choices/options';
 import Banner from '../../components/feedback/Banner';
 import PickerField from '../../components/form/PickerField';
 import {useStable} from '../../contexts/StableContext';
@@ -31,7 +32,7 @@ export const useHorsePick = (firstId: string | undefined): HorsePick => {
       {horses.length > 1 && (
         <PickerField
           label="Horse"
-          options={horses.map(({id, name}) => ({value: id, label: name}))}
+          options={horseOptions(horses)}
           value={horse?.id}
           onChange={pick}
         />

@@ -11,6 +11,9 @@ export const instant = z.int().nonnegative();
 /** A calendar date with no time zone, as YYYY-MM-DD. */
 export const day = z.iso.date('Choose a date.');
 
+export const faultOfDay = (typed: string): string | undefined =>
+  day.safeParse(typed).error?.issues[0].message;
+
 const BPM_RANGE = `Enter a whole number from ${MIN_BPM} to ${MAX_BPM}.`;
 export const bpm = z
   .int(BPM_RANGE)

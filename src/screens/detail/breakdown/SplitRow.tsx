@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import AppText from '../../../components/AppText';
 import Icon from '../../../components/Icon';
 import Touchable from '../../../components/Touchable';
-import {chartColors, colors, radius, space} from '../../../theme';
+import {chartColors, colors, radius, space, spread} from '../../../theme';
 import type {Split} from '../../../training/analysis/splits';
 import {usesMetresAMinute} from '../../../training/disciplines';
 import {
@@ -79,12 +79,7 @@ const styles = StyleSheet.create({
     backgroundColor: chartColors.speedArea,
   },
   words: {flex: 1, paddingLeft: 10, paddingVertical: space.xs},
-  head: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-  },
+  head: {...spread, alignItems: 'center'},
 });
 
 export default SplitRow;

@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import type {PropsWithChildren, ReactElement} from 'react';
 import Banner from '../../../components/feedback/Banner';
-import EmptyState from '../../../components/feedback/EmptyState';
 import Loading from '../../../components/feedback/Loading';
 import Screen from '../../../components/Screen';
 import {useConfirm} from '../../../contexts/DialogContext';
@@ -13,6 +12,7 @@ import {getSession, saveSession} from '../../../store/sessions';
 import type {Session} from '../../../training/records/session';
 import {trimmedSession} from '../../../training/ride/rideSession';
 import type {Span} from '../../../training/ride/ridingTime';
+import NotEditable from '../../frame/NotEditable';
 import TrimEditor, {TRIM_TITLE} from './TrimEditor';
 
 const Notice = ({children}: PropsWithChildren): ReactElement => (
@@ -71,16 +71,7 @@ const TrimSaved = ({sessionId}: {sessionId: string}): ReactElement => {
   return session ? (
     <TrimStored session={session} />
   ) : (
-    <Notice>
-      {session === null ? (
-        <EmptyState
-          icon="delete-outline"
-          title="This session has been deleted"
-        />
-      ) : (
-        <Loading />
-      )}
-    </Notice>
+    <NotEditable title={TRIM_TITLE} noun="session" record={session} />
   );
 };
 

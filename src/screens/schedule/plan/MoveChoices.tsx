@@ -8,7 +8,7 @@ import {useToday} from '../../../contexts/TodayContext';
 import {movePlan} from '../../../store/planChanges';
 import {shiftDay} from '../../../training/days';
 import {showDate} from '../../../training/readouts';
-import {day as daySchema} from '../../../training/records/fields';
+import {faultOfDay} from '../../../training/records/fields';
 import type {Plan} from '../../../training/records/plan';
 
 type Props = {plan: Plan; onMoved: () => void};
@@ -20,7 +20,7 @@ const MoveChoices = ({plan, onMoved}: Props): ReactElement => {
   const [day, setDay] = useState(
     plan.day < today ? today : shiftDay(plan.day, 1),
   );
-  const error = daySchema.safeParse(day).error?.issues[0].message;
+  const error = faultOfDay(day);
 
   const move = async (): Promise<void> => {
     await store.write(db => movePlan(db, plan.id, day));

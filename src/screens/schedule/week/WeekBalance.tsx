@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import AppText from '../../../components/AppText';
 import Card from '../../../components/Card';
 import Meter from '../../../components/figures/Meter';
-import {colors, space} from '../../../theme';
+import {colors, space, spread} from '../../../theme';
 import {showDuration} from '../../../training/readouts';
 
 type Props = {doneSec: number; plannedSec: number};
@@ -32,12 +32,7 @@ const WeekBalance = ({doneSec, plannedSec}: Props): ReactElement => (
 );
 
 const styles = StyleSheet.create({
-  figures: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: space.s,
-  },
+  figures: {...spread, columnGap: space.s},
 });
 
 export default WeekBalance;

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {optionsOf} from '../../../components/choices/options';
+import {horseOptions, optionsOf} from '../../../components/choices/options';
 import PickerField from '../../../components/form/PickerField';
 import type {ImportFile} from '../../../tasks/transfer/importer';
 import type {Destination} from '../../../tasks/transfer/saveFound';
@@ -30,7 +30,7 @@ const DestinationFields = ({
       {horses.length > 1 && (
         <PickerField
           label="Horse"
-          options={horses.map(({id, name}) => ({value: id, label: name}))}
+          options={horseOptions(horses)}
           value={value.horseId}
           onChange={horseId => onChange({horseId})}
         />
