@@ -1,9 +1,8 @@
-import {
-  METRES,
-  readAmount,
-  readDuration,
-} from '../../../src/formats/csv/amounts';
-import {dateIn, readDate, readTime} from '../../../src/formats/csv/dates';
+import {METRES, readAmount} from '../../../src/formats/csv/amounts';
+import {dateIn, readDate, readStart} from '../../../src/formats/csv/dates';
+import {readDuration} from '../../../src/formats/csv/durations';
+
+const IN_MINUTES = {smallUnit: 'min', unit: 'min', hoursBelow: 25};
 
 test.each(
   '2026-03-13|2026/3/13|2026.03.13.|20260313|13.03.2026|13/3/26|13 Mar 2026|13-Mar-26|March 13, 2026|Friday, 13th of March 2026|13. März 2026|46094|2026-03-13T17:30:00Z|２０２６－０３－１３'.split(
@@ -41,10 +40,21 @@ test.each(
     '12:30 am': 0.5,
     '12 p.m.': 12,
     '09:00:00': 9,
+    '9-10': 9,
+    '11:30-1:00': 11.5,
+    '11.30 to 1 pm': 11.5,
+    '17:30–18:15': 17.5,
     '0.729166667': 17.5,
   }),
 )('reads the time %s', (cell, hours) => {
-  expect(readTime(cell)).toEqual({seconds: hours * 3600, utcOffsetMin: null});
+  expect(readStart(cell)).toEqual({seconds: hours * 3600, utcOffsetMin: null});
+});
+
+test('tells a zone from the end of a range', () => {
+  expect(readStart('17:30-05:00')).toEqual({
+    seconds: 63_000,
+    utcOffsetMin: -300,
+  });
 });
 
 test.each(
@@ -52,13 +62,13 @@ test.each(
     '|',
   ),
 )('reads %s as an hour and a half', cell => {
-  expect(readDuration(cell, 'min', 'h:mm')).toBe(5400);
+  expect(readDuration(cell, IN_MINUTES)).toBe(5400);
 });
 
 test.each(['-5', '1:75', 'about 45', '45 km', '1,200', '30-45'])(
   'finds no duration in %s',
   cell => {
-    expect(readDuration(cell, 'min', 'h:mm')).toBeNaN();
+    expect(readDuration(cell, IN_MINUTES)).toBeNaN();
   },
 );
 

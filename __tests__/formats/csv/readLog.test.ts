@@ -44,6 +44,33 @@ test.each([
     'a title and empty rows',
     `Spring, 2026\nDate:,2026-06-01\n,,,\n${CLEAN}\n ,,\n`,
   ],
+  [
+    'a month’s name and the headings again',
+    CLEAN.replace('"\n', `"\nMay\n${HEADER}\n`),
+  ],
+  ['a day with nothing beside its date', `${CLEAN}2026-05-04,,,,,,\n`],
+  [
+    'start times as ranges',
+    CLEAN.replace('16:15', '4:15 – 4:55 pm').replace('08:05', '8:05-10:35'),
+  ],
+  [
+    'hours and minutes apart',
+    CLEAN.replace('Duration (min)', 'Hours,Minutes')
+      .replace(',40', ',,40')
+      .replace('150', '2,30'),
+  ],
+  [
+    'hours that repeat the minutes',
+    CLEAN.replace('Duration (min)', 'Hours,Minutes')
+      .replace(',40', ',0.7,40')
+      .replace('150', '2.5,150'),
+  ],
+  [
+    'a point between hours and minutes',
+    CLEAN.replace('(min)', '(h.mm)')
+      .replace(',40', ',0.4')
+      .replace('150', '2.30'),
+  ],
   ['a totals row', `${CLEAN}Total,,,190,31.5,,\n`],
   [
     'a row of units',
@@ -98,6 +125,27 @@ lines"
     ),
     'Row 14: the notes are longer than 1,000 characters.',
   ]);
+});
+
+test('refuses a distance that no horse covers in the time', async () => {
+  const {problems} = await findIn('Date,Minutes,Km\n2026-03-01,45,1500');
+  expect(problems).toEqual([
+    'Row 2: the distance and duration make over 70 km/h. Check their units.',
+  ]);
+});
+
+test('asks nothing about a row with no duration', async () => {
+  const text = 'Date,Minutes,Discipline\n2026-03-01,45,hack\n2026-03-02,,Rest';
+  expect(await findIn(text)).toMatchObject({
+    sessions: [{discipline: 'hacking'}],
+    problems: ['Row 3: the duration is missing.'],
+  });
+});
+
+test('takes “morning” as no start time', async () => {
+  expect(
+    await sessionsIn('Date,Time,Minutes\n2026-11-30,Morning,45'),
+  ).toMatchObject([{startAt: Date.parse('2026-11-30T11:00Z')}]);
 });
 
 test('does not take a last row that stops inside a number', async () => {
@@ -174,6 +222,54 @@ describe('asks, and then reads as answered', () => {
       [{durationSec: 1200}],
     ],
     [
+      'Date,Duration (h)\n2026-03-01,1.3\n2026-03-02,0.45',
+      'How long is the duration “1.3” in row 2?',
+      {hourPoint: 'minutes'},
+      [{durationSec: 5400}, {durationSec: 2700}],
+    ],
+    [
+      'Date,Duration\n2026-03-01,1.30 hrs\n2026-03-02,45.5',
+      '“1.30 hrs” in row 2',
+      {hourPoint: 'decimal'},
+      [{durationSec: 4680}, {durationSec: 2730}],
+    ],
+    [
+      'Date,Duration\n2026-03-01,45\n2026-03-02,1.5\n2026-03-03,20',
+      'What is “1.5” in row 3?',
+      {duration: 'h'},
+      [{durationSec: 2700}, {durationSec: 5400}, {durationSec: 1200}],
+    ],
+    [
+      'Date,Duration\n2026-03-01,45:00\n2026-03-02,1:05',
+      '“1:05” in row 3',
+      {shortClock: 'h:mm'},
+      [{durationSec: 2700}, {durationSec: 3900}],
+    ],
+    [
+      'Date,Duration\n2026-03-01,8:30\n2026-03-02,1:09:45\n2026-03-03,1:05:00',
+      '“8:30” in row 2',
+      {shortClock: 'm:ss'},
+      [{durationSec: 510}, {durationSec: 4185}, {durationSec: 3900}],
+    ],
+    [
+      'Date,Minutes\n2026-03-01,8:30',
+      '“8:30” in row 2',
+      {shortClock: 'm:ss'},
+      [{durationSec: 510}],
+    ],
+    [
+      'Date,Duration\n2026-03-01,20:00:00\n2026-03-02,01:05:00',
+      '“20:00:00” in row 2',
+      {clockStyle: 'm:ss'},
+      [{durationSec: 1200}, {durationSec: 3900}],
+    ],
+    [
+      'Date,Minutes,Distance\n2026-03-01,90,8m\n2026-03-02,45,5 km',
+      'What is “8m” in row 2?',
+      {m: 'mi'},
+      [{distanceM: 12_875}, {distanceM: 5000}],
+    ],
+    [
       'Date,Duration,Distance\n2026-03-01,45,10',
       'The distance has no unit',
       {distance: 'mi'},
@@ -211,6 +307,10 @@ describe('asks, and then reads as answered', () => {
     [
       'headings of its own',
       'Ridbok 2026;;\nDag;Pass;Tid\n2026-03-01;Skog;45\n',
+    ],
+    [
+      'a heading of three words',
+      'Day;Place;Time in saddle\n2026-03-01;Skog;45\n',
     ],
     ['no headings', '2026-03-01;Skog;45\n'],
   ])('which column is which, given %s', async (_, text) => {

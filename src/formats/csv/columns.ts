@@ -40,6 +40,7 @@ const UNIT_WORDS = {
   'm/s': 'm/s',
   bpm: 'bpm',
   'h:mm': 'h:mm hh:mm h:mm:ss hh:mm:ss h:m h:min',
+  'h.mm': 'h.mm hh.mm',
   'm:ss': 'm:ss mm:ss min:sec',
 };
 export type Unit = keyof typeof UNIT_WORDS;
@@ -91,7 +92,7 @@ export const meaningOf = (heading: string): Meaning => {
     return {column: NAMES.get(name)};
   }
   const words = plain(heading.replace(/([a-z])([A-Z])/g, '$1 $2'))
-    .split(/[\s_()[\],.-]+/)
+    .split(/(?:[\s_()[\],-]|\.(?!mm))+/)
     .filter(word => word !== 'in');
   const unit = words.map(word => UNITS.get(word)).find(Boolean);
   const rest = lettersOf(words.filter(word => !UNITS.has(word)).join(''));

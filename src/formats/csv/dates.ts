@@ -33,6 +33,8 @@ const WEEKDAY = /\b(mon|tues?|wed(nes)?|thu(rs?)?|fri|sat(ur)?|sun)(day)?\b/;
 const TIME_AT_END = /(?:t|,? +(?:at )?)(\d{1,2}(?::\d\d.*| ?[ap]m))$/;
 const CLOCK =
   /^(\d{1,2}?)(?:[:.h]?(\d\d)(?:[:.](\d\d)(?:[.,]\d+)?)?|h)? ?(?:([ap])\.?m\.?|h|uhr)? ?((?:z|utc|gmt|[+-]).*)?$/;
+const RANGE =
+  /^([\d:.]{1,5} ?(?:[ap]m)?) ?(?:[-–]|to) ?([\d:.]{1,5} ?([ap]m|))$/;
 
 /** Spreadsheets count days from here. */
 const SERIAL_EPOCH = Date.UTC(1899, 11, 30);
@@ -79,6 +81,22 @@ export const readTime = (cell: string): TimeOfDay | null => {
     : null;
 };
 
+/** Also reads the start of "9:00-10:15" or "4 to 5 pm". "17:30-05:00" is no range, but has a zone. */
+export const readStart = (cell: string): TimeOfDay | null => {
+  const [, from, to, half] = RANGE.exec(plain(cell)) ?? [];
+  const end = to && readTime(to);
+  const start =
+    end &&
+    [from + half, from]
+      .map(readTime)
+      .find(
+        time =>
+          time &&
+          (time.seconds < end.seconds || (!half && /^[1-9]\b/.test(to))),
+      );
+  return start || (readTime(cell) ?? readDate(cell)?.time ?? null);
+};
+
 const readSerial = (text: string): WrittenDate => {
   const [days, fraction] = text.split(/[.,]/);
   const date = new Date(SERIAL_EPOCH + Number(days) * DAY_SEC * 1000);
@@ -105,6 +123,9 @@ const readSpelling = (text: string): Omit<WrittenDate, 'time'> | null => {
       ? MONTHS.findIndex(month => month.test(word)) + 1
       : Number(word),
   );
+  if (parts.some(Number.isNaN) || parts[named] === 0) {
+    return null;
+  }
   if (named !== 0 && words[0].length === 4) {
     return {parts, orders: ['ymd']};
   }

@@ -3,21 +3,15 @@ import {median} from 'simple-statistics';
 import {DISCIPLINES} from '../../training/disciplines';
 import type {Discipline} from '../../training/disciplines';
 import {capitalised} from '../../training/readouts';
-import {
-  clockLead,
-  hasNoUnit,
-  isBlank,
-  KMH,
-  METRES,
-  readDecimal,
-  SECONDS,
-} from './amounts';
-import type {ClockStyle} from './amounts';
-import {meaningOf, plain} from './columns';
+import {METRES, readAmount} from './amounts';
+import type {Scale} from './amounts';
+import {columnAt, placed, unitOf} from './columnCells';
+import type {Cell, ColumnCells} from './columnCells';
 import type {Column, Mapping, Unit} from './columns';
 import {DATE_ORDERS, dateIn, readDate} from './dates';
 import type {DateOrder, WrittenDate} from './dates';
-import {quoted} from './questions';
+import type {DurationStyle} from './durations';
+import {durationStyleOf} from './durationStyleOf';
 import type {Ask} from './questions';
 import type {Table} from './readTable';
 import {disciplineIn} from './words';
@@ -27,20 +21,17 @@ export type Dialect = {
   dateOrder: DateOrder;
   /** Whether a heading says that its times are UTC. */
   inUtc: boolean;
-  durationUnit: Unit;
-  clockStyle: ClockStyle;
+  durationStyle: DurationStyle;
   distanceUnit: Unit;
+  distanceScale: Scale;
   speedUnit: Unit;
   /** For the log's own words, in lower case. */
   disciplines: Map<string, Discipline>;
 };
 
-type Cell = {row: number; text: string};
-type ColumnCells = {cells: Cell[]; unit?: Unit};
-
 const MOST_DISCIPLINE_QUESTIONS = 20;
-
-const placed = ({row, text}: Cell): string => `${quoted(text)} in row ${row}`;
+/** A usual distance of fewer "m" than this may be in miles. */
+const FEW_METRES = 200;
 
 const spelled = (date: WrittenDate, order: DateOrder): string | null => {
   const found = dateIn(date, order);
@@ -74,85 +65,33 @@ const dateOrderOf = ({cells}: ColumnCells, ask: Ask): DateOrder => {
   return fitAll[0] ?? open[0].fits[0];
 };
 
-const unitOf = (
-  name: string,
-  {cells, unit}: ColumnCells,
-  scale: Partial<Record<Unit, number>>,
-  options: [Unit, string][],
+const distanceScaleOf = (
+  {cells, unit = 'km'}: ColumnCells,
   ask: Ask,
-): Unit => {
-  if (unit && scale[unit]) {
-    return unit;
+): Scale => {
+  const inM = cells
+    .filter(({plain}) => unit === 'm' || /[^k]m$/.test(plain))
+    .map(cell => ({cell, amount: readAmount(cell.plain, {m: 1}, unit)}))
+    .filter(({amount}) => amount > 0);
+  if (inM.length === 0 || median(inM.map(({amount}) => amount)) >= FEW_METRES) {
+    return METRES;
   }
-  const bare = cells.find(cell => hasNoUnit(cell.text));
-  return bare
-    ? ask(
-        {key: name, text: `The ${name} has no unit. What is ${placed(bare)}?`},
-        options,
-      )
-    : options[0][0];
+  const text = `An “m” can be metres or miles. What is ${placed(inM[0].cell)}?`;
+  const meant = ask({key: 'm', text}, [
+    ['m', 'Metres'],
+    ['mi', 'Miles'],
+  ]);
+  return {...METRES, m: METRES[meant]};
 };
 
-const durationUnitOf = (column: ColumnCells, ask: Ask): Unit => {
-  const numbers = (column.unit ? [] : column.cells)
-    .map(cell => readDecimal(plain(cell.text)))
-    .filter(number => number > 0);
-  // No log's usual session lasts fifteen hours, or five minutes.
-  const usual = numbers.length > 0 ? median(numbers) : 0;
-  if (usual >= 15 && usual <= 300) {
-    return 'min';
-  }
-  return unitOf(
-    'duration',
-    column,
-    SECONDS,
-    [
-      ['min', 'Minutes'],
-      ['h', 'Hours'],
-      ['s', 'Seconds'],
-    ],
-    ask,
-  );
-};
-
-const clockStyleOf = ({cells, unit}: ColumnCells, ask: Ask): ClockStyle => {
-  if (unit === 'm:ss' || unit === 'h:mm' || unit === 'h') {
-    return unit === 'm:ss' ? unit : 'h:mm';
-  }
-  const clocks = cells.filter(cell => clockLead(cell.text) !== null);
-  const leads = clocks.map(cell => Number(clockLead(cell.text)));
-  const hourLike = leads.some(lead => lead < 10);
-  const minuteLike = leads.some(lead => lead > 24);
-  if (clocks.length === 0 || hourLike !== minuteLike) {
-    return minuteLike ? 'm:ss' : 'h:mm';
-  }
-  const doubted =
-    clocks[
-      Math.max(
-        0,
-        leads.findIndex(lead => lead > 24),
-      )
-    ];
-  return ask(
-    {key: 'clockStyle', text: `How long is the duration ${placed(doubted)}?`},
-    [
-      ['h:mm', 'Hours and minutes'],
-      ['m:ss', 'Minutes and seconds'],
-    ],
-  );
-};
-
-const ownDisciplinesOf = (
-  {cells}: ColumnCells,
-  ask: Ask,
-): Map<string, Discipline> => {
+const ownDisciplinesOf = (cells: Cell[], ask: Ask): Map<string, Discipline> => {
   const own = new Map<string, Discipline>();
   const options = DISCIPLINES.map((value): [Discipline, string] => [
     value,
     capitalised(value),
   ]);
   for (const cell of cells.filter(({text}) => !disciplineIn(text))) {
-    const word = plain(cell.text);
+    const word = cell.plain;
     if (!own.has(word) && own.size < MOST_DISCIPLINE_QUESTIONS) {
       const text = `Which discipline is ${placed(cell)}?`;
       own.set(word, ask({key: `discipline ${word}`, text}, options));
@@ -163,33 +102,22 @@ const ownDisciplinesOf = (
 
 /** Works out what the file itself shows, and asks the rest. */
 export const dialectOf = (
-  {headings, rows}: Table,
+  table: Table,
   mapping: Mapping,
   ask: Ask,
 ): Dialect => {
-  const column = (key: Column): ColumnCells => {
-    const index = mapping[key];
-    return index === undefined
-      ? {cells: []}
-      : {
-          unit: meaningOf(headings[index]).unit,
-          cells: rows
-            .map(({number, cells}) => ({row: number, text: cells[index] ?? ''}))
-            .filter(cell => !isBlank(cell.text)),
-        };
-  };
-  const duration = column('duration');
+  const column = (key: Column): ColumnCells => columnAt(table, mapping[key]);
+  const [duration, distance] = [column('duration'), column('distance')];
+  const ridden = new Set(duration.cells.map(({row}) => row));
   return {
     dateOrder: dateOrderOf(column('date'), ask),
     inUtc: [mapping.date, mapping.time].some((index = -1) =>
-      /(utc|gmt)(?! ?[+-])/i.test(headings[index] ?? ''),
+      /(utc|gmt)(?! ?[+-])/i.test(table.headings[index] ?? ''),
     ),
-    durationUnit: durationUnitOf(duration, ask),
-    clockStyle: clockStyleOf(duration, ask),
+    durationStyle: durationStyleOf(duration, ask),
     distanceUnit: unitOf(
-      'distance',
-      column('distance'),
-      METRES,
+      {name: 'distance'},
+      distance,
       [
         ['km', 'Kilometres'],
         ['mi', 'Miles'],
@@ -197,10 +125,10 @@ export const dialectOf = (
       ],
       ask,
     ),
+    distanceScale: distanceScaleOf(distance, ask),
     speedUnit: unitOf(
-      'top speed',
+      {name: 'top speed'},
       column('maxSpeed'),
-      KMH,
       [
         ['km/h', 'km/h'],
         ['mph', 'mph'],
@@ -208,6 +136,9 @@ export const dialectOf = (
       ],
       ask,
     ),
-    disciplines: ownDisciplinesOf(column('discipline'), ask),
+    disciplines: ownDisciplinesOf(
+      column('discipline').cells.filter(({row}) => ridden.has(row)),
+      ask,
+    ),
   };
 };

@@ -7,6 +7,7 @@ import {matchHeadings, plain} from './columns';
 import type {Column, Mapping} from './columns';
 import {dialectOf} from './dialect';
 import type {Dialect} from './dialect';
+import {isEntry, withOneDuration} from './layout';
 import {askInto} from './questions';
 import type {Answers, Ask, Question} from './questions';
 import {readRow} from './readRow';
@@ -32,8 +33,6 @@ export const REQUIRED_COLUMNS: Column[] = ['date', 'duration'];
 const ROWS_PER_STEP = 200;
 const MOST_HORSES = 30;
 const EVERY_HORSE = '';
-const SUM_LABEL =
-  /^\s*((sub|grand )?totals?|sum|summe|summa|totaal|average)\b/i;
 
 const ALPHABETS: [string, string][] = [
   ['windows-1252', 'Western European'],
@@ -52,10 +51,6 @@ const legibleTable = (bytes: Uint8Array, ask: Ask): Table => {
     ? readTable(bytes, ask({key: 'alphabet', text, harmless: true}, ALPHABETS))
     : table;
 };
-
-const isSumRow = ({cells}: Row, {date = -1}: Mapping): boolean =>
-  (!/\d/.test(cells[date] ?? '') || SUM_LABEL.test(cells[date])) &&
-  SUM_LABEL.test(cells.find(cell => cell.trim() !== '') ?? '');
 
 const rowsOfOneHorse = (rows: Row[], {horse}: Mapping, ask: Ask): Row[] => {
   if (horse === undefined) {
@@ -80,9 +75,9 @@ const rowsOfOneHorse = (rows: Row[], {horse}: Mapping, ask: Ask): Row[] => {
 export const openLog = (bytes: Uint8Array, choices: LogChoices): Log => {
   const questions: Question[] = [];
   const ask = askInto(questions, choices.answers);
-  const whole = legibleTable(bytes, ask);
+  const whole = withOneDuration(legibleTable(bytes, ask));
   const mapping = choices.mapping ?? matchHeadings(whole.headings);
-  const entries = whole.rows.filter(row => !isSumRow(row, mapping));
+  const entries = whole.rows.filter(row => isEntry(row, whole, mapping));
   if (entries.length === 0) {
     throw new PlainError(
       'This log is empty: it has no rows under its headings.',
@@ -133,7 +128,7 @@ export const addRow = (
   now: number,
 ): void =>
   addFinding(findings, `Row ${row.number}: `, () => {
-    if (row === log.table.cutRow) {
+    if (row.number === log.table.cutRow) {
       throw new PlainError('the file is cut off in this row.');
     }
     checkWidth(row, log);

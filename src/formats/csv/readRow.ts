@@ -10,20 +10,15 @@ import {
 } from '../../training/records/session';
 import type {Figures} from '../../training/records/session';
 import {isPulse} from '../../training/ride/heart';
+import {FASTEST_KMH} from '../../training/ride/steps';
 import type {FoundSession} from '../FoundSession';
-import {
-  isBlank,
-  KMH,
-  METRES,
-  readAmount,
-  readDecimal,
-  readDuration,
-} from './amounts';
+import {isBlank, KMH, readAmount, readDecimal} from './amounts';
 import {COLUMNS, plain} from './columns';
 import type {Column, Mapping} from './columns';
-import {dateIn, readDate, readOffset, readTime} from './dates';
+import {dateIn, readDate, readOffset, readStart} from './dates';
 import type {CalendarDate, TimeOfDay} from './dates';
 import type {Dialect} from './dialect';
+import {readDuration} from './durations';
 import {quoted} from './questions';
 import {disciplineIn, kindIn, ratingsIn, unguarded} from './words';
 
@@ -35,6 +30,7 @@ type ReadCell = <T>(
 ) => T | null;
 
 const NOON_SEC = 12 * 3600;
+const PART_OF_DAY = /^\s*(morning|afternoon|evening|[ap]\.?m\.?)\s*$/i;
 
 const between = (value: number, low: number, high: number): number | null =>
   value >= low && value <= high ? value : null;
@@ -69,8 +65,8 @@ const startOf = (
     cell(
       'time',
       'a time of day',
-      text => readTime(text) ?? readDate(text)?.time,
-    ) ?? written.time;
+      text => !PART_OF_DAY.test(text) && readStart(text),
+    ) || written.time;
   const utcOffsetMin =
     time?.utcOffsetMin ??
     cell('zone', 'one such as UTC+02:00', readOffset) ??
@@ -95,14 +91,16 @@ const figuresIn = (cell: ReadCell, dialect: Dialect): Figures => {
   const durationSec =
     cell('duration', 'a time from 1 min to 24 h', text =>
       between(
-        readDuration(text, dialect.durationUnit, dialect.clockStyle),
+        readDuration(text, dialect.durationStyle),
         MIN_DURATION_SEC,
         MAX_DURATION_SEC,
       ),
     ) ?? missing('duration');
   const distanceM = cell('distance', 'a number from 0 to 2,000 km', text =>
     between(
-      Math.round(readAmount(text, METRES, dialect.distanceUnit) * 10) / 10,
+      Math.round(
+        readAmount(text, dialect.distanceScale, dialect.distanceUnit) * 10,
+      ) / 10,
       0,
       MAX_DISTANCE_M,
     ),
@@ -123,11 +121,13 @@ const effortIn = (text: string): number | null => {
   return Number.isInteger(effort) ? between(effort, 1, 10) : null;
 };
 
-/** An export, told by its offset column, comes back to the letter. Typed notes are tidied. */
-const notesIn = (cells: string[], {notes = -1, zone = -1}: Mapping): string => {
-  const cell = cells[notes] ?? '';
+/** An export is told by its offset column, and comes back to the letter. */
+const isExport = ({notes = -1, zone = -1}: Mapping): boolean => zone > notes;
+
+const notesIn = (cells: string[], mapping: Mapping): string => {
+  const cell = cells[mapping.notes ?? -1] ?? '';
   const text = unguarded(
-    zone > notes
+    isExport(mapping)
       ? cell
       : cell
           .normalize()
@@ -165,6 +165,12 @@ export const readRow = (
     return value;
   };
   const {start, timed} = startOf(cell, dialect, now);
+  const figures = figuresIn(cell, dialect);
+  if ((figures.avgSpeedKmh ?? 0) > FASTEST_KMH && !isExport(mapping)) {
+    throw new PlainError(
+      `the distance and duration make over ${FASTEST_KMH} km/h. Check their units.`,
+    );
+  }
   const named = cell('discipline', 'one of the five disciplines', text => {
     const known = disciplineIn(text);
     const discipline = known ?? dialect.disciplines.get(plain(text));
@@ -174,7 +180,7 @@ export const readRow = (
   return {
     start,
     timed,
-    figures: figuresIn(cell, dialect),
+    figures,
     discipline,
     remarks: {
       kind: cell('kind', 'one that the app has', kindIn) ?? named?.kind ?? null,

@@ -12,8 +12,8 @@ export type Table = {
   headings: string[];
   rows: Row[];
   separator: string;
-  /** The last row, if the file stops in the middle of it. */
-  cutRow?: Row;
+  /** The number of the last row, if the file stops in the middle of it. */
+  cutRow?: number;
 };
 
 const MAX_ROWS = 50_000;
@@ -134,5 +134,10 @@ export const readTable = (bytes: Uint8Array, encoding?: string): Table => {
   const isShort = ({cells}: Row): boolean => cells.length < headings.length;
   const cut =
     !/[\r\n]/.test(text.slice(-1)) && rows.find(isShort) === rows.at(-1);
-  return {headings, rows, separator, cutRow: cut ? rows.at(-1) : undefined};
+  return {
+    headings,
+    rows,
+    separator,
+    cutRow: cut ? rows.at(-1)?.number : undefined,
+  };
 };
