@@ -12,7 +12,7 @@ import {asPlainError, plainMessage} from '../../training/PlainError';
 import {observed} from '../Observed';
 import type {Observed} from '../Observed';
 import {pacer} from './pacing';
-import {saveFound, tallyFound} from './saveFound';
+import {checkLogIsWhole, saveFound, tallyFound} from './saveFound';
 import type {Destination, Tally} from './saveFound';
 
 export type ImportFile = {
@@ -137,10 +137,11 @@ export const createImporter = (
     picked: PickedFile,
     choices: LogChoices,
     progress: Progress,
-  ): Promise<Partial<ImportFile>> => ({
-    choices,
-    findings: await readFile(await bytesOf(picked), now(), choices, progress),
-  });
+  ): Promise<Partial<ImportFile>> => {
+    await store.read(checkLogIsWhole);
+    const bytes = await bytesOf(picked);
+    return {choices, findings: await readFile(bytes, now(), choices, progress)};
+  };
 
   const preview: Importer['preview'] = async horseId => {
     const signal = begin();

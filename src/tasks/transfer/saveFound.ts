@@ -2,6 +2,7 @@ import {v4 as uuid} from 'uuid';
 import {asNewcomer} from '../../formats/FoundSession';
 import type {FoundSession} from '../../formats/FoundSession';
 import type {Progress} from '../../formats/Progress';
+import {countSessionsToCome} from '../../store/exports';
 import {getKnownSessions, noteImportedFile} from '../../store/imports';
 import type {KnownSession} from '../../store/imports';
 import {saveRecords} from '../../store/records';
@@ -10,6 +11,7 @@ import {inSlices} from '../../store/sqlite/slices';
 import type {Db} from '../../store/Store';
 import {shiftDay} from '../../training/days';
 import type {Discipline} from '../../training/disciplines';
+import {PlainError} from '../../training/PlainError';
 import type {Draft} from '../../training/records/fields';
 import {typedFigures} from '../../training/records/session';
 import type {Figures, Session} from '../../training/records/session';
@@ -21,6 +23,14 @@ export type Destination = {horseId: string; discipline: Discipline};
 
 /** `sessionId` is the session that a file of one session became, or repeats. */
 export type Tally = {added: number; repeated: number; sessionId?: string};
+
+export const checkLogIsWhole = async (db: Db): Promise<void> => {
+  if ((await countSessionsToCome(db)) > 0) {
+    throw new PlainError(
+      'Your log has not finished downloading, so sessions could end up in it twice. Import this file once it has.',
+    );
+  }
+};
 
 const loggedAround = async (
   db: Db,
