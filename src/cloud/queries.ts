@@ -43,7 +43,7 @@ const select = (
 const list = async (selected: Query): Promise<ServerDocument[]> =>
   (await getDocs(selected)).docs.map(documentOf);
 
-// A bound admits only values of its own type, so a malformed one never becomes a cursor.
+// A range matches only values of its own type, so a malformed `syncedAt` never becomes a cursor.
 const TIMED = where('syncedAt', '>=', new Timestamp(0, 0));
 const NEWEST_START_FIRST = [
   where('startAt', '>=', 0),

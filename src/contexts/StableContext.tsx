@@ -34,7 +34,7 @@ const StableProvider = ({children}: PropsWithChildren): ReactElement => {
       records ? nextLapse(records.profile, records.shares, now) : Infinity,
     [records],
   );
-  // Access holds unchanged from now up to the moment before the next lapse.
+  // Any moment before the next lapse gives the same access. The last one is the same in each render.
   const asOf = useNow(lapseAfter, lapseAfter) - 1;
 
   const stable = useMemo((): Stable | null => {

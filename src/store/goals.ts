@@ -34,7 +34,7 @@ const getTallies = (db: Db, goal: Goal, ranges: DayRange[]): Promise<Tally[]> =>
           sql`days.value ->> 'from'`,
           sql`days.value ->> 'to'`,
         ),
-        // The plus keeps SQLite on the index that holds the amounts.
+        // A unary plus keeps SQLite off `sessions_by_discipline`, which lacks the amounts.
         goal.discipline
           ? eq(sql`+${sessions.discipline}`, goal.discipline)
           : undefined,

@@ -19,7 +19,7 @@ const timeOf = (stamp: unknown): number =>
 const numberOf = (field: unknown): number | null =>
   typeof field === 'number' ? field : null;
 
-/** The library's checksum, a byte at a step. Called on a whole file it adds a quarter to the decoding. */
+/** A table of the library's checksum of each byte. Calling it on a whole file adds a quarter to the time. */
 const CHECKSUM_STEPS = Uint16Array.from({length: 256}, (_, byte) =>
   FitEncoder.calculateCRC([byte]),
 );

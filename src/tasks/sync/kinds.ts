@@ -20,7 +20,10 @@ import {figuresSchema} from '../../training/records/session';
 
 /** All that sync must know of one type of record. */
 type Kind<R> = {
-  /** Groups of fields that an edit leaves as the server has them, unless it changed a group's first. */
+  /**
+   * Groups of fields that follow the server's version unless the edit changed the group's
+   * first field. So editing the notes does not undo a trim made on another phone.
+   */
   apart?: (keyof R & string)[][];
   /** What a save writes, given the record's own document. */
   upload?: (

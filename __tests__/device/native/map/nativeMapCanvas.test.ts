@@ -1,7 +1,7 @@
 import {createElement} from 'react';
 import {act, create} from 'react-test-renderer';
-import {nativeMapCanvas} from '../../../src/device/native/map/nativeMapCanvas';
-import {cameraOf, regionOf} from '../../../src/device/native/map/regions';
+import {nativeMapCanvas} from '../../../../src/device/native/map/nativeMapCanvas';
+import {cameraOf, regionOf} from '../../../../src/device/native/map/regions';
 
 Object.assign(global, {
   IS_REACT_ACT_ENVIRONMENT: true,

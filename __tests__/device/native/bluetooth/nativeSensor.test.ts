@@ -1,11 +1,11 @@
-import {nativeSensor} from '../../../src/device/native/bluetooth/nativeSensor';
+import {nativeSensor} from '../../../../src/device/native/bluetooth/nativeSensor';
 import {
   ANDROID_11,
   ANDROID_14,
   IOS,
   scriptedSystem,
-} from '../../support/scriptedSystem';
-import {settled} from '../../support/waiting';
+} from '../../../support/scriptedSystem';
+import {settled} from '../../../support/waiting';
 
 const base64 = (...bytes) => Buffer.from(bytes).toString('base64');
 

@@ -1,6 +1,6 @@
-import {nativeLocation} from '../../../src/device/native/location/nativeLocation';
-import {ANDROID_14, IOS, scriptedSystem} from '../../support/scriptedSystem';
-import {settled} from '../../support/waiting';
+import {nativeLocation} from '../../../../src/device/native/location/nativeLocation';
+import {ANDROID_14, IOS, scriptedSystem} from '../../../support/scriptedSystem';
+import {settled} from '../../../support/waiting';
 
 const FINE = 'ACCESS_FINE_LOCATION';
 const COARSE = 'ACCESS_COARSE_LOCATION';

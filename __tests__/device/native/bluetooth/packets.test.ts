@@ -1,7 +1,7 @@
 import {
   batteryPercentOf,
   bpmOf,
-} from '../../../src/device/native/bluetooth/packets';
+} from '../../../../src/device/native/bluetooth/packets';
 
 const packet = hex =>
   Buffer.from(hex.replaceAll(' ', ''), 'hex').toString('base64');
