@@ -58,7 +58,7 @@ test('tells a zone from the end of a range', () => {
 });
 
 test.each(
-  '90|90,0|9e1|90 min|1:30|01:30:00|1,5 h|1.5 hours|1h30|1 h 30 min|1hr 30mins|5,400 s|90:00 min'.split(
+  '90|90,0|9e1|90 min|1:30|01:30:00|1,5 h|1.5 hours|1h30|1½ hrs|1 1/2 hours|1 hour and 30 minutes|1 h 30 min|1hr 30mins|5,400 s|90:00 min'.split(
     '|',
   ),
 )('reads %s as an hour and a half', cell => {

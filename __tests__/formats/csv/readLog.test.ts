@@ -71,6 +71,12 @@ test.each([
       .replace(',40', ',0.4')
       .replace('150', '2.30'),
   ],
+  [
+    'end times in place of durations',
+    CLEAN.replace('Duration (min)', 'End')
+      .replace(',40', ',16:55')
+      .replace('150', '10:35'),
+  ],
   ['a totals row', `${CLEAN}Total,,,190,31.5,,\n`],
   [
     'a row of units',
@@ -131,6 +137,13 @@ test('refuses a distance that no horse covers in the time', async () => {
   const {problems} = await findIn('Date,Minutes,Km\n2026-03-01,45,1500');
   expect(problems).toEqual([
     'Row 2: the distance and duration make over 70 km/h. Check their units.',
+  ]);
+});
+
+test('guesses no duration from an end before the start', async () => {
+  const {problems} = await findIn('Date,Start,Finish\n2026-03-01,11:30,1:00');
+  expect(problems).toEqual([
+    'Row 2: Duration “11:30 to 1:00” is not a time from 1 min to 24 h.',
   ]);
 });
 

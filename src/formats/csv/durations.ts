@@ -20,7 +20,9 @@ export const SMALL = 10;
 const TWO_PART_CLOCK = /^(\d+):([0-5]\d)(?:[.,]\d+)? ?([a-z]*)$/;
 const THREE_PART_CLOCK = /^(\d+):([0-5]\d):([0-5]\d)(?:[.,]\d+)?(?: ?h)?$/;
 const SPELLED_OUT =
-  /^(?:(\d+) ?h(?:ours?|rs?)?[ ,]*)?(?:(\d+) ?(?:m(?:inutes?|ins?)?[ ,]*|$))?(?:(\d+) ?s(?:econds?|ecs?)?)?$/;
+  /^(?:(\d+) ?h(?:ours?|rs?)?[ ,]*(?:and )?)?(?:(\d+) ?(?:m(?:inutes?|ins?)?[ ,]*|$))?(?:(\d+) ?s(?:econds?|ecs?)?)?$/;
+/** Made plain, "1½" is "11⁄2". */
+const HOURS_AND_FRACTION = /^(\d*) ?([13])[/⁄]([24]) ?h(?:ours?|rs?)?$/;
 
 type BareUnits = Pick<DurationStyle, 'smallUnit' | 'unit'>;
 
@@ -80,6 +82,10 @@ export const readDuration = (cell: string, style: DurationStyle): number => {
         : 'min';
     const worth = (leadUnit && SECONDS[leadUnit]) ?? NaN;
     return Math.round((Number(lead) + Number(rest) / 60) * worth);
+  }
+  const [, whole, above, below] = HOURS_AND_FRACTION.exec(text) ?? [];
+  if (below) {
+    return (Number(whole) + Number(above) / Number(below)) * 3600;
   }
   const parts = THREE_PART_CLOCK.exec(text) ?? SPELLED_OUT.exec(text);
   return parts ? secondsOf(parts[1], parts[2], parts[3]) : NaN;

@@ -1,11 +1,12 @@
 import {isBlank} from './amounts';
-import {COLUMNS, meaningOf} from './columns';
-import type {Mapping, Unit} from './columns';
-import {readDate} from './dates';
+import {COLUMNS, lettersOf, matchHeadings, meaningOf} from './columns';
+import type {Mapping} from './columns';
+import {readDate, readTime} from './dates';
 import type {Row, Table} from './readTable';
 
 const SUM_LABEL =
   /^\s*((sub|grand )?totals?|sum|summe|summa|totaal|average)\b/i;
+const END_HEADING = /^(end|finish|stop)(ed|time)?$/;
 
 /** False for a total, the headings over again, and a month's name or a day off alone in the date's column. */
 export const isEntry = (
@@ -37,31 +38,54 @@ const joined = (hours: string = '', minutes: string = ''): string => {
   return `${addsUp ? inHours : ''} ${minutes.trim()} min`;
 };
 
-/** Makes one column of the durations, where a log has one for hours and another for minutes. */
-export const withOneDuration = (table: Table): Table => {
-  const meanings = table.headings.map(meaningOf);
-  const columnIn = (wanted: Unit): number =>
-    meanings.findIndex(
-      ({column, unit}) => column === 'duration' && unit === wanted,
-    );
-  const [hours, minutes] = [columnIn('h'), columnIn('min')];
-  if (hours < 0 || minutes < 0) {
-    return table;
+const between = (start: string = '', end: string = ''): string => {
+  const seconds =
+    (readTime(end)?.seconds ?? NaN) - (readTime(start)?.seconds ?? NaN);
+  if (isBlank(end)) {
+    return '';
   }
+  return seconds > 0 ? `${seconds} s` : `${start.trim()} to ${end.trim()}`;
+};
+
+/** The first of `columns` becomes the duration's, and the others are emptied. */
+const withDuration = (
+  table: Table,
+  columns: number[],
+  durationIn: (cells: string[]) => string,
+): Table => {
+  const first = Math.min(...columns);
   const replaced = (cells: string[], duration: string): string[] =>
     cells.map((cell, index) =>
-      index === Math.min(hours, minutes)
-        ? duration
-        : index === Math.max(hours, minutes)
-          ? ''
-          : cell,
+      index === first ? duration : columns.includes(index) ? '' : cell,
     );
   return {
     ...table,
     headings: replaced(table.headings, COLUMNS.duration.heading),
     rows: table.rows.map(({number, cells}) => ({
       number,
-      cells: replaced(cells, joined(cells[hours], cells[minutes])),
+      cells: replaced(cells, durationIn(cells)),
     })),
   };
+};
+
+/** Makes one column of durations where a log has hours and minutes apart, or only a start and an end. */
+export const withOneDuration = (table: Table): Table => {
+  const {headings} = table;
+  const [hours, minutes] = ['h', 'min'].map(wanted =>
+    headings
+      .map(meaningOf)
+      .findIndex(({column, unit}) => column === 'duration' && unit === wanted),
+  );
+  if (hours >= 0 && minutes >= 0) {
+    return withDuration(table, [hours, minutes], cells =>
+      joined(cells[hours], cells[minutes]),
+    );
+  }
+  const {time, duration} = matchHeadings(headings);
+  const end = headings.findIndex(heading =>
+    END_HEADING.test(lettersOf(heading)),
+  );
+  return duration === undefined && time !== undefined && end >= 0
+    ? withDuration(table, [end], cells => between(cells[time], cells[end]))
+    : table;
 };
