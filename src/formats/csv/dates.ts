@@ -1,4 +1,5 @@
 import {isExists} from 'date-fns/isExists';
+import {isUtcOffset} from '../../training/records/session';
 import {plain} from './columns';
 
 export const DATE_ORDERS = ['dmy', 'mdy', 'ymd'] as const;
@@ -48,7 +49,7 @@ export const readOffset = (cell: string): number | null => {
   const [, sign, hours = 0, minutes = 0] = found ?? [];
   const size = Number(hours) * 60 + Number(minutes);
   const offset = sign === '-' ? 0 - size : size;
-  return found && offset >= -720 && offset <= 840 ? offset : null;
+  return found && isUtcOffset(offset) ? offset : null;
 };
 
 const dayFraction = (digits: string): TimeOfDay => ({

@@ -1,4 +1,5 @@
 import type {Reading} from '../../training/recording';
+import {isUtcOffset} from '../../training/records/session';
 import {
   countFirstStrides,
   EARLIEST_AT,
@@ -68,7 +69,7 @@ const cutAt = (
 export const ridesOf = (take: Take): FileRide[] => {
   const {kept} = take;
   const offset = take.utcOffsetMin ?? NaN;
-  const utcOffsetMin = offset >= -720 && offset <= 840 ? offset : null;
+  const utcOffsetMin = isUtcOffset(offset) ? offset : null;
   const totals = totalOfLaps(take.laps);
   const readings = inOrder(take.readings);
 

@@ -5,36 +5,15 @@ import type {LogChoices} from '../../formats/csv/readLog';
 import type {FileKind} from '../../formats/fileContent';
 import type {Progress} from '../../formats/Progress';
 import {readFile} from '../../formats/readFile';
-import type {FileFindings} from '../../formats/readFile';
 import {MAX_FILE_BYTES, tooLarge} from '../../formats/refusals';
 import type {Store} from '../../store/Store';
 import {asPlainError, plainMessage} from '../../training/PlainError';
 import {observed} from '../Observed';
 import type {Observed} from '../Observed';
+import type {ImportFile, ImportState} from './ImportState';
 import {pacer} from './pacing';
 import {checkLogIsWhole, saveFound, tallyFound} from './saveFound';
-import type {Destination, Tally} from './saveFound';
-
-export type ImportFile = {
-  key: number;
-  picked: PickedFile;
-  choices: LogChoices;
-  /** Holds packed samples only: a file's bytes are let go once it is read. */
-  findings?: FileFindings;
-  /** Why it could not be read or saved. */
-  refusal?: string;
-  /** What saving it would do. */
-  expected?: Tally;
-  saved?: Tally;
-};
-
-export type ImportState = {
-  stage: 'idle' | 'reading' | 'preview' | 'saving' | 'done';
-  importId: string;
-  files: ImportFile[];
-  /** The file being read or saved, and which of how many it is. */
-  working: {key: number; share: number; done: number; total: number} | null;
-};
+import type {Destination} from './saveFound';
 
 export type Importer = Observed<ImportState> & {
   read(picked: PickedFile[], horseId: string): Promise<void>;

@@ -17,6 +17,12 @@ export const MAX_DURATION_SEC = 24 * 3600;
 export const MAX_DISTANCE_M = 2_000_000;
 export const MAX_NOTES_LENGTH = 1000;
 
+/** The world's clocks run from 12 h behind UTC to 14 h ahead. */
+const OFFSETS_MIN = {least: -720, most: 840};
+
+export const isUtcOffset = (minutes: number): boolean =>
+  minutes >= OFFSETS_MIN.least && minutes <= OFFSETS_MIN.most;
+
 const DURATION_RANGE = 'A session lasts from 1 min to 24 h.';
 const DISTANCE_RANGE = 'Enter a distance from 0 to 2,000 km (1,242 mi).';
 const EFFORT_RANGE = 'Effort is a whole number from 1 to 10.';
@@ -75,7 +81,7 @@ export const sessionSchema = figuresSchema
     /** The local date of the start. The session belongs to it wherever it is read. */
     day,
     /** How far the rider's clock was ahead of UTC at the start. */
-    utcOffsetMin: z.int().min(-720).max(840),
+    utcOffsetMin: z.int().min(OFFSETS_MIN.least).max(OFFSETS_MIN.most),
     effort: z
       .int(EFFORT_RANGE)
       .min(1, EFFORT_RANGE)

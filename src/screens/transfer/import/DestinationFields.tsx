@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {horseOptions, optionsOf} from '../../../components/choices/options';
 import PickerField from '../../../components/form/PickerField';
-import type {ImportFile} from '../../../tasks/transfer/importer';
+import type {ImportFile} from '../../../tasks/transfer/ImportState';
 import type {Destination} from '../../../tasks/transfer/saveFound';
 import {DISCIPLINES} from '../../../training/disciplines';
 import type {Horse} from '../../../training/records/horse';

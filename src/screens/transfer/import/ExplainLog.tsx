@@ -13,7 +13,7 @@ import type {Log, LogChoices} from '../../../formats/csv/readLog';
 import {contentOf} from '../../../formats/fileContent';
 import {unwatched} from '../../../formats/Progress';
 import {bytesOf} from '../../../tasks/transfer/importer';
-import type {ImportFile} from '../../../tasks/transfer/importer';
+import type {ImportFile} from '../../../tasks/transfer/ImportState';
 import {plainMessage} from '../../../training/PlainError';
 import ColumnFields from './ColumnFields';
 import SampleRows from './SampleRows';

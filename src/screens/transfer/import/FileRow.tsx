@@ -8,7 +8,10 @@ import Meter from '../../../components/figures/Meter';
 import Row from '../../../components/Row';
 import {useStable} from '../../../contexts/StableContext';
 import type {Navigation} from '../../../routes';
-import type {ImportFile, ImportState} from '../../../tasks/transfer/importer';
+import type {
+  ImportFile,
+  ImportState,
+} from '../../../tasks/transfer/ImportState';
 import {colors, space, tones} from '../../../theme';
 import {showCount} from '../../../training/readouts';
 import LongList from '../LongList';

@@ -1,6 +1,9 @@
 import {sum} from 'simple-statistics';
 import type {IconName} from '../../../components/Icon';
-import type {ImportFile, ImportState} from '../../../tasks/transfer/importer';
+import type {
+  ImportFile,
+  ImportState,
+} from '../../../tasks/transfer/ImportState';
 import type {Tally} from '../../../tasks/transfer/saveFound';
 import type {Tone} from '../../../theme';
 import {showCount} from '../../../training/readouts';
