@@ -17,7 +17,7 @@ test('what is entered in Review outlasts Back, Resume and the app', async ({
   await phone.slide('Hydration', 4);
   await phone.field('Notes').fill('Drank at the ford');
   await phone.tap('Back');
-  await phone.tap(/Return to the ride/);
+  await phone.tap('Open ride');
   await expect(phone.field('Notes')).toHaveValue('Drank at the ford');
   await phone.tap('Resume');
   await finishRide(phone);
@@ -81,6 +81,7 @@ test('a session being typed when its horse is deleted elsewhere is saved for ano
   });
   await phone.set({airplaneMode: true});
   await phone.set({airplaneMode: false});
+  await expect(phone.shown('Comet has been deleted')).toBeVisible();
   await expect(phone.shown(/It will be saved for Storm/)).toBeVisible();
   await phone.tap('Save');
   await expect(phone.button('Edit session')).toBeVisible();

@@ -7,7 +7,7 @@ import {hasPremium, nextLapse, stableOf} from '../training/premium';
 import type {StabledHorse} from '../training/premium';
 import type {Profile} from '../training/records/profile';
 import type {Share} from '../training/records/share';
-import {useEndedShareNotice} from './useEndedShareNotice';
+import {useGoneHorseNotice} from './useGoneHorseNotice';
 import {useLiveQuery} from './useLiveQuery';
 import {useNow} from './useNow';
 import {usePreference} from './usePreference';
@@ -53,7 +53,7 @@ const StableProvider = ({children}: PropsWithChildren): ReactElement => {
       choose,
     };
   }, [records, chosenId, choose, asOf]);
-  useEndedShareNotice(stable?.horses);
+  useGoneHorseNotice(stable?.horses);
 
   return stable ? (
     <StableContext value={stable}>{children}</StableContext>

@@ -59,7 +59,12 @@ const Impressions = ({session}: {session: Session}): ReactElement => {
 const styles = StyleSheet.create({
   score: {flexDirection: 'row', flexWrap: 'wrap', columnGap: space.s},
   label: {flexGrow: 1},
-  dots: {flexDirection: 'row', alignItems: 'center', gap: 3},
+  dots: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 3,
+    marginLeft: 'auto',
+  },
   dot: {...disc(12), backgroundColor: colors.track},
   full: {backgroundColor: colors.navy},
   figure: {minWidth: 40, textAlign: 'right'},

@@ -49,7 +49,7 @@ const ScreenFrame = ({
       </ErrorBoundary>
       {!typing && (
         <>
-          {(tab || name === 'Horses') && <SyncBar />}
+          {(tab || name === 'Horses' || name === 'Feed') && <SyncBar />}
           <RideBar route={name} />
           {tab && (
             <TabBar

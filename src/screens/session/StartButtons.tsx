@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import Button from '../../components/Button';
 import Columns from '../../components/Columns';
+import {useRide} from '../../contexts/RideContext';
 import type {Navigation} from '../../routes';
 import {target} from '../../theme';
 
@@ -12,7 +13,7 @@ const StartButtons = (): ReactElement => {
   return (
     <Columns>
       <Button
-        label="Start ride"
+        label={useRide() ? 'Open ride' : 'Start ride'}
         icon="play"
         style={styles.button}
         onPress={() => navigation.navigate('RecordRide')}

@@ -77,7 +77,11 @@ const LiveFigures = ({
 };
 
 const styles = StyleSheet.create({
-  card: {paddingHorizontal: space.xs, paddingVertical: space.s},
+  card: {
+    paddingHorizontal: space.xs,
+    paddingTop: space.xs,
+    paddingBottom: space.m,
+  },
   alone: {flexGrow: 1, justifyContent: 'center'},
   line: {flexDirection: 'row'},
 });
