@@ -124,3 +124,16 @@ test('a half-written comment waits out a lapse, until it is discarded', async ({
   await viewer.expectAccessible();
   await expect(viewer.field('Add a comment')).toHaveValue('');
 });
+
+test('the field being typed in stays in view when a keyboard takes half the screen', async ({
+  phone,
+  page,
+}) => {
+  await page.setViewportSize({width: 320, height: 568});
+  await phone.signIn(await newRider({horses: []}));
+  await phone.tap('Join shared log');
+  await phone.field('Invite code').click();
+  await page.setViewportSize({width: 320, height: 300});
+  await expect(phone.field('Invite code')).toBeInViewport({ratio: 1});
+  await expect(phone.button('Join')).toBeInViewport({ratio: 1});
+});

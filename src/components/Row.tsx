@@ -45,9 +45,10 @@ const Row = ({
       <View style={styles.text}>
         <AppText variant="strong">{title}</AppText>
         {detail ? <AppText variant="small">{detail}</AppText> : null}
+        {cramped && <View style={styles.under}>{trailing}</View>}
         {children}
       </View>
-      {trailing ??
+      {(!cramped && trailing) ||
         (onPress && !action && (
           <Icon name="chevron-right" color={colors.edge} />
         ))}
@@ -82,6 +83,7 @@ const styles = StyleSheet.create({
     gap: space.m,
     padding: space.m,
   },
+  under: {alignSelf: 'flex-start'},
   text: {flex: 1, gap: 2},
   action: {
     flexDirection: 'row',

@@ -1,8 +1,10 @@
-import type {ReactElement, ReactNode, Ref} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import type {ReactElement, ReactNode, RefObject} from 'react';
+import {StyleSheet, View} from 'react-native';
+import type {ScrollView} from 'react-native';
 import {space} from '../theme';
 import AppText from './AppText';
 import IconButton from './IconButton';
+import ScrollingPage from './ScrollingPage';
 
 type Props = {
   title: string;
@@ -16,7 +18,7 @@ type Props = {
   footer?: ReactNode;
   /** For content that scrolls by itself or fills the screen. It gets no gutter. */
   fixed?: boolean;
-  scrollRef?: Ref<ScrollView>;
+  scrollRef?: RefObject<ScrollView | null>;
   children: ReactNode;
 };
 
@@ -54,17 +56,15 @@ const Screen = ({
       </View>
       <View style={styles.actions}>{actions}</View>
     </View>
-    {fixed ? (
-      <View style={styles.fill}>{children}</View>
-    ) : (
-      <ScrollView
-        ref={scrollRef}
-        keyboardShouldPersistTaps="handled"
-        style={styles.fill}
-        contentContainerStyle={styles.content}>
-        {children}
-      </ScrollView>
-    )}
+    <View style={styles.fill}>
+      {fixed ? (
+        children
+      ) : (
+        <ScrollingPage scrollRef={scrollRef} contentStyle={styles.content}>
+          {children}
+        </ScrollingPage>
+      )}
+    </View>
     {footer && <View style={styles.footer}>{footer}</View>}
   </View>
 );

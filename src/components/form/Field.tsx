@@ -3,6 +3,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {colors, radius, space} from '../../theme';
 import AppText from '../AppText';
+import {FocusedField} from './FocusedField';
 import {InvalidFields} from './InvalidFields';
 
 export type FieldProps = {label: string; hint?: string; error?: string};
@@ -26,6 +27,7 @@ const Field = ({
 }: Props): ReactElement => {
   const frame = useRef<View>(null);
   const invalidFields = useContext(InvalidFields);
+  const noteFocus = useContext(FocusedField);
   const invalid = error !== undefined;
 
   useEffect(() => {
@@ -46,7 +48,10 @@ const Field = ({
         </AppText>
         {aside}
       </View>
-      <View style={boxed && [styles.box, invalid && styles.invalid]}>
+      <View
+        onFocus={() => boxed && noteFocus(frame.current)}
+        onBlur={() => noteFocus(null)}
+        style={boxed && [styles.box, invalid && styles.invalid]}>
         {children}
       </View>
       {invalid ? (

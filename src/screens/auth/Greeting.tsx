@@ -1,16 +1,15 @@
 import type {ReactElement, ReactNode} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
+import ScrollingPage from '../../components/ScrollingPage';
 import {colors, disc, space} from '../../theme';
 
 type Props = {title: string; line: string; children: ReactNode};
 
 /** The centred page of the screens before sign-in. */
 const Greeting = ({title, line, children}: Props): ReactElement => (
-  <ScrollView
-    keyboardShouldPersistTaps="handled"
-    contentContainerStyle={styles.page}>
+  <ScrollingPage contentStyle={styles.page}>
     <View style={styles.head}>
       <View style={styles.mark}>
         <Icon name="horse-variant-fast" size={44} color={colors.white} />
@@ -23,7 +22,7 @@ const Greeting = ({title, line, children}: Props): ReactElement => (
       </AppText>
     </View>
     {children}
-  </ScrollView>
+  </ScrollingPage>
 );
 
 const styles = StyleSheet.create({
