@@ -130,3 +130,14 @@ test("deleting a horse removes all of its data and none of another's", async () 
     {id: 'storm', deleted: true},
   ]);
 });
+
+test('sessions may overlap', async () => {
+  const store = await storeWithHorse();
+  const twins = [aSession(), aSession()];
+  for (const session of twins) {
+    await store.write(db => saveSession(db, session));
+  }
+  for (const {id, startAt} of twins) {
+    expect(await store.read(db => getSession(db, id))).toMatchObject({startAt});
+  }
+});

@@ -136,6 +136,30 @@ test.each([
   },
 );
 
+test('a log that is shared again comes back by itself on a phone that was left open', async () => {
+  const {viewer, share} = await sharing();
+  const joined = (await share.get()).data();
+  const untilEach = async length => {
+    for (const type of ['horse', 'session', 'goal', 'plan']) {
+      await viewer.until(
+        rowsOf(RECORD_TABLES[type]),
+        rows => rows.length === length,
+      );
+    }
+  };
+  viewer.sync.start(QUIET_PHONE);
+  try {
+    await viewer.syncNow();
+    await share.delete();
+    await untilEach(0);
+    await share.set(joined);
+    await untilEach(1);
+    expect(viewer.problems).toEqual([]);
+  } finally {
+    await viewer.sync.stop();
+  }
+});
+
 test('a paused log is listed even on a new phone, and a comment written offline waits for it to resume', async () => {
   const {instructor, owner, viewer, comment, share} = await sharing();
   await comment(viewer, 'Well ridden.');

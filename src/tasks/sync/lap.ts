@@ -40,6 +40,7 @@ export const createLap = (
   const ownLog = logFeeds(store.userId);
   let clockChecked = false;
   let downloading = 0;
+  let followed: Feed[] = [];
 
   const showDownload = async (feeds: Feed[]): Promise<void> => {
     const {total, left} = await backfillOf(link, feeds);
@@ -62,6 +63,11 @@ export const createLap = (
       await reviewRefusals(db);
       return getOthersFeeds(db);
     });
+    // A log that has left the phone is due if it is shared again, though nothing in it changed.
+    puller.doubt(
+      followed.filter(({key}) => others.every(feed => feed.key !== key)),
+    );
+    followed = others;
 
     // Backfill brings no deletes, so nothing goes up until the cursors that will are in place.
     const {pulledAt} = await store.read(getContact);
