@@ -58,6 +58,28 @@ test('acceptance 8: the tag clears as soon after an outage in which the back-off
   expect(await sessionsOnServer(rider)).toHaveLength(1);
 });
 
+test('an upload that hangs is given up and sent again', async ({
+  phone,
+  page,
+}) => {
+  await page.clock.install();
+  await phone.restart();
+  await phone.openHorse(await newRider());
+  let hung = false;
+  await page.route(/:commit/, async route => {
+    if (hung || !route.request().postData().includes('/sessions/')) {
+      await route.continue();
+    } else {
+      hung = true;
+    }
+  });
+  await logSession(phone);
+  await expect.poll(() => hung).toBe(true);
+  await expect(notSynced(page)).toBeVisible();
+  await page.clock.fastForward(15_000);
+  await expect(notSynced(page)).toBeHidden();
+});
+
 test('the app opens with its log on a stalled network, and with none', async ({
   phone,
   page,
@@ -79,7 +101,7 @@ test('the app opens with its log on a stalled network, and with none', async ({
   await phone.expectAccessible();
 });
 
-test('a second phone shows its progress, downloads samples on opening, and follows the first live', async ({
+test('a second phone shows its progress, downloads samples on opening, and follows the first live after an outage', async ({
   phone,
   page,
   secondPhone,
@@ -108,17 +130,20 @@ test('a second phone shows its progress, downloads samples on opening, and follo
   release();
   await expect(phone.shown(/Downloading sessions/)).toBeHidden();
 
-  await secondPhone.openHorse(rider);
-  await logSession(secondPhone);
   await phone.openTab('Log');
-  await expect(phone.button(/Today|Yesterday/)).toBeVisible();
-
   const chart = page.getByRole('img', {name: /^Chart of/});
   await phone.set({airplaneMode: true});
   await phone.tap(/Endurance.*14 Sep/);
   await expect(phone.shown(/No connection/)).toBeVisible();
   await phone.set({airplaneMode: false});
   await expect(chart).toBeVisible();
+
+  await phone.tap('Back');
+  await secondPhone.openHorse(rider);
+  await logSession(secondPhone);
+  await expect(
+    phone.button(/Today|Yesterday/),
+  ).toBeVisible();
 });
 
 test('a session whose horse was deleted on another phone can be moved to another horse', async ({

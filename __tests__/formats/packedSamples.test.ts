@@ -1,5 +1,8 @@
 import fc from 'fast-check';
+import {conditioningRoute} from '../../dev/routes/routes';
 import {packSamples, unpackSamples} from '../../src/formats/packedSamples';
+import {figuresOf} from '../../src/training/ride/figuresOf';
+import {samplesOf} from '../../src/training/ride/samplesOf';
 import {atStoredPrecision} from '../../src/training/samples';
 
 const between = (min, max) => fc.double({min, max, noNaN: true});
@@ -91,6 +94,13 @@ test('any samples come back at the stored precision, and packing those again cha
       expect(packSamples(unpacked)).toEqual(packed);
     }),
     {seed: 3, numRuns: 300},
+  );
+});
+
+test("a ride's figures are the same from its unpacked samples", () => {
+  const {samples} = samplesOf(conditioningRoute());
+  expect(figuresOf(unpackSamples(packSamples(samples)))).toEqual(
+    figuresOf(samples),
   );
 });
 

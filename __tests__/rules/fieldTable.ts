@@ -138,7 +138,7 @@ const TYPES = {
       ...each('durationSec', 59, 86_401),
       ...each('distanceM', -1, 2_000_001, NaN),
       ...each('avgSpeedKmh', -1, Infinity, NaN),
-      ...each('avgHr', 19, 261),
+      ...each('avgHr', 19, 261, 120.5),
       ...each(
         'bpmSeconds',
         {lowestBpm: 19, seconds: [1]},

@@ -38,6 +38,7 @@ const versionSpoilers = (path, horseId?) => ({
   'given to another owner': {fields: {ownerId: 'stranger'}},
   'taken from another owner': {given: altered(path, {ownerId: 'stranger'})},
   'over a tombstone': {given: {[path]: tombstone(horseId)}},
+  'over any version marked as deleted': {given: altered(path, {deleted: true})},
   'deleted with its content kept': {fields: {deleted: true}},
   'without touching the account': {account: null},
 });
@@ -72,12 +73,13 @@ const recordGuards = ['sessions/ride', 'goals/old', 'planned/old'].flatMap(
 const accountGuards = [
   guard(
     'a new account',
-    fields => ({
+    ({path = 'users/new', ...fields}) => ({
       by: 'new',
-      write: sent('users/new', aUser('new'), fields),
+      write: sent(path, aUser('new'), fields),
       account: null,
     }),
     {
+      "under another's id": {path: 'users/other'},
       "another's email": {email: 'rider@example.com'},
       'with Premium': {premiumUntil: FUTURE},
       'with a horse': {horseIds: ['storm']},
