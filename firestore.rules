@@ -358,6 +358,7 @@ service cloud.firestore {
             && goal.aspect in (goal.discipline == null ? allAspects() : aspects()[goal.discipline])
           : goal.aspect == null
             && (goal.type == 'distanceKm' || goal.period == 'week')
+            && (goal.type != 'hoursPerWeek' || goal.target <= 168)
             && (goal.type != 'sessionsPerWeek' || goal.target is int);
       }
       function isGoal(goal) {
@@ -371,6 +372,7 @@ service cloud.firestore {
           && goal.period in ['week', 'month', 'total']
           && (goal.discipline == null || goal.discipline in aspects())
           && isDay(goal.startDay)
+          && goal.startDay >= '2000-01-01'
           && (goal.deadline == null || (isDay(goal.deadline) && goal.deadline >= goal.startDay))
           && goal.archived is bool
           && suitsItsType(goal);

@@ -75,9 +75,9 @@ test('an upload that hangs is given up and sent again', async ({
   });
   await logSession(phone);
   await expect.poll(() => hung).toBe(true);
-  await expect(notSynced(page)).toBeVisible();
+  await expect(phone.shown('Not synced')).toBeVisible();
   await page.clock.fastForward(15_000);
-  await expect(notSynced(page)).toBeHidden();
+  await expect(phone.shown('Not synced')).toBeHidden();
 });
 
 test('the app opens with its log on a stalled network, and with none', async ({
@@ -141,9 +141,7 @@ test('a second phone shows its progress, downloads samples on opening, and follo
   await phone.tap('Back');
   await secondPhone.openHorse(rider);
   await logSession(secondPhone);
-  await expect(
-    phone.button(/Today|Yesterday/),
-  ).toBeVisible();
+  await expect(phone.button(/Today|Yesterday/)).toBeVisible();
 });
 
 test('a session whose horse was deleted on another phone can be moved to another horse', async ({
@@ -166,7 +164,11 @@ test('a session whose horse was deleted on another phone can be moved to another
   await expect(phone.shown(/A horse is not on the server/)).toBeVisible();
   await expect(phone.heading('Horses')).toBeVisible();
   await phone.restart();
-  await openSyncPage(phone, '1 change refused');
+  await expect(
+    phone.shown('A deleted horse left unsynced work.'),
+  ).toBeVisible();
+  await phone.screenshot('stranded');
+  await phone.tap('Review');
   await expect(phone.heading('A deleted horse')).toBeVisible();
   await phone.inspect('refused');
   await phone.tap('Move to another horse');

@@ -178,7 +178,8 @@ const TYPES = {
       {type: 'distanceKm', period: 'year'},
       {aspect: 'rhythm'},
       {discipline: 'polo'},
-      {startDay: 'Monday'},
+      ...each('startDay', 'Monday', '1999-12-31'),
+      {type: 'hoursPerWeek', target: 169},
       ...each('deadline', '2026-09-13', 'soon'),
       ...[
         ...each('target', 0.5, 5.5),

@@ -18,7 +18,7 @@ const unreachable = async ({hangs = false} = {}) => {
   const phone = {store, attempts: []};
   let abandon;
   const server = {
-    commit: () =>
+    get: () =>
       new Promise((_, reject) => {
         phone.attempts.push(Date.now() / 1000);
         abandon = () => reject(new Error('No signal'));

@@ -3,30 +3,34 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Banner from '../../components/feedback/Banner';
 import {useSyncStatus} from '../../contexts/SyncContext';
+import {useLiveQuery} from '../../contexts/useLiveQuery';
 import type {Navigation} from '../../routes';
+import {hasStrandedWork} from '../../store/sync/refused';
 import {space} from '../../theme';
 import DownloadProgress from './DownloadProgress';
 
-const STOPPED = {
+const PROBLEMS = {
   signedOut: {message: 'Sign in again to sync.', label: 'Sign in'},
   deleted: {message: 'This account is deleted.', label: 'Details'},
+  stranded: {message: 'A deleted horse left unsynced work.', label: 'Review'},
 };
 
-/** Shows while a log is arriving, or when syncing has stopped in a way that only the rider can mend. */
+/** Shows while a log is arriving, or when there is a problem that only the rider can mend. */
 const SyncBar = (): ReactNode => {
   const navigation = useNavigation<Navigation>();
   const {state, download} = useSyncStatus();
-  const stopped =
-    state === 'signedOut' || state === 'deleted' ? STOPPED[state] : null;
+  const stranded = useLiveQuery(hasStrandedWork) ? PROBLEMS.stranded : null;
+  const problem =
+    state === 'signedOut' || state === 'deleted' ? PROBLEMS[state] : stranded;
   const onPress = (): void => navigation.navigate('SyncStatus');
   return (
-    (stopped ?? download) && (
+    (problem ?? download) && (
       <View style={styles.bar}>
-        {stopped ? (
+        {problem ? (
           <Banner
             icon="account-alert-outline"
-            message={stopped.message}
-            action={{label: stopped.label, onPress}}
+            message={problem.message}
+            action={{label: problem.label, onPress}}
           />
         ) : (
           <DownloadProgress />

@@ -1,6 +1,7 @@
-import {and, count, desc, eq, isNotNull, sql} from 'drizzle-orm';
+import {and, count, desc, eq, isNotNull, notInArray, sql} from 'drizzle-orm';
 import type {SQL} from 'drizzle-orm';
 import {getRecords} from '../records';
+import {horses} from '../schema/records';
 import type {RecordOf, RecordType} from '../schema/records';
 import {outbox} from '../schema/sync';
 import type {Refusal} from '../schema/sync';
@@ -42,6 +43,16 @@ export const countRefused = (db: Db): Promise<RefusedCount[]> =>
     .from(outbox)
     .where(isNotNull(outbox.refusal))
     .groupBy(outbox.refusal, outbox.type, subjectId);
+
+/** Whether a horse that was deleted elsewhere left unsynced work, which no log shows. */
+export const hasStrandedWork = async (db: Db): Promise<boolean> => {
+  const horseIds = db.select({id: horses.id}).from(horses);
+  const stranded = and(
+    eq(outbox.refusal, 'noHorse'),
+    notInArray(subjectId, horseIds),
+  );
+  return (await db.select().from(outbox).where(stranded).limit(1)).length > 0;
+};
 
 export const getRefusedChanges = (
   db: Db,

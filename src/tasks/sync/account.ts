@@ -1,5 +1,5 @@
 import {pathOf} from '../../cloud/documents';
-import {DeniedError} from '../../cloud/Server';
+import {unlessDenied} from '../../cloud/Server';
 import type {ServerDocument} from '../../cloud/Server';
 import {getContact} from '../../store/sync/contact';
 import {PlainError} from '../../training/PlainError';
@@ -33,29 +33,28 @@ export const readAccount = async ({
 };
 
 /** Has the server put its time on the account, which the first sync creates. */
-const touchAccount = async (link: Link): Promise<void> => {
-  try {
-    await link.server.commit([]);
-  } catch (error) {
-    if (!(error instanceof DeniedError) || (await readAccount(link))) {
-      throw error;
-    }
-    const blank = blankProfile(link.store.userId);
-    await link.server.createAccount({
-      ...profileChoicesSchema.parse(blank),
-      horseIds: blank.horseIds,
-      updatedAt: blank.updatedAt,
-    });
+const touchAccount = async (link: Link, seenBefore: boolean): Promise<void> => {
+  const {store, server} = link;
+  if (seenBefore && (await server.commit([]).then(() => true, unlessDenied))) {
+    return;
   }
+  const {horseIds, updatedAt, ...blank} = blankProfile(store.userId);
+  await ((await readAccount(link))
+    ? server.commit([])
+    : server.createAccount({
+        ...profileChoicesSchema.parse(blank),
+        horseIds,
+        updatedAt,
+      }));
 };
 
 /** How many milliseconds the server's clock is ahead of the phone's. */
 export const measureClock = async (link: Link): Promise<number> => {
   const phoneTime = (): Promise<number> =>
     link.store.read(async db => db.now());
-  const known = (await link.store.read(getContact)).offsetMs;
+  const known = await link.store.read(getContact);
   const before = await phoneTime();
-  await touchAccount(link);
+  await touchAccount(link, known.measuredAt > 0);
   const account = await readAccount(link);
   const took = (await phoneTime()) - before;
   if (!account || took < 0 || took > LONGEST_MEASURING_MS) {
@@ -64,5 +63,5 @@ export const measureClock = async (link: Link): Promise<number> => {
   const measured = Math.round(account.syncedAt / 1000 - before - took / 2);
   const fits = (offset: number): boolean =>
     Math.abs(offset - measured) <= took / 2 + TOLERANCE_MS;
-  return [0, known].find(fits) ?? measured;
+  return [0, known.offsetMs].find(fits) ?? measured;
 };

@@ -72,7 +72,9 @@ export const othersFeeds = (
   ownedFeed(userId, 'comment'),
   ...shares
     .filter(share => isViewing(share, userId) && !isSharePaused(share, now))
-    .flatMap(sharedFeeds),
+    .flatMap(sharedFeeds)
+    // The horses come first, so that their list is there while their logs arrive.
+    .sort((a, b) => Number(b.type === 'horse') - Number(a.type === 'horse')),
 ];
 
 /** A shared feed is refused when its share has just ended or paused, which the shares will tell. */
