@@ -1,7 +1,8 @@
-import FitParser, {FitEncoder} from 'fit-file-parser';
+import FitParser from 'fit-file-parser';
 import type {ParsedFit} from 'fit-file-parser';
 import {PlainError} from '../../training/PlainError';
 import {cutOff, damaged, plannedRoute} from '../refusals';
+import {endsInChecksum} from './fitChecksum';
 import {tick} from './Take';
 import type {Take} from './Take';
 
@@ -19,22 +20,6 @@ const timeOf = (stamp: unknown): number =>
 const numberOf = (field: unknown): number | null =>
   typeof field === 'number' ? field : null;
 
-/** A table of the library's checksum of each byte. Calling it on a whole file adds a quarter to the time. */
-const CHECKSUM_STEPS = Uint16Array.from({length: 256}, (_, byte) =>
-  FitEncoder.calculateCRC([byte]),
-);
-
-/* eslint-disable no-bitwise */
-const checksumOf = (bytes: Uint8Array, end: number): number => {
-  const steps = CHECKSUM_STEPS;
-  let sum = 0;
-  for (let index = 0; index < end; index += 1) {
-    sum = (sum >> 8) ^ steps[(sum ^ bytes[index]) & 0xff];
-  }
-  return sum;
-};
-/* eslint-enable no-bitwise */
-
 /** The library's strict mode checks these too, but refuses the odd fields that real watches write. */
 const checkWhole = (bytes: Uint8Array): void => {
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
@@ -45,7 +30,10 @@ const checkWhole = (bytes: Uint8Array): void => {
   }
   const checksum =
     bytes.length < end + CHECKSUM_BYTES ? 0 : view.getUint16(end, true);
-  if (checksum !== 0 && checksum !== checksumOf(bytes, end)) {
+  if (
+    checksum !== 0 &&
+    !endsInChecksum(bytes.subarray(0, end + CHECKSUM_BYTES))
+  ) {
     throw damaged('its checksum does not match');
   }
 };
