@@ -10,7 +10,6 @@ import {
 } from '../../training/records/session';
 import type {Figures} from '../../training/records/session';
 import {isPulse} from '../../training/ride/heart';
-import {FASTEST_KMH} from '../../training/ride/steps';
 import type {FoundSession} from '../FoundSession';
 import {isBlank, KMH, readAmount, readDecimal} from './amounts';
 import {COLUMNS, plain} from './columns';
@@ -30,6 +29,7 @@ type ReadCell = <T>(
 ) => T | null;
 
 const NOON_SEC = 12 * 3600;
+const IMPOSSIBLE_KMH = 100;
 const PART_OF_DAY = /^\s*(morning|afternoon|evening|[ap]\.?m\.?)\s*$/i;
 
 const between = (value: number, low: number, high: number): number | null =>
@@ -108,7 +108,7 @@ const figuresIn = (cell: ReadCell, dialect: Dialect): Figures => {
   return {
     ...typedFigures(durationSec, distanceM),
     maxSpeedKmh: cell('maxSpeed', 'a speed', text =>
-      between(readAmount(text, KMH, dialect.speedUnit), 0, 100),
+      between(readAmount(text, KMH, dialect.speedUnit), 0, IMPOSSIBLE_KMH),
     ),
     avgHr: pulse('avgHr'),
     maxHr: pulse('maxHr'),
@@ -166,9 +166,9 @@ export const readRow = (
   };
   const {start, timed} = startOf(cell, dialect, now);
   const figures = figuresIn(cell, dialect);
-  if ((figures.avgSpeedKmh ?? 0) > FASTEST_KMH && !isExport(mapping)) {
+  if ((figures.avgSpeedKmh ?? 0) > IMPOSSIBLE_KMH && !isExport(mapping)) {
     throw new PlainError(
-      `the distance and duration make over ${FASTEST_KMH} km/h. Check their units.`,
+      `the distance and duration make over ${IMPOSSIBLE_KMH} km/h. Check their units.`,
     );
   }
   const named = cell('discipline', 'one of the five disciplines', text => {
