@@ -7,6 +7,9 @@ export const hasPremium = (
   now: number,
 ): boolean => premiumUntil !== null && premiumUntil > now;
 
+export const isViewing = (share: Share, userId: string): boolean =>
+  share.viewerId === userId && share.status === 'active';
+
 export const isSharePaused = (
   share: Pick<Share, 'paused' | 'accessUntil'>,
   now: number,
@@ -55,7 +58,7 @@ export const stableOf = (
     premium,
   }));
   const shared = shares
-    .filter(share => share.viewerId === profile.id && share.status === 'active')
+    .filter(share => isViewing(share, profile.id))
     .flatMap((share): StabledHorse[] => {
       const horse = horses.find(({id}) => id === share.horseId);
       const paused = isSharePaused(share, now);

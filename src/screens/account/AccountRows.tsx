@@ -4,7 +4,7 @@ import Row from '../../components/Row';
 import {useSyncStatus} from '../../contexts/SyncContext';
 import {useLiveQuery} from '../../contexts/useLiveQuery';
 import type {Navigation} from '../../routes';
-import {countUnsynced} from '../../store/sync/uploads';
+import {countUnsynced} from '../../store/sync/unsynced';
 import {headlineOf} from './syncWords';
 import {RIDE_FIRST, useLeaving} from './useLeaving';
 

@@ -1,5 +1,5 @@
 import type {IconName} from '../../components/Icon';
-import type {UnsyncedCounts} from '../../store/sync/uploads';
+import type {UnsyncedCounts} from '../../store/sync/unsynced';
 import type {SyncStatus} from '../../tasks/sync/status';
 import type {Tone} from '../../theme';
 import {showCount} from '../../training/readouts';

@@ -4,7 +4,7 @@ import {useRide} from '../../contexts/RideContext';
 import {useServices} from '../../contexts/ServicesContext';
 import {useStore} from '../../contexts/StoreContext';
 import {useSync} from '../../contexts/SyncContext';
-import {countUnsynced} from '../../store/sync/uploads';
+import {countUnsynced} from '../../store/sync/unsynced';
 import {wipePhone} from '../../tasks/sync/wipePhone';
 import {PlainError} from '../../training/PlainError';
 import {showUnsynced} from './syncWords';

@@ -1,4 +1,4 @@
-import {and, eq, exists} from 'drizzle-orm';
+import {and, count, eq, exists} from 'drizzle-orm';
 import type {SQL} from 'drizzle-orm';
 import {RECORD_TABLES} from '../schema/records';
 import type {RecordType} from '../schema/records';
@@ -13,3 +13,12 @@ export const isUnsynced = (db: Db, type: RecordType): SQL<boolean> =>
       .from(outbox)
       .where(and(eq(outbox.type, type), eq(outbox.id, RECORD_TABLES[type].id))),
   ).mapWith(Boolean);
+
+export type UnsyncedCounts = {total: number; refused: number};
+
+export const countUnsynced = async (db: Db): Promise<UnsyncedCounts> =>
+  (
+    await db
+      .select({total: count(), refused: count(outbox.refusal)})
+      .from(outbox)
+  )[0];

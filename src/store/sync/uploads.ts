@@ -88,15 +88,6 @@ export const getLatestChange = async (db: Db): Promise<number> =>
       .get()
   )?.latest ?? 0;
 
-export type UnsyncedCounts = {total: number; refused: number};
-
-export const countUnsynced = async (db: Db): Promise<UnsyncedCounts> =>
-  (
-    await db
-      .select({total: count(), refused: count(outbox.refusal)})
-      .from(outbox)
-  )[0];
-
 export type TypeCount = {type: RecordType; count: number};
 
 /** The changes that only wait for their turn or for a network. */

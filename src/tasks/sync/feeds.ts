@@ -2,7 +2,7 @@ import {pathOf} from '../../cloud/documents';
 import {DeniedError} from '../../cloud/Server';
 import type {ServerDocument, Watched} from '../../cloud/Server';
 import type {RecordType} from '../../store/schema/records';
-import {isSharePaused} from '../../training/premium';
+import {isSharePaused, isViewing} from '../../training/premium';
 import type {Share} from '../../training/records/share';
 
 /** Something on the server that this phone keeps a copy of. */
@@ -59,9 +59,6 @@ const sharedFeeds = ({ownerId, horseId}: Share): Feed[] => [
     ),
   ),
 ];
-
-export const isViewing = (share: Share, userId: string): boolean =>
-  share.viewerId === userId && share.status === 'active';
 
 /** What other people write: comments on this account's log, and the logs shared with it. */
 export const othersFeeds = (

@@ -5,9 +5,8 @@ import type {Db} from '../../store/Store';
 import {getServerNow} from '../../store/sync/contact';
 import {idsOf} from '../../store/sync/outbox';
 import {getForeignHorseIds, removeRecords} from '../../store/sync/removals';
-import {isSharePaused} from '../../training/premium';
+import {isSharePaused, isViewing} from '../../training/premium';
 import {blankHorse} from '../../training/records/horse';
-import {isViewing} from './feeds';
 import type {Link} from './Link';
 import {receive} from './receive';
 

@@ -4,8 +4,7 @@ import type {Refusal} from '../../store/schema/sync';
 import type {Db} from '../../store/Store';
 import {getServerNow} from '../../store/sync/contact';
 import {countRefused, reviseRefusal} from '../../store/sync/refused';
-import {hasPremium, isSharePaused} from '../../training/premium';
-import {isViewing} from './feeds';
+import {hasPremium, isSharePaused, isViewing} from '../../training/premium';
 
 /** The server may see a lapse this long before the phone's idea of its clock does. */
 const CLOCK_DOUBT_MS = 10_000;
