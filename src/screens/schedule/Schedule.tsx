@@ -77,7 +77,9 @@ const Schedule = ({
       ) : (
         <Loading />
       )}
-      {isThisWeek && !chosen && <OverduePlans horse={horse} today={today} />}
+      {agenda && isThisWeek && !chosen && (
+        <OverduePlans horse={horse} today={today} />
+      )}
     </Screen>
   );
 };
