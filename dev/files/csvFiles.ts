@@ -27,7 +27,7 @@ export const csvOf = (rows: number, seed: number = 1): string => {
       start.slice(11, 16),
       DISCIPLINES[index % DISCIPLINES.length],
       chance.between(20, 120).toFixed(0),
-      index % 2 === 0 ? '' : chance.between(3, 25).toFixed(1),
+      index % 2 === 0 ? '' : chance.between(3, 12).toFixed(1),
       chance.between(1, 10).toFixed(0),
       NOTES[index % NOTES.length],
     ];
