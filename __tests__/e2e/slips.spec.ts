@@ -51,3 +51,14 @@ test('a ride logged for the wrong horse moves with its recording, and warns of i
   await secondPhone.tap(/^Dressage/);
   await expect(secondPhone.button('Enlarge map')).toBeVisible();
 });
+
+test('a keyboard presses one control after another, with no place to guard', async ({
+  phone,
+  page,
+}) => {
+  await phone.openHorse(await newRider());
+  for (const name of ['Goals', 'Log']) {
+    await page.getByRole('tab', {name}).press('Enter');
+    await expect(phone.heading(name)).toBeVisible();
+  }
+});

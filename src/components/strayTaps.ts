@@ -10,9 +10,10 @@ let last = {control: '', at: -Infinity, x: 0, y: 0};
  */
 export const isStrayTap = (
   control: string,
-  {timeStamp: at, nativeEvent: {pageX: x, pageY: y}}: GestureResponderEvent,
+  {timeStamp: at, nativeEvent}: GestureResponderEvent,
 ): boolean => {
   // A screen reader or a keyboard presses at no place.
+  const {pageX: x = 0, pageY: y = 0} = nativeEvent ?? {};
   const stray =
     x > 0 &&
     control !== last.control &&
