@@ -15,6 +15,7 @@ import BrowserMomentInput from './BrowserMomentInput';
 import {storeChanges, storedConditions} from './controls';
 import {browserFiles} from './files';
 import {switchableNetwork} from './network';
+import {paceTaps} from './pacedTaps';
 import {browserPhone} from './phone';
 import {openBrowserFile} from './sqlFiles';
 
@@ -48,6 +49,7 @@ const services: Services = {
   },
 };
 
+paceTaps();
 AppRegistry.registerComponent(name, () => App);
 AppRegistry.runApplication(name, {
   initialProps: {services},

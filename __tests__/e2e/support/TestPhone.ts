@@ -1,6 +1,5 @@
 import {expect} from '@playwright/test';
 import {join} from 'node:path';
-import {paceTaps} from '../../../dev/browser/pacedTaps';
 import {PHONE_EVENT} from '../../../dev/browser/phoneEvents';
 import {TEST_PASSWORD} from '../../../dev/logins';
 import {animationsEnded, expectAccessible} from './accessibility';
@@ -41,7 +40,6 @@ export class TestPhone extends Finders {
       name => window.addEventListener(name, e => window.noteEvent(e.detail)),
       PHONE_EVENT,
     );
-    await this.page.addInitScript(paceTaps);
     await this.restart();
   }
 
