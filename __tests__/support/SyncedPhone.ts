@@ -9,6 +9,7 @@ import {openStore} from '../../src/store/sqlite/openStore';
 import {createSync} from '../../src/tasks/sync/createSync';
 import {PlainError} from '../../src/training/PlainError';
 import {newClient} from './clients';
+import {eventually} from './waiting';
 
 const NOT_REQUESTS = ['listen', 'abandonCalls', 'wakeListeners', 'close'];
 
@@ -105,8 +106,8 @@ export class SyncedPhone {
 
   /** Resolves once the query's result passes the check. */
   until(query, check) {
-    return new Promise((resolve, reject) =>
-      this.store.watch(query, result => check(result) && resolve(), reject),
+    return eventually(async () =>
+      expect(check(await this.read(query))).toBe(true),
     );
   }
 

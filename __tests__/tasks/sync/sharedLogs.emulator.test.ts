@@ -82,6 +82,8 @@ test('a viewer follows one horse live, and the owner its comments and their own 
     await owner.add('plan', aPlan(under));
     await owner.write(saveHorse, horse, 'anBlZw==');
     await comment(viewer, 'Well ridden.');
+    // Of two sent at once, one can land behind the cursor and arrive a minute later.
+    await owner.until(rowsOf(RECORD_TABLES.comment), rows => rows.length === 1);
     await comment(owner, 'Thank you.');
     for (const type of ['session', 'goal', 'plan', 'comment']) {
       await viewer.until(
