@@ -101,3 +101,15 @@ test('the panel loads a ride from a file, refuses any other, and keeps its setti
   await expect(route).toHaveValue('file');
   await expect(page.getByLabel('Airplane mode')).toBeChecked();
 });
+
+test('a slider reads a tap right when it is not where it was first measured', async ({
+  phone,
+  page,
+}) => {
+  await phone.openHorse(await newRider());
+  await phone.tap('Log manually');
+  await phone.slide('Effort', 6);
+  await page.addStyleTag({content: '#app {translate: 40px}'});
+  await phone.slide('Effort', 2);
+  await expect(page.getByText('2 / 10')).toBeVisible();
+});

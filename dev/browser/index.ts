@@ -17,6 +17,7 @@ import {browserFiles} from './files';
 import {switchableNetwork} from './network';
 import {paceTaps} from './pacedTaps';
 import {browserPhone} from './phone';
+import {keepSlidersPlaced} from './sliderPlaces';
 import {openBrowserFile} from './sqlFiles';
 
 const conditions = observed(storedConditions());
@@ -50,6 +51,7 @@ const services: Services = {
 };
 
 paceTaps();
+keepSlidersPlaced();
 AppRegistry.registerComponent(name, () => App);
 AppRegistry.runApplication(name, {
   initialProps: {services},
