@@ -59,6 +59,36 @@ test('a watcher has its new result when the write resolves, and ignores other ta
   expect(names).toEqual(['Storm', 'Gale']);
 });
 
+test('the watchers of one write get their results together, so that no screen shows half of it', async () => {
+  const store = await storeWithHorse();
+  const shown = [];
+  const drawn = new Set();
+  for (const part of [0, 1]) {
+    const show = ({horses}) => {
+      shown[part] = horses[0].name;
+      queueMicrotask(() => drawn.add(shown.join()));
+    };
+    store.watch(getStableRecords, show, jest.fn());
+  }
+  await Promise.all(
+    ['Gale', 'Breeze'].map(name =>
+      store.write(db => saveHorse(db, aHorse({name}))),
+    ),
+  );
+  expect([...drawn]).toEqual(['Storm,Storm', 'Breeze,Breeze']);
+});
+
+test('a watcher whose query fails is told so, and holds up no other', async () => {
+  const store = await storeWithHorse();
+  const [onError, onResult] = [jest.fn(), jest.fn()];
+  const failure = new Error('Unreadable');
+  store.watch(() => Promise.reject(failure), jest.fn(), onError);
+  store.watch(getStableRecords, onResult, jest.fn());
+  await store.write(db => saveHorse(db, aHorse({name: 'Gale'})));
+  expect(onError.mock.calls).toEqual([[failure]]);
+  expect(onResult.mock.lastCall[0].horses[0].name).toBe('Gale');
+});
+
 describe('on disk', () => {
   let folder;
   beforeEach(() => {

@@ -6,12 +6,11 @@ import type {Db, Query, Store} from '../Store';
 import {migrate} from './migrate';
 import {inTransaction} from './SqlFile';
 import type {OpenSqlFile, SqlFile} from './SqlFile';
+import {createWatchers} from './watchers';
 
 const TABLE_READ = /\b(?:from|join) "(\w+)"/g;
 const TABLE_WRITTEN =
   /^\s*(?:insert(?: or \w+)? into|update|delete from) "(\w+)"/g;
-
-type Watcher = {tables: Set<string>; refresh: () => Promise<void>};
 
 const noteTables =
   (pattern: RegExp, tables: Set<string>) =>
@@ -54,7 +53,7 @@ export const openStore = async (
   }
 
   const queue = pLimit(1);
-  const watchers = new Set<Watcher>();
+  const watchers = createWatchers(queue);
 
   // Drizzle's own op-sqlite driver does not roll back, so it talks to the file through its proxy.
   const connect = (onSql?: (sql: string) => void): Db =>
@@ -74,44 +73,32 @@ export const openStore = async (
   const write = async <T>(change: Query<T>): Promise<T> => {
     const written = new Set<string>();
     const db = connect(noteTables(TABLE_WRITTEN, written));
-    const result = await queue(() =>
-      inTransaction(file, () => change(db)),
-    ).catch((error: unknown) => {
+    // The watchers fall due within the write's turn, before any of them can read again.
+    const {result, refreshed} = await queue(async () => ({
+      result: await inTransaction(file, () => change(db)),
+      refreshed: watchers.refresh(written),
+    })).catch((error: unknown) => {
       throw asPlainError(
         error,
         'This could not be saved on the phone. Free some storage and try again.',
       );
     });
-    await Promise.all(
-      [...watchers]
-        .filter(({tables}) => [...written].some(table => tables.has(table)))
-        .map(watcher => watcher.refresh()),
-    );
+    await refreshed;
     return result;
   };
 
   const watch: Store['watch'] = (query, onResult, onError) => {
     const tables = new Set<string>();
     const db = connect(noteTables(TABLE_READ, tables));
-    let waiting: Promise<void> | null = null;
-    const run = async (): Promise<void> => {
-      waiting = null;
-      if (watchers.has(watcher)) {
+    const read = async (): Promise<() => void> => {
+      try {
         const result = await query(db);
-        if (watchers.has(watcher)) {
-          onResult(result);
-        }
+        return () => onResult(result);
+      } catch (error) {
+        return () => onError(error);
       }
     };
-    const watcher: Watcher = {
-      tables,
-      refresh: () => (waiting ??= queue(run).catch(onError)),
-    };
-    watchers.add(watcher);
-    watcher.refresh();
-    return () => {
-      watchers.delete(watcher);
-    };
+    return watchers.add({tables, read});
   };
 
   const reader = connect();
