@@ -124,7 +124,7 @@ test('a second phone shows its progress, downloads samples on opening, and follo
     }
     await route.continue();
   });
-  await phone.openHorse(rider);
+  await phone.openArrivingHorse(rider);
   await expect(phone.shown('Downloading sessions: 200 of 251')).toBeVisible();
   await phone.inspect('downloading');
   release();
@@ -142,6 +142,43 @@ test('a second phone shows its progress, downloads samples on opening, and follo
   await secondPhone.openHorse(rider);
   await logSession(secondPhone);
   await expect(phone.button(/Today|Yesterday/)).toBeVisible();
+});
+
+test('a log that has not arrived is never called empty or shown at 0, after a restart with no signal too', async ({
+  phone,
+  page,
+}) => {
+  const rider = await newRider({
+    horses: [
+      {
+        sessions: [{}],
+        goals: [{type: 'distanceKm', period: 'total', target: 20}],
+      },
+    ],
+  });
+  const counting = /:runAggregationQuery/;
+  await page.route(counting, () => undefined);
+  await phone.openArrivingHorse(rider);
+  await expect(phone.shown('Downloading sessions')).toBeVisible();
+  await expect(page.getByText(/No sessions yet|20 km/)).toHaveCount(0);
+  await phone.inspect('download-starting');
+
+  await phone.set({airplaneMode: true});
+  await phone.restart();
+  await expect(phone.shown('Download interrupted')).toBeVisible();
+  await expect(phone.button('Start ride')).toBeVisible();
+  await phone.inspect('download-interrupted');
+  for (const tab of ['Log', 'Schedule', 'Insights']) {
+    await phone.openTab(tab);
+    await phone.expectScreen(tab);
+    await expect(phone.heading('Not downloaded yet')).toBeVisible();
+  }
+
+  await page.unroute(counting);
+  await phone.set({airplaneMode: false});
+  await phone.openTab('Log');
+  await expect(phone.button(/Dressage.*45 min/)).toBeVisible();
+  await expect(phone.shown(/^Download/)).toBeHidden();
 });
 
 test('a session whose horse was deleted on another phone can be moved to another horse', async ({

@@ -18,6 +18,9 @@ export type Position = {syncedAt: number; path: string | null};
 /** A place in the order of sessions, the newest start first. */
 export type SessionPosition = {startAt: number; id: string};
 
+/** A malformed session with no start has no place in that order, and is not in the total. */
+export type SessionCount = {total: number; someUndated: boolean};
+
 /** All that one change writes. */
 export type Upload = {
   /** `keepsRest` leaves the fields that only the server writes as they are. */
@@ -69,7 +72,7 @@ export interface Server {
     after: SessionPosition | null,
     size: number,
   ): Promise<ServerDocument[]>;
-  countSessions(selection: Selection): Promise<number>;
+  countSessions(selection: Selection): Promise<SessionCount>;
   createAccount(profile: Fields): Promise<void>;
   /** Writes all or nothing, and sets the account's `syncedAt`, as the rules demand. */
   commit(uploads: Upload[]): Promise<void>;

@@ -21,6 +21,7 @@ import type {
   Position,
   Selection,
   ServerDocument,
+  SessionCount,
   SessionPosition,
 } from './Server';
 import {snapshotReader} from './snapshots';
@@ -120,6 +121,13 @@ export const readSessions = (
 export const readSessionCount = async (
   firestore: Firestore,
   selection: Selection,
-): Promise<number> =>
-  (await getCount(select(firestore, selection, ...NEWEST_START_FIRST))).data()
-    .count;
+): Promise<SessionCount> => {
+  const count = async (...filters: QueryConstraint[]): Promise<number> =>
+    (await getCount(select(firestore, selection, ...filters))).data().count;
+  const [total, changed, deleted] = await Promise.all([
+    count(...NEWEST_START_FIRST),
+    count(TIMED),
+    count(where('deleted', '==', true)),
+  ]);
+  return {total, someUndated: changed > total + deleted};
+};

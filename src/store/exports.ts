@@ -4,7 +4,6 @@ import type {Session} from '../training/records/session';
 import {comments, RECORD_TABLES, sessions, shares} from './schema/records';
 import type {RecordType} from './schema/records';
 import type {Db} from './Store';
-import {getCursors} from './sync/cursors';
 
 export type OwnedType = Exclude<RecordType, 'profile'>;
 
@@ -49,12 +48,6 @@ export const getSessionsAfter = (
     .orderBy(day, startAt, id)
     .limit(PAGE);
 };
-
-/** How many of the account's own sessions a first pull has still to bring. */
-export const countSessionsToCome = async (db: Db): Promise<number> =>
-  [...(await getCursors(db)).values()]
-    .flatMap(({horseId, backfill}) => (horseId === null && backfill) || [])
-    .reduce((left, {total, done}) => left + total - done, 0);
 
 /** How many sessions a horse has, or how many of them have samples. */
 export const countSessions = async (

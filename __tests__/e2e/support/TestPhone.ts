@@ -57,8 +57,13 @@ export class TestPhone extends Finders {
     await expect(password).toBeHidden();
   }
 
-  /** Signs in and goes on to Horse Home. */
-  async openHorse(rider, name = rider.logs[0].horse.name) {
+  /** Signs in, goes on to Horse Home and waits for the whole log. */
+  async openHorse(rider, name) {
+    await this.openArrivingHorse(rider, name);
+    await expect(this.shown(/^Downloading sessions/)).toBeHidden();
+  }
+
+  async openArrivingHorse(rider, name = rider.logs[0].horse.name) {
     await this.signIn(rider);
     await this.page.getByRole('button', {name}).first().click();
     await expect(this.page.getByRole('heading', {name})).toBeVisible();

@@ -6,19 +6,19 @@ import {useSyncStatus} from '../../contexts/SyncContext';
 
 /** Shows only while a log is arriving for the first time, when its totals are still short. */
 const DownloadProgress = (): ReactNode => {
-  const {download} = useSyncStatus();
+  const {download, failure} = useSyncStatus();
+  if (!download) {
+    return null;
+  }
+  const {done, total} = download;
   return (
-    download && (
-      <Card>
-        <AppText variant="label">
-          Downloading sessions: {download.done} of {download.total}
-        </AppText>
-        <Meter
-          label="Sessions downloaded"
-          share={download.done / download.total}
-        />
-      </Card>
-    )
+    <Card>
+      <AppText variant="label">
+        {failure ? 'Download interrupted' : 'Downloading sessions'}
+        {total > 0 && `: ${done} of ${total}`}
+      </AppText>
+      <Meter label="Sessions downloaded" share={total && done / total} />
+    </Card>
   );
 };
 

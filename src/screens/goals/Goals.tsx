@@ -11,6 +11,7 @@ import {useLiveQuery} from '../../contexts/useLiveQuery';
 import type {ScreenProps} from '../../routes';
 import {getTrackedGoals} from '../../store/goals';
 import type {GoalStatus} from '../../training/goals/progress';
+import OnceDownloaded from '../account/OnceDownloaded';
 import TabActions from '../frame/TabActions';
 import LapsedBanner from '../horses/LapsedBanner';
 import GoalRow from './GoalRow';
@@ -53,15 +54,17 @@ const Goals = ({navigation}: ScreenProps<'Goals'>): ReactElement => {
       <LapsedBanner horse={horse} />
       {!shown && <Loading />}
       {shown?.length === 0 && (
-        <EmptyState
-          icon="bullseye-arrow"
-          title={archived > 0 ? 'No current goals' : 'No goals yet'}
-          hint={
-            writable
-              ? 'Aim for sessions or hours a week, a distance, or a better score.'
-              : undefined
-          }
-        />
+        <OnceDownloaded>
+          <EmptyState
+            icon="bullseye-arrow"
+            title={archived > 0 ? 'No current goals' : 'No goals yet'}
+            hint={
+              writable
+                ? 'Aim for sessions or hours a week, a distance, or a better score.'
+                : undefined
+            }
+          />
+        </OnceDownloaded>
       )}
       {GROUPS.map(([status, title]) => {
         const group = shown?.filter(({progress}) => progress.status === status);

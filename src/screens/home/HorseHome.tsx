@@ -9,6 +9,7 @@ import {getOverview} from '../../store/reports/overview';
 import {weekOf} from '../../training/days';
 import type {StabledHorse} from '../../training/premium';
 import {capitalised} from '../../training/readouts';
+import OnceDownloaded from '../account/OnceDownloaded';
 import TabActions from '../frame/TabActions';
 import HorsePhoto from '../horses/HorsePhoto';
 import LapsedBanner from '../horses/LapsedBanner';
@@ -38,11 +39,13 @@ const HorseHome = (): ReactElement => {
       {writable && <StartButtons />}
       {overview && sessions ? (
         <>
-          <OverviewSections
-            overview={overview}
-            sessions={sessions}
-            writable={writable}
-          />
+          <OnceDownloaded horseIds={overview.lastDay ? [] : [horse.id]}>
+            <OverviewSections
+              overview={overview}
+              sessions={sessions}
+              writable={writable}
+            />
+          </OnceDownloaded>
           {overview.lastDay && <MonthGrid horseId={horse.id} today={today} />}
           {!horse.share && <HorseLinks horse={horse} />}
         </>

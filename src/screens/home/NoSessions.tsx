@@ -1,19 +1,16 @@
 import type {ReactElement} from 'react';
 import EmptyState from '../../components/feedback/EmptyState';
-import OnceDownloaded from '../account/OnceDownloaded';
 
 const NoSessions = ({writable}: {writable: boolean}): ReactElement => (
-  <OnceDownloaded>
-    <EmptyState
-      icon="horseshoe"
-      title="No sessions yet"
-      hint={
-        writable
-          ? 'Start a ride, or log one that you have done.'
-          : 'Sessions show here as they are logged.'
-      }
-    />
-  </OnceDownloaded>
+  <EmptyState
+    icon="horseshoe"
+    title="No sessions yet"
+    hint={
+      writable
+        ? 'Start a ride, or log one that you have done.'
+        : 'Sessions show here as they are logged.'
+    }
+  />
 );
 
 export default NoSessions;

@@ -8,6 +8,7 @@ import type {Discipline} from '../../training/disciplines';
 import {MIN_RATINGS} from '../../training/insights/aspects';
 import type {Ranking} from '../../training/insights/ranking';
 import {showCount} from '../../training/readouts';
+import OnceDownloaded from '../account/OnceDownloaded';
 import AspectRow from './AspectRow';
 import DevelopmentPoints from './DevelopmentPoints';
 
@@ -34,11 +35,13 @@ const RankedAspects = ({ranking, discipline}: Props): ReactNode => {
 
   if (strengths.length + others.length === 0) {
     return (
-      <EmptyState
-        icon="star-half-full"
-        title="Rate a few more sessions to see insights"
-        hint={`An aspect needs ${MIN_RATINGS} ratings${discipline ? ` from ${discipline}` : ''} in the last 8 weeks.`}
-      />
+      <OnceDownloaded>
+        <EmptyState
+          icon="star-half-full"
+          title="Rate a few more sessions to see insights"
+          hint={`An aspect needs ${MIN_RATINGS} ratings${discipline ? ` from ${discipline}` : ''} in the last 8 weeks.`}
+        />
+      </OnceDownloaded>
     );
   }
   if (strengths.length === 0) {

@@ -7,30 +7,31 @@ import OnceDownloaded from '../account/OnceDownloaded';
 import StartButtons from '../session/StartButtons';
 
 type Props = {
+  horseIds: string[];
   mayAdd: boolean;
   /** Given when filters are what hides the sessions. */
   onClearFilters?: () => void;
 };
 
-const EmptyLog = ({mayAdd, onClearFilters}: Props): ReactElement => (
+const EmptyLog = ({horseIds, mayAdd, onClearFilters}: Props): ReactElement => (
   <ScrollView
     keyboardShouldPersistTaps="handled"
     contentContainerStyle={styles.page}>
-    {onClearFilters ? (
-      <EmptyState icon="magnify" title="No sessions match">
-        <Button
-          label="Clear filters"
-          look="outlined"
-          onPress={onClearFilters}
-        />
-      </EmptyState>
-    ) : (
-      <OnceDownloaded>
+    <OnceDownloaded horseIds={horseIds}>
+      {onClearFilters ? (
+        <EmptyState icon="magnify" title="No sessions match">
+          <Button
+            label="Clear filters"
+            look="outlined"
+            onPress={onClearFilters}
+          />
+        </EmptyState>
+      ) : (
         <EmptyState icon="notebook-outline" title="No sessions yet">
           {mayAdd && <StartButtons />}
         </EmptyState>
-      </OnceDownloaded>
-    )}
+      )}
+    </OnceDownloaded>{' '}
   </ScrollView>
 );
 

@@ -26,10 +26,8 @@ const Log = ({navigation}: ScreenProps<'Log'>): ReactElement => {
   });
   const {horseId, ...filter} = choices;
   const only = readable.find(({id}) => id === horseId);
-  const {lines, more} = useLogLines({
-    ...filter,
-    horseIds: (only ? [only] : readable).map(({id}) => id),
-  });
+  const horseIds = (only ? [only] : readable).map(({id}) => id);
+  const {lines, more} = useLogLines({...filter, horseIds});
 
   const change = (changes: Partial<LogChoices>): void => {
     setChoices({...choices, ...changes});
@@ -59,6 +57,7 @@ const Log = ({navigation}: ScreenProps<'Log'>): ReactElement => {
         <Loading />
       ) : lines.length === 0 ? (
         <EmptyLog
+          horseIds={horseIds}
           mayAdd={chosen.access === 'write' && (only ?? chosen) === chosen}
           onClearFilters={filtered ? () => change(UNFILTERED) : undefined}
         />

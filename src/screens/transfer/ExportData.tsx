@@ -16,7 +16,7 @@ import {useToday} from '../../contexts/TodayContext';
 import {useLiveQuery} from '../../contexts/useLiveQuery';
 import type {LogStyle} from '../../formats/csv/writeLog';
 import type {ScreenProps} from '../../routes';
-import {countSessionsToCome} from '../../store/exports';
+import {isOwnLogArriving} from '../../store/sync/arrivals';
 import {exportAccount} from '../../tasks/transfer/exportAccount';
 import {exportLog} from '../../tasks/transfer/exportFiles';
 import ExportLogRow from './export/ExportLogRow';
@@ -38,7 +38,7 @@ const ExportData = ({navigation}: ScreenProps<'ExportData'>): ReactElement => {
   const {horses, profile} = useStable();
   const email = useAccount().account?.email ?? '';
   const {horsesKnown} = useSyncStatus();
-  const toCome = useLiveQuery(countSessionsToCome) ?? 0;
+  const arriving = useLiveQuery(isOwnLogArriving);
   const today = useToday();
   const {working, run, cancel} = useExport();
   const [decimalMark, setDecimalMark] = useState(localMark);
@@ -58,7 +58,7 @@ const ExportData = ({navigation}: ScreenProps<'ExportData'>): ReactElement => {
       title="Export"
       onBack={navigation.goBack}
       footer={working && <WorkFooter {...working} onCancel={cancel} />}>
-      {(toCome > 0 || !horsesKnown) && (
+      {(arriving || !horsesKnown) && (
         <Banner message="Your log has not finished downloading. An export holds only what is on this phone so far." />
       )}
       <Card title="Everything, to keep">

@@ -52,6 +52,7 @@ export type Backfill = {
   after: {startAt: number; id: string} | null;
   done: number;
   total: number;
+  someUndated: boolean;
 };
 
 /** How far each feed of changes has been pulled. Times are the server's, in microseconds. */

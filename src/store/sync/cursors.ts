@@ -1,7 +1,12 @@
+import type {RecordType} from '../schema/records';
 import {cursors} from '../schema/sync';
 import type {Db} from '../Store';
 
 export type Cursor = typeof cursors.$inferSelect;
+
+/** `horseId` is set for another rider's horse. */
+export const feedKey = (type: RecordType, horseId: string | null): string =>
+  horseId ? `${type}/${horseId}` : type;
 
 /** By the key of their feed. */
 export const getCursors = async (db: Db): Promise<Map<string, Cursor>> =>

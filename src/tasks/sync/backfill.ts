@@ -1,23 +1,9 @@
-import {sum} from 'simple-statistics';
 import {getCursors} from '../../store/sync/cursors';
 import {unlessShareEnded} from './feeds';
 import type {Feed} from './feeds';
 import type {Link} from './Link';
 import {pullOlderSessions} from './pullChanges';
 import {sideBySide} from './sideBySide';
-
-/** How many sessions of these feeds' first pulls there are, and how many are still to come. */
-export const backfillOf = async (
-  {store}: Link,
-  feeds: Feed[],
-): Promise<{total: number; left: number}> => {
-  const cursors = await store.read(getCursors);
-  const open = feeds.flatMap(({key}) => cursors.get(key)?.backfill ?? []);
-  return {
-    total: sum(open.map(({total}) => total)),
-    left: sum(open.map(({total, done}) => total - done)),
-  };
-};
 
 /** Pulls one more page of each log that is still arriving, and tells whether there was one. */
 export const backfill = async (link: Link, feeds: Feed[]): Promise<boolean> => {

@@ -1,7 +1,9 @@
 import pLimit from 'p-limit';
 import type {Cloud} from '../../cloud/Cloud';
+import type {Stop} from '../../device/Clock';
 import type {Phone} from '../../device/Phone';
 import type {Store} from '../../store/Store';
+import {getArrivals} from '../../store/sync/arrivals';
 import {getContact} from '../../store/sync/contact';
 import {retryRefused} from '../../store/sync/refused';
 import type {RefusedKey, RefusedWork} from '../../store/sync/refused';
@@ -16,7 +18,7 @@ import {createLap} from './lap';
 import type {Link} from './Link';
 import {createPuller} from './puller';
 import {discardRefused, rereadSkipped} from './remedies';
-import {FIRST_STATUS, statusAfter} from './status';
+import {downloadOf, FIRST_STATUS, statusAfter} from './status';
 import type {SyncStatus} from './status';
 
 /** Moves one account's records between its store and the server. Calls fail with a `PlainError`. */
@@ -49,10 +51,12 @@ export const createSync = (
       status.set(next);
     }
   };
+  const showFailure = (error: unknown): void => show(statusAfter(error));
   const puller = createPuller(link);
   const lap = createLap(link, puller, show);
   const inTurn = pLimit(1);
   let keeper: ReturnType<typeof keepInSync> | undefined;
+  let stopWatching: Stop | undefined;
   let running: Promise<void> | null = null;
   let asked = false;
   let thorough = false;
@@ -76,7 +80,7 @@ export const createSync = (
         thorough = true;
         if (!asked) {
           running = null;
-          show(statusAfter(error));
+          showFailure(error);
           keeper?.failed();
           throw error;
         }
@@ -105,14 +109,22 @@ export const createSync = (
     discard: refused => inTurn(() => discardRefused(link, refused)),
     rereadSkipped: () => inTurn(() => rereadSkipped(link)),
     start: phone => {
-      store.read(getContact).then(
-        ({pulledAt}) => show({horsesKnown: pulledAt !== null}),
-        error => show(statusAfter(error)),
+      store
+        .read(getContact)
+        .then(
+          ({pulledAt}) => show({horsesKnown: pulledAt !== null}),
+          showFailure,
+        );
+      stopWatching = store.watch(
+        getArrivals,
+        arrivals => show({download: downloadOf(arrivals, status.get())}),
+        showFailure,
       );
       keeper = keepInSync(link, phone, puller, {run, syncNow});
     },
     stop: () => {
       stopped = true;
+      stopWatching?.();
       keeper?.stop();
       keeper = undefined;
       link.server.close();

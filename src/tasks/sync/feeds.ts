@@ -2,6 +2,7 @@ import {pathOf} from '../../cloud/documents';
 import {DeniedError} from '../../cloud/Server';
 import type {ServerDocument, Watched} from '../../cloud/Server';
 import type {RecordType} from '../../store/schema/records';
+import {feedKey} from '../../store/sync/cursors';
 import {isSharePaused, isViewing} from '../../training/premium';
 import type {Share} from '../../training/records/share';
 
@@ -15,27 +16,25 @@ export type Feed = {
 };
 
 const feedOf = (
-  key: string,
   type: RecordType,
   source: Watched,
   horseId: string | null = null,
-): Feed => ({key, type, source, horseId});
+): Feed => ({key: feedKey(type, horseId), type, source, horseId});
 
 export const profileFeed = (userId: string): Feed =>
-  feedOf('profile', 'profile', {path: pathOf('profile', {id: userId})});
+  feedOf('profile', {path: pathOf('profile', {id: userId})});
 
 /** These decide which other feeds there are, and what may be uploaded. */
 export const accountFeeds = (userId: string): Feed[] => [
   profileFeed(userId),
-  ...['ownerId', 'viewerId'].map(role =>
-    feedOf(`share/${role}`, 'share', {
-      whole: {type: 'share', equal: {[role]: userId}},
-    }),
-  ),
+  ...['ownerId', 'viewerId'].map(role => ({
+    ...feedOf('share', {whole: {type: 'share', equal: {[role]: userId}}}),
+    key: `share/${role}`,
+  })),
 ];
 
 const ownedFeed = (ownerId: string, type: RecordType): Feed =>
-  feedOf(type, type, {latest: {type, equal: {ownerId}}});
+  feedOf(type, {latest: {type, equal: {ownerId}}});
 
 /** Each write to these touches the profile too, so they need no listeners of their own. */
 export const logFeeds = (userId: string): Feed[] =>
@@ -44,19 +43,9 @@ export const logFeeds = (userId: string): Feed[] =>
   );
 
 const sharedFeeds = ({ownerId, horseId}: Share): Feed[] => [
-  feedOf(
-    `horse/${horseId}`,
-    'horse',
-    {path: pathOf('horse', {id: horseId})},
-    horseId,
-  ),
+  feedOf('horse', {path: pathOf('horse', {id: horseId})}, horseId),
   ...(['session', 'goal', 'plan', 'comment'] as const).map(type =>
-    feedOf(
-      `${type}/${horseId}`,
-      type,
-      {latest: {type, equal: {ownerId, horseId}}},
-      horseId,
-    ),
+    feedOf(type, {latest: {type, equal: {ownerId, horseId}}}, horseId),
   ),
 ];
 

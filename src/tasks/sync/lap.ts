@@ -8,7 +8,7 @@ import {
 import {reopenOrphanedPlans} from '../../store/sync/orphanedPlans';
 import {stampChanges} from '../../store/sync/stamps';
 import {measureClock} from './account';
-import {backfill, backfillOf} from './backfill';
+import {backfill} from './backfill';
 import {fetchPhotos} from './downloads';
 import {accountFeeds, logFeeds, othersFeeds} from './feeds';
 import type {Feed} from './feeds';
@@ -39,16 +39,7 @@ export const createLap = (
   const push = createPush(link, puller);
   const ownLog = logFeeds(store.userId);
   let clockChecked = false;
-  let downloading = 0;
   let followed: Feed[] = [];
-
-  const showDownload = async (feeds: Feed[]): Promise<void> => {
-    const {total, left} = await backfillOf(link, feeds);
-    // A log that has arrived stays in the total until the others have too.
-    downloading = left > 0 ? Math.max(downloading, total) : 0;
-    const download = {done: downloading - left, total: downloading};
-    show({horsesKnown: true, download: left > 0 ? download : null});
-  };
 
   return async () => {
     if (!clockChecked) {
@@ -75,7 +66,7 @@ export const createLap = (
     const feeds = [...ownLog, ...others];
     await puller.pullDue(pushed ? others : feeds);
 
-    await showDownload(feeds);
+    show({horsesKnown: true});
     const arrived = await backfill(link, feeds);
     if (pushed) {
       return true;

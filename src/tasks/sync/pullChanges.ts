@@ -12,6 +12,13 @@ const PAGE_SIZE = 200;
 /** A write gets its time when it starts, and may show up this much later. */
 const SLOWEST_WRITE_MS = 60_000;
 
+const NO_SESSIONS: Backfill = {
+  after: null,
+  done: 0,
+  total: 0,
+  someUndated: false,
+};
+
 /** The server time from which the changes behind the cursor can be read again for good. */
 export const settlesAt = (cursor: Cursor | undefined): number =>
   !cursor || cursor.doubtFrom === null
@@ -44,11 +51,14 @@ const openCursor = async (
     syncedAt: 0,
     path: null,
     doubtFrom: null,
-    backfill: null,
+    // Even an empty log has one, since its end tells that the goals and plans have come too.
+    backfill: type === 'session' ? NO_SESSIONS : null,
   };
   if (latest) {
-    const total = await server.countSessions(selection);
-    const backfill = {after: null, done: 0, total};
+    const backfill = {
+      ...NO_SESSIONS,
+      ...(await server.countSessions(selection)),
+    };
     cursor = {...advanced(cursor, latest, now), backfill};
   }
   await link.store.write(db => putCursor(db, cursor));
@@ -88,7 +98,7 @@ export const pullOlderSessions = async (
   link: Link,
   selection: Selection,
   cursor: Cursor,
-  {after, done, total}: Backfill,
+  {after, done, total, someUndated}: Backfill,
 ): Promise<void> => {
   const page = await link.server.listSessions(selection, after, PAGE_SIZE);
   const last = page.at(PAGE_SIZE - 1);
@@ -97,9 +107,12 @@ export const pullOlderSessions = async (
         after: {startAt: Number(last.fields.startAt), id: last.id},
         done: Math.min(total, done + page.length),
         total,
+        someUndated,
       }
     : null;
+  // Only reading every change finds the undated ones, which are then reported as skipped.
+  const doubtFrom = someUndated && !last ? 0 : cursor.doubtFrom;
   await receive(link, 'session', page, db =>
-    putCursor(db, {...cursor, backfill}),
+    putCursor(db, {...cursor, backfill, doubtFrom}),
   );
 };

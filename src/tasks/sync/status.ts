@@ -1,4 +1,6 @@
+import {sum} from 'simple-statistics';
 import {SignedOutError} from '../../cloud/Server';
+import type {Arrival} from '../../store/sync/arrivals';
 import {plainMessage} from '../../training/PlainError';
 import {AccountDeletedError} from './account';
 
@@ -9,8 +11,8 @@ export type SyncStatus = {
   failure: string | null;
   /** Whether this phone has ever pulled the account's horses, shared ones too. */
   horsesKnown: boolean;
-  /** Sessions, while a log is arriving for the first time. */
-  download: {done: number; total: number} | null;
+  /** The logs that are arriving for the first time, taken together. */
+  download: Omit<Arrival, 'own'> | null;
 };
 
 export const FIRST_STATUS: SyncStatus = {
@@ -28,3 +30,18 @@ export const statusAfter = (error: unknown): Partial<SyncStatus> => {
   const signedOut = error instanceof SignedOutError;
   return {state: signedOut ? 'signedOut' : 'offline', failure};
 };
+
+export const downloadOf = (
+  arrivals: Arrival[],
+  {download}: SyncStatus,
+): SyncStatus['download'] => {
+  const counted = sum(arrivals.map(({total}) => total));
+  const left = counted - sum(arrivals.map(({done}) => done));
+  // A log that has arrived stays in the total until the others have too.
+  const total = Math.max(download?.total ?? 0, counted);
+  const horseIds = arrivals.flatMap(arrival => arrival.horseIds);
+  return arrivals.length > 0 ? {horseIds, done: total - left, total} : null;
+};
+
+export const isArriving = ({download}: SyncStatus, horseId: string): boolean =>
+  download?.horseIds.includes(horseId) ?? false;

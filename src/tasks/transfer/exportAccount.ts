@@ -5,16 +5,16 @@ import {writeZip} from '../../formats/zipWriter';
 import type {AddEntry, Fill} from '../../formats/zipWriter';
 import {
   countSessions,
-  countSessionsToCome,
   getOwnRecords,
   getSessionsAfter,
 } from '../../store/exports';
 import type {OwnedType} from '../../store/exports';
 import {getStableRecords} from '../../store/horses';
 import {getPhoto} from '../../store/photos';
+import {isOwnLogArriving} from '../../store/sync/arrivals';
 import {startTimeOf} from '../../training/days';
 import type {Day} from '../../training/days';
-import {showCount, showDate} from '../../training/readouts';
+import {showDate} from '../../training/readouts';
 import type {Horse} from '../../training/records/horse';
 import type {Session} from '../../training/records/session';
 import {
@@ -144,11 +144,9 @@ export const exportAccount = (
   {email, today, style}: {email: string; today: Day; style: LogStyle},
 ): Promise<string[]> => {
   const fill = async (add: AddEntry): Promise<string[]> => {
-    const toCome = await exporting.store.read(countSessionsToCome);
-    const missing =
-      toCome > 0
-        ? [`${showCount(toCome, 'older session')}, not yet downloaded`]
-        : [];
+    const missing = (await exporting.store.read(isOwnLogArriving))
+      ? ['The part of your log that has not downloaded yet']
+      : [];
     const fetchSamples = givingUp(exporting.fetchSamples);
     const archive = {
       ...exporting,

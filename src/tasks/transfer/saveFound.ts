@@ -2,13 +2,13 @@ import {v4 as uuid} from 'uuid';
 import {asNewcomer} from '../../formats/FoundSession';
 import type {FoundSession} from '../../formats/FoundSession';
 import type {Progress} from '../../formats/Progress';
-import {countSessionsToCome} from '../../store/exports';
 import {getKnownSessions, noteImportedFile} from '../../store/imports';
 import type {KnownSession} from '../../store/imports';
 import {saveRecords} from '../../store/records';
 import {getSession, saveSession} from '../../store/sessions';
 import {inSlices} from '../../store/sqlite/slices';
 import type {Db} from '../../store/Store';
+import {isOwnLogArriving} from '../../store/sync/arrivals';
 import {shiftDay} from '../../training/days';
 import type {Discipline} from '../../training/disciplines';
 import {PlainError} from '../../training/PlainError';
@@ -25,7 +25,7 @@ export type Destination = {horseId: string; discipline: Discipline};
 export type Tally = {added: number; repeated: number; sessionId?: string};
 
 export const checkLogIsWhole = async (db: Db): Promise<void> => {
-  if ((await countSessionsToCome(db)) > 0) {
+  if (await isOwnLogArriving(db)) {
     throw new PlainError(
       'Your log has not finished downloading, so sessions could end up in it twice. Import this file once it has.',
     );

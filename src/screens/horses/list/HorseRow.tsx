@@ -13,6 +13,7 @@ import {useLiveQuery} from '../../../contexts/useLiveQuery';
 import type {Navigation} from '../../../routes';
 import {getLastSession} from '../../../store/sessions';
 import {countUnread} from '../../../store/unread';
+import {isArriving} from '../../../tasks/sync/status';
 import {space} from '../../../theme';
 import type {Day} from '../../../training/days';
 import {readableHorseIds} from '../../../training/premium';
@@ -35,7 +36,7 @@ const HorseRow = ({horse}: {horse: StabledHorse}): ReactElement => {
   const today = useToday();
   const {id: horseId, name, share, access} = horse;
   const last = useLiveQuery(getLastSession, horseId);
-  const arriving = useSyncStatus().download !== null && !last;
+  const arriving = isArriving(useSyncStatus(), horseId) && !last;
   const unread = useLiveQuery(countUnread, readableHorseIds([horse]));
   const news = unread ? unread.sessions + unread.comments : 0;
 

@@ -8,6 +8,7 @@ import type {Day, DayRange} from '../../../training/days';
 import {showDay} from '../../../training/readouts';
 import {plannedSeconds} from '../../../training/schedule/planState';
 import {trainedSeconds} from '../../../training/totals';
+import OnceDownloaded from '../../account/OnceDownloaded';
 import DayAgenda from './DayAgenda';
 import WeekBalance from './WeekBalance';
 import WeekStrip from './WeekStrip';
@@ -58,15 +59,17 @@ const WeekAgenda = ({
         />
       ))}
       {listed.length === 0 && (
-        <EmptyState
-          icon="calendar-blank-outline"
-          title={`Nothing planned this ${chosen ? 'day' : 'week'}`}
-          hint={
-            writable
-              ? 'Plan training, a rest day, the farrier or the vet.'
-              : undefined
-          }
-        />
+        <OnceDownloaded>
+          <EmptyState
+            icon="calendar-blank-outline"
+            title={`Nothing planned this ${chosen ? 'day' : 'week'}`}
+            hint={
+              writable
+                ? 'Plan training, a rest day, the farrier or the vet.'
+                : undefined
+            }
+          />
+        </OnceDownloaded>
       )}
       {chosen && (
         <Button

@@ -13,6 +13,7 @@ const FeedComments = ({
   onOpen,
 }: FeedTabProps): ReactElement => (
   <FeedList
+    horseIds={horseIds}
     items={useLiveQuery(getFeedComments, horseIds)}
     renderRow={comment => (
       <CommentRow

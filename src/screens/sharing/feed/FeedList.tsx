@@ -6,12 +6,14 @@ import {space} from '../../../theme';
 import OnceDownloaded from '../../account/OnceDownloaded';
 
 type Props<T> = {
+  horseIds: string[];
   items: T[] | undefined;
   renderRow: (item: T) => ReactElement;
   empty: ReactElement;
 };
 
 const FeedList = <T extends {id: string}>({
+  horseIds,
   items,
   renderRow,
   empty,
@@ -25,7 +27,7 @@ const FeedList = <T extends {id: string}>({
       )}
       ListEmptyComponent={
         <View style={styles.item}>
-          <OnceDownloaded>{empty}</OnceDownloaded>
+          <OnceDownloaded horseIds={horseIds}>{empty}</OnceDownloaded>
         </View>
       }
       maintainVisibleContentPosition={{disabled: true}}

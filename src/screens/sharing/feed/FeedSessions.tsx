@@ -22,6 +22,7 @@ const FeedSessions = ({
   const {units} = useStable().profile;
   return (
     <FeedList
+      horseIds={horseIds}
       items={useLiveQuery(getFeedSessions, horseIds)}
       renderRow={session => (
         <SessionRow
