@@ -1,35 +1,16 @@
 import fc from 'fast-check';
 import {seededChance} from '../../../dev/routes/chance';
 import {circleOf} from '../../../dev/routes/paths';
-import {simulateRoute} from '../../../dev/routes/simulateRoute';
-import {figuresOf} from '../../../src/training/ride/figuresOf';
 import {samplesOf} from '../../../src/training/ride/samplesOf';
 import {METRES_PER_DEGREE} from '../../../src/training/ride/steps';
-
-const straight = metres => ({x: metres, y: 0});
-const readingsOf = (legs, options) =>
-  simulateRoute(
-    legs.map(([kmh, seconds]) => ({kmh, seconds})),
-    {path: straight, ...options},
-  ).segments[0];
-const measure = (...segments) => figuresOf(samplesOf({segments}).samples);
-
-/** 1,500 m in 10 minutes. */
-const TROT = readingsOf([[9, 600]]);
-const north =
-  metres =>
-  ({lat}) => ({lat: lat + metres / METRES_PER_DEGREE});
-const changed = (from, to, change) =>
-  TROT.map((reading, second) =>
-    second >= from && second <= to
-      ? {...reading, ...change(reading, second)}
-      : reading,
-  );
-
-const expectNear = (value, wanted, percent) =>
-  expect(Math.abs(value - wanted)).toBeLessThanOrEqual(
-    (wanted * percent) / 100,
-  );
+import {
+  changed,
+  expectNear,
+  measure,
+  north,
+  readingsOf,
+  TROT,
+} from '../../support/gpsReadings';
 
 test.each([
   ['nothing wrong', TROT],
@@ -89,6 +70,46 @@ test('a first fix far off adds nothing, though the next comes so late that the l
     second ? {lat: null} : north(500)(fix),
   );
   expectNear(measure(late).distanceM, 1400, 1);
+});
+
+describe('a gap with too few fixes after it to start a line', () => {
+  const lostFrom400 = (to, readings = TROT) =>
+    readings.map((fix, second) =>
+      second > 400 && second < to ? {...fix, lat: null} : fix,
+    );
+
+  test.each([600, 598])('counts when the signal is back at %i s', back => {
+    const {distanceM, maxSpeedKmh} = measure(lostFrom400(back));
+    expectNear(distanceM, 1500, 1);
+    expectNear(maxSpeedKmh, 10, 12);
+  });
+
+  test.each([500, 498])('counts before a pause, from %i s', back => {
+    const figures = measure(lostFrom400(back).slice(0, 501), TROT.slice(560));
+    expectNear(figures.distanceM, 1350, 1);
+  });
+
+  test('counts at a gallop that began before it', () => {
+    const gallop = lostFrom400(600, readingsOf([[36, 600]]));
+    expectNear(measure(gallop).distanceM, 6000, 1);
+  });
+
+  test('keeps the corner at a lone fix in its middle', () => {
+    const outAndBack = readingsOf([[9, 600]], {
+      path: metres => ({x: Math.min(metres, 2500 - metres), y: 0}),
+    }).filter((_, second) => second <= 400 || second % 100 === 0);
+    expectNear(measure(outAndBack).distanceM, 1500, 1);
+  });
+
+  test.each([598, 600])('leaves out a fix 500 m off at %i s', second => {
+    const readings = lostFrom400(598, changed(second, second, north(500)));
+    expectNear(measure(readings).distanceM, 1500, 1);
+  });
+
+  test.each([600, 598])('adds nothing for fixes 2 km off from %i s', back => {
+    const readings = lostFrom400(back, changed(back, 600, north(2000)));
+    expectNear(measure(readings).distanceM, 1000, 1);
+  });
 });
 
 test('a point is kept every 2 s, at an accuracy of up to 30 m', () => {

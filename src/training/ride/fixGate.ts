@@ -13,11 +13,19 @@ const PATIENCE_SEC = 8;
 const VAGUER = {times: 2, overM: 10};
 /** A silence this long, and this many times the step before it, is a gap in the signal. */
 const GAP = {seconds: 20, times: 5};
+/** A canter. A gap crossed no faster needs no later fixes to bear it out. */
+const LIKELY_KMH = 25;
 
 export type TrustedFixes = {
   /** A line starts here, with no known way from the last fix. */
   anchor(fix: TimedFix): void;
   step(step: Step): void;
+};
+
+type FixGate = {
+  add(fix: TimedFix): void;
+  /** Ends a stretch. The next fixes start a new line. */
+  end(): void;
 };
 
 export const isUsable = ({lat, lon, accuracyM}: Omit<TimedFix, 't'>): boolean =>
@@ -46,16 +54,17 @@ const agreeing = (steps: Step[], next: Step | null): Step[] => {
 };
 
 /**
- * Passes on the fixes of one unpaused stretch that a horse could have made.
+ * Passes on the fixes that a horse could have made.
  * Refused fixes form a rival line, which takes over once enough of them agree.
  * So do the first fixes of a ride and those after a gap, which are often far off.
  */
-export const fixGate = (trusted: TrustedFixes): ((fix: TimedFix) => void) => {
+export const fixGate = (trusted: TrustedFixes): FixGate => {
   let seen: TimedFix | null = null;
   let kept: TimedFix | null = null;
   let keptKmh = 0;
   let keptSeconds = 0;
   let rivalEnd: TimedFix | null = null;
+  let beforeRivalEnd: TimedFix | null = null;
   let rivalSteps: Step[] = [];
 
   const isDue = (fix: TimedFix): boolean =>
@@ -91,7 +100,7 @@ export const fixGate = (trusted: TrustedFixes): ((fix: TimedFix) => void) => {
     steps.forEach(keep);
   };
 
-  return fix => {
+  const add = (fix: TimedFix): void => {
     if (!isDue(fix) || !isUsable(fix)) {
       return;
     }
@@ -101,10 +110,39 @@ export const fixGate = (trusted: TrustedFixes): ((fix: TimedFix) => void) => {
     if (step && carriesOn(step, rival)) {
       return keep(step);
     }
+    beforeRivalEnd = rivalEnd;
     rivalEnd = fix;
     rivalSteps = agreeing(rivalSteps, rival);
     if (rivalSteps.length === AGREEING_FIXES - 1) {
       takeOver(rivalSteps);
     }
+  };
+
+  const isLikely = ({kmh}: Step): boolean =>
+    kmh <= FASTEST_KMH &&
+    kmh <= Math.max(LIKELY_KMH, keptKmh + ACCELERATION_KMH);
+
+  /** Too few fixes follow the gap to start a line. Of two that disagree, the nearer is believed. */
+  const crossLastGap = (from: TimedFix, last: TimedFix): void => {
+    const direct = stepBetween(from, last);
+    const bridge = stepBetween(from, beforeRivalEnd ?? last);
+    const onward = beforeRivalEnd && stepBetween(beforeRivalEnd, last);
+    const way =
+      onward && isLikely(bridge) && isLikely(onward)
+        ? [bridge, onward]
+        : [bridge.metres < direct.metres ? bridge : direct];
+    if (isGap(way[0]) && isLikely(way[0])) {
+      way.forEach(keep);
+    }
+  };
+
+  return {
+    add,
+    end: () => {
+      if (kept && rivalEnd) {
+        crossLastGap(kept, rivalEnd);
+      }
+      seen = kept = rivalEnd = null;
+    },
   };
 };

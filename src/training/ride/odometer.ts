@@ -100,9 +100,15 @@ export const addByOdometer = (
     points.push(last);
     lastExactT = t;
     if (placed && placed.lat !== null && placed.lon !== null) {
-      gate({t, lat: placed.lat, lon: placed.lon, accuracyM: placed.accuracyM});
+      gate.add({
+        t,
+        lat: placed.lat,
+        lon: placed.lon,
+        accuracyM: placed.accuracyM,
+      });
     }
     placed = null;
   }
+  gate.end();
   points.forEach(point => track.push(atStoredPrecision(point)));
 };

@@ -2,7 +2,6 @@ import {atStoredPrecision} from '../samples';
 import type {TrackPoint} from '../samples';
 import {arcFactors} from './arcs';
 import {fixGate} from './fixGate';
-import type {TrustedFixes} from './fixGate';
 import {haltFilter} from './haltFilter';
 import type {TimedFix} from './steps';
 import {zigzagFactors} from './zigzag';
@@ -36,20 +35,19 @@ export const trackFold = (track: TrackPoint[]): TrackFold => {
     distanceM += step.metres * factor;
     put(step.to, step.kmh * factor);
   });
-  const trusted: TrustedFixes = {
+  const gate = fixGate({
     anchor: fix => {
       halts.settle();
       put(fix, 0);
     },
     step: halts.add,
-  };
-  let gate = fixGate(trusted);
+  });
 
   return {
-    add: fix => gate(fix),
+    add: gate.add,
     endStretch: () => {
+      gate.end();
       halts.settle();
-      gate = fixGate(trusted);
     },
   };
 };
