@@ -45,6 +45,26 @@ test.each([
   expect(distanceOf(counting(change))).toBeCloseTo(1500, -1.5);
 });
 
+test.each([4, 10, 30])(
+  'a counter that moves on only every %i s shows an even speed',
+  every => {
+    const {track} = samplesIn(
+      counting(second => ({distanceM: (second - (second % every)) * 3})),
+    );
+    expect(track).toEqual(samplesIn(counting()).track);
+  },
+);
+
+test('a counter that stands for a minute and does not catch up shows a halt', () => {
+  const {track} = samplesIn(
+    counting(
+      second => second > 100 && {distanceM: Math.max(100, second - 60) * 3},
+    ),
+  );
+  const halted = track.filter(({t, speedKmh}) => t > 0 && speedKmh === 0);
+  expect(halted.map(({distanceM}) => distanceM)).toEqual(Array(30).fill(300));
+});
+
 test('a file with no positions keeps its distance and speed', () => {
   const samples = samplesIn(counting(() => ({lat: null, lon: null})));
   expect(samples.track.every(({lat}) => lat === null)).toBe(true);

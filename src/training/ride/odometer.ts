@@ -1,4 +1,5 @@
 import type {Reading} from '../recording';
+import {HALT_BELOW_KMH} from '../records/horse';
 import {atStoredPrecision} from '../samples';
 import type {TrackPoint} from '../samples';
 import {fixGate} from './fixGate';
@@ -49,6 +50,21 @@ const counterGains = (): ((metres: number, t: number) => number) => {
   };
 };
 
+/** Shares the last point's gain among the steps over which the counter stood, unless it is too little to show that the horse went on. */
+const spreadCatchUp = (points: TrackPoint[], stalledAt: number): void => {
+  const from = points[stalledAt];
+  const to = points[points.length - 1];
+  const perSecond = (to.distanceM - from.distanceM) / (to.t - from.t);
+  const kmh = perSecond * 3.6;
+  if (kmh < HALT_BELOW_KMH || kmh > FASTEST_KMH) {
+    return;
+  }
+  for (const point of points.slice(stalledAt + 1)) {
+    point.speedKmh = kmh;
+    point.distanceM = to.distanceM - perSecond * (to.t - point.t);
+  }
+};
+
 /** Adds an unpaused stretch by the device's own distances. A point has a position where the GPS filter trusts it. */
 export const addByOdometer = (
   track: TrackPoint[],
@@ -70,6 +86,7 @@ export const addByOdometer = (
   const gainAt = counterGains();
   let last = track.at(-1);
   let lastExactT = -Infinity;
+  let gainedAt = 0;
   let placed: Reading | null = null;
   let end = readings.length - 1;
   while (end > 0 && readings[end].distanceM === null) {
@@ -99,6 +116,12 @@ export const addByOdometer = (
     };
     points.push(last);
     lastExactT = t;
+    if (metres > 0) {
+      if (gainedAt < points.length - 2) {
+        spreadCatchUp(points, gainedAt);
+      }
+      gainedAt = points.length - 1;
+    }
     if (placed && placed.lat !== null && placed.lon !== null) {
       gate.add({
         t,
