@@ -6,7 +6,7 @@ import {METRES_PER_DEGREE} from '../../src/training/ride/steps';
 const straight = metres => ({x: metres, y: 0});
 export const readingsOf = (legs, options) =>
   simulateRoute(
-    legs.map(([kmh, seconds]) => ({kmh, seconds})),
+    legs.map(([kmh, seconds, changeKmh]) => ({kmh, seconds, changeKmh})),
     {path: straight, ...options},
   ).segments[0];
 export const measure = (...segments) =>

@@ -6,7 +6,13 @@ import type {Path} from './paths';
 import {STANDING_BPM} from './withRecovery';
 
 /** A stretch at one speed. Nothing is recorded in a `paused` one. */
-export type Leg = {kmh: number; seconds: number; paused?: boolean};
+export type Leg = {
+  kmh: number;
+  seconds: number;
+  paused?: boolean;
+  /** How many km/h the horse gains or loses each second to reach that speed. */
+  changeKmh?: number;
+};
 
 export type RouteOptions = {
   seed?: number;
@@ -69,7 +75,7 @@ export const simulateRoute = (
       const wanted = leg.kmh - kmh;
       kmh +=
         Math.sign(wanted) *
-        Math.min(Math.abs(wanted), SPEED_CHANGE_KMH_PER_SEC);
+        Math.min(Math.abs(wanted), leg.changeKmh ?? SPEED_CHANGE_KMH_PER_SEC);
       const behind = pulseFor(kmh) - bpm;
       bpm += behind / PULSE_LAG_SEC[behind > 0 ? 'rising' : 'falling'];
       metres += kmh / 3.6;

@@ -46,12 +46,12 @@ test('10 s between readings is a line, and 11 s a gap', () => {
   ]);
 });
 
-test('a 24 h ride keeps a 6 s gallop and a 2 s peak in a few hundred dots', () => {
+test('a 24 h ride keeps a 14 s gallop and a 2 s peak in a few hundred dots', () => {
   const halfDay = {kmh: 12, seconds: 43_196, bpm: 100};
   const {heart, speed} = whole(
     exactRide([
       halfDay,
-      {kmh: 45, seconds: 6, bpm: 100},
+      {kmh: 45, seconds: 14, bpm: 100},
       {kmh: 12, seconds: 2, bpm: 205},
       halfDay,
     ]),

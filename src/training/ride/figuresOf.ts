@@ -14,9 +14,14 @@ export const distanceOf = ({track}: Samples): number | null =>
 /** The figures of a recorded, trimmed or imported ride. Its duration may be outside a session's limits. */
 export const figuresOf = (samples: Samples): Figures => {
   const distanceM = distanceOf(samples);
+  const totals = typedFigures(ridingSeconds(samples), distanceM);
   return {
-    ...typedFigures(ridingSeconds(samples), distanceM),
-    maxSpeedKmh: distanceM === null ? null : topSpeedOf(samples.track),
+    ...totals,
+    // The average is the higher where the fast work lay in a gap in the signal.
+    maxSpeedKmh:
+      distanceM === null
+        ? null
+        : Math.max(topSpeedOf(samples.track), totals.avgSpeedKmh ?? 0),
     ...heartFigures(samples),
     ...recoveryFigures(samples),
     ...pulseSpeeds(samples),

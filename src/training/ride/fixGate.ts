@@ -1,4 +1,4 @@
-import {FASTEST_KMH, SHORTEST_STEP_SEC, stepBetween} from './steps';
+import {CANTER_KMH, FASTEST_KMH, SHORTEST_STEP_SEC, stepBetween} from './steps';
 import type {Step, TimedFix} from './steps';
 
 const WORST_ACCURACY_M = 30;
@@ -13,8 +13,6 @@ const PATIENCE_SEC = 8;
 const VAGUER = {times: 2, overM: 10};
 /** A silence this long, and this many times the step before it, is a gap in the signal. */
 const GAP = {seconds: 20, times: 5};
-/** A canter. A gap crossed no faster needs no later fixes to bear it out. */
-const LIKELY_KMH = 25;
 
 export type TrustedFixes = {
   /** A line starts here, with no known way from the last fix. */
@@ -118,9 +116,10 @@ export const fixGate = (trusted: TrustedFixes): FixGate => {
     }
   };
 
+  /** Slow enough to need no later fixes to bear it out. */
   const isLikely = ({kmh}: Step): boolean =>
     kmh <= FASTEST_KMH &&
-    kmh <= Math.max(LIKELY_KMH, keptKmh + ACCELERATION_KMH);
+    kmh <= Math.max(CANTER_KMH, keptKmh + ACCELERATION_KMH);
 
   /** Too few fixes follow the gap to start a line. Of two that disagree, the nearer is believed. */
   const crossLastGap = (from: TimedFix, last: TimedFix): void => {

@@ -1,5 +1,5 @@
 import type {Pause, TrackPoint} from '../samples';
-import {shownSpeedAt} from './speed';
+import {medianSpeedAt} from './speed';
 import {SHORTEST_STEP_SEC, stepBetween} from './steps';
 import type {TimedFix} from './steps';
 import {trackFold} from './trackFold';
@@ -57,7 +57,7 @@ export const liveTrack = (earlier: TimedFix[], pauses: Pause[]): LiveTrack => {
   const speedAt = ({t}: TimedFix): number =>
     t - (track.at(-1)?.t ?? -Infinity) > HALTED_SEC
       ? 0
-      : shownSpeedAt(track, track.length - 1);
+      : medianSpeedAt(track, track.length - 1);
 
   return {
     add: (fix, ridingSince) => {

@@ -1,7 +1,8 @@
 import type {TrackPoint} from '../samples';
+import {withoutSurge} from './surges';
 
-/** The speed to show at a point: the median of its step and the two beside it, so that one GPS jump never shows. */
-export const shownSpeedAt = (
+/** The median of a point's step and the two beside it, so that one GPS jump never shows. */
+export const medianSpeedAt = (
   track: readonly TrackPoint[],
   index: number,
 ): number => {
@@ -18,11 +19,24 @@ export const shownSpeedAt = (
   return c < low ? low : c > high ? high : c;
 };
 
+/** The speed to show at a point of a finished ride. */
+export const shownSpeedAt = (
+  track: readonly TrackPoint[],
+  index: number,
+): number => withoutSurge(track, index, medianSpeedAt(track, index));
+
 export const topSpeedOf = (track: readonly TrackPoint[]): number => {
   let top = 0;
+  let before = Infinity;
   for (let index = 0; index < track.length; index += 1) {
-    const kmh = shownSpeedAt(track, index);
-    top = kmh > top ? kmh : top;
+    const {speedKmh} = track[index];
+    // Two slower steps of the three settle the median.
+    const kmh =
+      speedKmh > top || before > top ? medianSpeedAt(track, index) : 0;
+    before = speedKmh;
+    if (kmh > top) {
+      top = Math.max(top, withoutSurge(track, index, kmh));
+    }
   }
   return top;
 };

@@ -27,6 +27,9 @@ export const SHORTEST_STEP_SEC = 1.5;
 
 export const FASTEST_KMH = 70;
 
+/** A strong canter. */
+export const CANTER_KMH = 25;
+
 /** Takes the ground as flat, which over a few kilometres is right to a millimetre a metre. */
 export const stepBetween = (from: TimedFix, to: TimedFix): Step => {
   const turned = to.lon - from.lon;

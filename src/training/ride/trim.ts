@@ -18,7 +18,8 @@ export const keptSpan = ({finishT, pauses}: Samples, wanted: Span): Span => {
 
 /**
  * The ride as if Start and Finish had been pressed at the ends of `keptSpan`.
- * The 10 minutes of pulse after a new end become its recovery.
+ * The 10 minutes of pulse after a new end become its recovery. The first point
+ * keeps its speed, so that a gallop cut part way is not taken for a surge.
  */
 export const trimmed = (samples: Samples, wanted: Span): Samples => {
   const span = keptSpan(samples, wanted);
@@ -30,16 +31,14 @@ export const trimmed = (samples: Samples, wanted: Span): Samples => {
     pauses: samples.pauses
       .filter(pause => pause.fromT > fromT && pause.toT < toT)
       .map(pause => ({fromT: pause.fromT - fromT, toT: pause.toT - fromT})),
-    track: track.map(
-      ({t, lat, lon, speedKmh, accuracyM, distanceM}, index) => ({
-        t: t - fromT,
-        lat,
-        lon,
-        speedKmh: index === 0 ? 0 : speedKmh,
-        accuracyM,
-        distanceM: distanceM - track[0].distanceM,
-      }),
-    ),
+    track: track.map(({t, lat, lon, speedKmh, accuracyM, distanceM}) => ({
+      t: t - fromT,
+      lat,
+      lon,
+      speedKmh,
+      accuracyM,
+      distanceM: distanceM - track[0].distanceM,
+    })),
     heart: within(samples.heart, {fromT, toT: heartEnd}).map(({t, bpm}) => ({
       t: t - fromT,
       bpm,
