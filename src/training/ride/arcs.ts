@@ -1,4 +1,4 @@
-import {bendBetween, FASTEST_KMH} from './steps';
+import {FASTEST_KMH} from './steps';
 import type {Step} from './steps';
 
 /** Over a longer step, the bends at its ends say nothing of the way between them. */
@@ -15,12 +15,10 @@ export const arcFactors = (): ((step: Step) => number) => {
   return step => {
     const bend =
       previous?.to === step.from && step.seconds <= LONGEST_ARC_SEC
-        ? bendBetween(previous, step)
+        ? step.bend
         : 0;
-    const half =
-      bend * previousBend > 0
-        ? Math.min(Math.abs(bend), Math.abs(previousBend)) / 2
-        : 0;
+    const both = bend * previousBend;
+    const half = both > 0 ? (bend * bend < both ? bend : previousBend) / 2 : 0;
     previous = step;
     previousBend = bend;
     return half === 0

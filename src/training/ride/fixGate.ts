@@ -51,6 +51,34 @@ const agreeing = (steps: Step[], next: Step | null): Step[] => {
     : [...steps, next];
 };
 
+const isGap = ({seconds}: Step, before: Step): boolean =>
+  seconds >= GAP.seconds && seconds >= before.seconds * GAP.times;
+
+/** As time passes any jump looks slow enough, so a much calmer rival is believed first. */
+const carriesOn = (step: Step, before: Step, rival: Step | null): boolean =>
+  !isGap(step, before) &&
+  step.kmh <= FASTEST_KMH &&
+  step.kmh <= before.kmh + ACCELERATION_KMH * step.seconds &&
+  (rival === null || step.kmh <= rival.kmh + ACCELERATION_KMH);
+
+/**
+ * The way over a gap that only one or two fixes follow. With none to bear them
+ * out, it must be at a canter or about the speed before the gap. Of two fixes
+ * that disagree, the nearer is believed.
+ */
+const overLastGap = (before: Step, first: TimedFix, last: TimedFix): Step[] => {
+  const isLikely = ({kmh}: Step): boolean =>
+    kmh <= FASTEST_KMH &&
+    kmh <= Math.max(CANTER_KMH, before.kmh + ACCELERATION_KMH);
+  const bridge = stepBetween(before.to, first);
+  const direct = stepBetween(before.to, last);
+  const ways = [
+    first === last ? [bridge] : [bridge, stepBetween(first, last)],
+    [bridge.metres < direct.metres ? bridge : direct],
+  ];
+  return ways.find(way => isGap(way[0], before) && way.every(isLikely)) ?? [];
+};
+
 /**
  * Passes on the fixes that a horse could have made.
  * Refused fixes form a rival line, which takes over once enough of them agree.
@@ -58,39 +86,20 @@ const agreeing = (steps: Step[], next: Step | null): Step[] => {
  */
 export const fixGate = (trusted: TrustedFixes): FixGate => {
   let seen: TimedFix | null = null;
-  let kept: TimedFix | null = null;
-  let keptKmh = 0;
-  let keptSeconds = 0;
+  let kept: Step | null = null;
   let rivalEnd: TimedFix | null = null;
   let beforeRivalEnd: TimedFix | null = null;
   let rivalSteps: Step[] = [];
 
-  const isDue = (fix: TimedFix): boolean =>
-    seen === null ||
-    fix.t - seen.t >= PATIENCE_SEC ||
-    (fix.t - seen.t >= SHORTEST_STEP_SEC && !bringsNoNews(fix, seen));
-
-  const isGap = ({seconds}: Step): boolean =>
-    seconds >= GAP.seconds && seconds >= keptSeconds * GAP.times;
-
-  // As time passes any jump looks slow enough, so a much calmer rival is believed first.
-  const carriesOn = (step: Step, rival: Step | null): boolean =>
-    !isGap(step) &&
-    step.kmh <= FASTEST_KMH &&
-    step.kmh <= keptKmh + ACCELERATION_KMH * step.seconds &&
-    (rival === null || step.kmh <= rival.kmh + ACCELERATION_KMH);
-
   const keep = (step: Step): void => {
-    kept = step.to;
-    keptKmh = step.kmh;
-    keptSeconds = step.seconds;
+    kept = step;
     rivalEnd = null;
     trusted.step(step);
   };
 
   const takeOver = (steps: Step[]): void => {
-    const bridge = kept && stepBetween(kept, steps[0].from);
-    if (bridge && isGap(bridge) && bridge.kmh <= FASTEST_KMH) {
+    const bridge = kept && stepBetween(kept.to, steps[0].from);
+    if (kept && bridge && isGap(bridge, kept) && bridge.kmh <= FASTEST_KMH) {
       keep(bridge);
     } else {
       trusted.anchor(steps[0].from);
@@ -98,48 +107,31 @@ export const fixGate = (trusted: TrustedFixes): FixGate => {
     steps.forEach(keep);
   };
 
-  const add = (fix: TimedFix): void => {
-    if (!isDue(fix) || !isUsable(fix)) {
-      return;
-    }
-    seen = fix;
-    const step = kept && stepBetween(kept, fix);
-    const rival = rivalEnd && stepBetween(rivalEnd, fix);
-    if (step && carriesOn(step, rival)) {
-      return keep(step);
-    }
-    beforeRivalEnd = rivalEnd;
-    rivalEnd = fix;
-    rivalSteps = agreeing(rivalSteps, rival);
-    if (rivalSteps.length === AGREEING_FIXES - 1) {
-      takeOver(rivalSteps);
-    }
-  };
-
-  /** Slow enough to need no later fixes to bear it out. */
-  const isLikely = ({kmh}: Step): boolean =>
-    kmh <= FASTEST_KMH &&
-    kmh <= Math.max(CANTER_KMH, keptKmh + ACCELERATION_KMH);
-
-  /** Too few fixes follow the gap to start a line. Of two that disagree, the nearer is believed. */
-  const crossLastGap = (from: TimedFix, last: TimedFix): void => {
-    const direct = stepBetween(from, last);
-    const bridge = stepBetween(from, beforeRivalEnd ?? last);
-    const onward = beforeRivalEnd && stepBetween(beforeRivalEnd, last);
-    const way =
-      onward && isLikely(bridge) && isLikely(onward)
-        ? [bridge, onward]
-        : [bridge.metres < direct.metres ? bridge : direct];
-    if (isGap(way[0]) && isLikely(way[0])) {
-      way.forEach(keep);
-    }
-  };
-
   return {
-    add,
+    add: fix => {
+      const due =
+        seen === null ||
+        fix.t - seen.t >= PATIENCE_SEC ||
+        (fix.t - seen.t >= SHORTEST_STEP_SEC && !bringsNoNews(fix, seen));
+      if (!due || !isUsable(fix)) {
+        return;
+      }
+      seen = fix;
+      const step = kept && stepBetween(kept.to, fix);
+      const rival = rivalEnd && stepBetween(rivalEnd, fix);
+      if (kept && step && carriesOn(step, kept, rival)) {
+        return keep(step);
+      }
+      beforeRivalEnd = rivalEnd;
+      rivalEnd = fix;
+      rivalSteps = agreeing(rivalSteps, rival);
+      if (rivalSteps.length === AGREEING_FIXES - 1) {
+        takeOver(rivalSteps);
+      }
+    },
     end: () => {
       if (kept && rivalEnd) {
-        crossLastGap(kept, rivalEnd);
+        overLastGap(kept, beforeRivalEnd ?? rivalEnd, rivalEnd).forEach(keep);
       }
       seen = kept = rivalEnd = null;
     },

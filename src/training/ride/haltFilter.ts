@@ -1,5 +1,5 @@
 import {HALT_BELOW_KMH} from '../records/horse';
-import {bendBetween, stepBetween} from './steps';
+import {stepBetween} from './steps';
 import type {Step} from './steps';
 
 /** Steps must lead onward for this long to show that the horse is moving. */
@@ -33,7 +33,6 @@ export const haltFilter = (
   report: (step: Step, ridden: boolean) => void,
 ): HaltFilter => {
   let doubted: Step[] = [];
-  let previous: Step | null = null;
   let previousBend = 0;
   let moving = false;
   let onwardSec = 0;
@@ -44,18 +43,19 @@ export const haltFilter = (
     Math.max(LEAST_ERROR_M, to.accuracyM ?? 0, jitterM * JITTER.times);
 
   const noteDirection = (step: Step): boolean => {
+    const {bend} = step;
     const brisk = step.kmh >= HALT_BELOW_KMH;
-    const bend = previous ? bendBetween(previous, step) : 0;
-    const even = Math.abs(bend - previousBend) <= EVEN_BEND;
+    const sharpness = Math.abs(bend);
     const onward =
       brisk &&
-      Math.abs(bend) <= (even ? SHARPEST_BEND.circle : SHARPEST_BEND.corner);
+      (sharpness <= SHARPEST_BEND.corner ||
+        (sharpness <= SHARPEST_BEND.circle &&
+          Math.abs(bend - previousBend) <= EVEN_BEND));
     onwardSec = (onward ? onwardSec : 0) + (brisk ? step.seconds : 0);
     jitterM +=
       onward || step.seconds >= SPARSE_SEC
         ? -jitterM * JITTER.fading
         : (step.metres - jitterM) * JITTER.learning;
-    previous = step;
     previousBend = bend;
     return onward;
   };
@@ -97,7 +97,6 @@ export const haltFilter = (
     },
     settle: () => {
       release();
-      previous = null;
       moving = false;
       onwardSec = 0;
     },

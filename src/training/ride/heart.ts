@@ -31,10 +31,12 @@ export const heartFigures = (
   const secondsAt = new Array<number>(MAX_BPM + 1).fill(0);
   let [maxHr, measured, beats] = [0, 0, 0];
   for (const {fromT, toT} of ridingSpans(samples)) {
-    const end = indexAt(heart, toT + 1);
-    for (let index = indexAt(heart, fromT); index < end; index += 1) {
+    const first = indexAt(heart, fromT);
+    let nextT = toT;
+    for (let index = indexAt(heart, toT + 1) - 1; index >= first; index -= 1) {
       const {t, bpm} = heart[index];
-      const seconds = (index + 1 < end ? heart[index + 1].t : toT) - t;
+      const seconds = nextT - t;
+      nextT = t;
       maxHr = bpm > maxHr ? bpm : maxHr;
       if (seconds <= HEART_GAP_SEC) {
         secondsAt[bpm] += seconds;

@@ -28,10 +28,14 @@ export const odometerRuns = (stretches: Reading[][]): boolean => {
 
 export const odometerCovers = (readings: Reading[]): boolean => {
   let uncounted = 0;
-  return readings.every(({distanceM, lat}) => {
+  for (let index = 0; index < readings.length; index += 1) {
+    const {distanceM, lat} = readings[index];
     uncounted = distanceM === null ? uncounted + Number(lat !== null) : 0;
-    return uncounted <= MOST_UNCOUNTED;
-  });
+    if (uncounted > MOST_UNCOUNTED) {
+      return false;
+    }
+  }
+  return true;
 };
 
 /** The metres gained at each reading of a counter that may stall, catch up, dip or start again. */
@@ -74,17 +78,18 @@ export const addByOdometer = (
   const points: TrackPoint[] = [];
   const place = ({t, lat, lon, accuracyM}: TimedFix): void => {
     let index = points.length - 1;
-    while (points[index].t > Math.round(t)) {
+    let point = points[index];
+    while (point.t > t + 0.5) {
       index -= 1;
+      point = points[index];
     }
-    const point = points[index];
     point.lat = lat;
     point.lon = lon;
     point.accuracyM = accuracyM;
   };
   const gate = fixGate({anchor: place, step: step => place(step.to)});
   const gainAt = counterGains();
-  let last = track.at(-1);
+  let distanceM = track.at(-1)?.distanceM ?? 0;
   let lastExactT = -Infinity;
   let gainedAt = 0;
   let placed: Reading | null = null;
@@ -106,21 +111,21 @@ export const addByOdometer = (
     }
     const metres = gainAt(reading.distanceM, t);
     const kmh = (metres / seconds) * 3.6;
-    last = {
+    distanceM += metres;
+    const count = points.push({
       t: Math.round(t),
       lat: null,
       lon: null,
       speedKmh: kmh <= FASTEST_KMH ? kmh : 0,
       accuracyM: null,
-      distanceM: (last?.distanceM ?? 0) + metres,
-    };
-    points.push(last);
+      distanceM,
+    });
     lastExactT = t;
     if (metres > 0) {
-      if (gainedAt < points.length - 2) {
+      if (gainedAt < count - 2) {
         spreadCatchUp(points, gainedAt);
       }
-      gainedAt = points.length - 1;
+      gainedAt = count - 1;
     }
     if (placed && placed.lat !== null && placed.lon !== null) {
       gate.add({

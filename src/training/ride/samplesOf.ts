@@ -9,10 +9,13 @@ import {trackFold} from './trackFold';
 export type TimedSamples = {startAt: number; samples: Samples};
 
 const byTime = (readings: Reading[]): Reading[] => {
-  for (let index = 1; index < readings.length; index += 1) {
-    if (readings[index].at < readings[index - 1].at) {
+  let lastAt = -Infinity;
+  for (let index = 0; index < readings.length; index += 1) {
+    const {at} = readings[index];
+    if (at < lastAt) {
       return [...readings].sort((a, b) => a.at - b.at);
     }
+    lastAt = at;
   }
   return readings;
 };
@@ -62,8 +65,9 @@ export const samplesOf = (recording: Recording): TimedSamples => {
     throw new PlainError('This recording has no points with a time.');
   }
   const startAt = Math.round(stretches[0][0].at);
+  // Adding 0 turns -0 into 0.
   const secondOf = (at: number): number =>
-    Math.abs(Math.round((at - startAt) / 1000));
+    Math.round((at - startAt) / 1000) + 0;
 
   const counts = odometerRuns(stretches);
   const track: TrackPoint[] = [];

@@ -15,6 +15,8 @@ export type Step = {
   metres: number;
   seconds: number;
   kmh: number;
+  /** The turn into it from the step before, once it has joined a line. */
+  bend: number;
 };
 
 const RADIANS = Math.PI / 180;
@@ -43,7 +45,7 @@ export const stepBetween = (from: TimedFix, to: TimedFix): Step => {
   const metres = Math.sqrt(east * east + north * north);
   const seconds = to.t - from.t;
   const kmh = (metres / seconds) * 3.6;
-  return {from, to, east, north, metres, seconds, kmh};
+  return {from, to, east, north, metres, seconds, kmh, bend: 0};
 };
 
 /** The turn from one step into the next, in radians. Left is positive. */

@@ -54,17 +54,21 @@ const movesAround = (
   );
 };
 
+/** Answers for nearly every point of a ride, without building its moves. */
 const isHeld = (
   track: readonly TrackPoint[],
   index: number,
   kmh: number,
 ): boolean => {
   const least = kmh * HELD.share;
-  const end = index + REACH < track.length ? index + REACH + 1 : track.length;
+  const first = index > REACH ? index - REACH : 1;
+  const end = Math.min(index + REACH + 1, track.length);
   let left = HELD.seconds;
-  for (let at = index > REACH ? index - REACH : 1; at < end && left > 0; at++) {
+  let lastT = track[first - 1].t;
+  for (let at = first; at < end && left > 0; at += 1) {
     const {t, speedKmh} = track[at];
-    left -= speedKmh >= least ? t - track[at - 1].t : 0;
+    left -= speedKmh >= least ? t - lastT : 0;
+    lastT = t;
   }
   return left <= 0;
 };

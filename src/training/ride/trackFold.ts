@@ -3,7 +3,8 @@ import type {TrackPoint} from '../samples';
 import {arcFactors} from './arcs';
 import {fixGate} from './fixGate';
 import {haltFilter} from './haltFilter';
-import type {TimedFix} from './steps';
+import {bendBetween} from './steps';
+import type {Step, TimedFix} from './steps';
 import {zigzagFactors} from './zigzag';
 
 type TrackFold = {
@@ -18,6 +19,7 @@ export const trackFold = (track: TrackPoint[]): TrackFold => {
   const zigzagOf = zigzagFactors();
   let distanceM = track.at(-1)?.distanceM ?? 0;
   let lastT = track.at(-1)?.t ?? -1;
+  let previous: Step | null = null;
 
   const put = (fix: TimedFix, speedKmh: number): void => {
     const t = Math.round(fix.t);
@@ -40,7 +42,11 @@ export const trackFold = (track: TrackPoint[]): TrackFold => {
       halts.settle();
       put(fix, 0);
     },
-    step: halts.add,
+    step: step => {
+      step.bend = previous?.to === step.from ? bendBetween(previous, step) : 0;
+      previous = step;
+      halts.add(step);
+    },
   });
 
   return {

@@ -1,4 +1,3 @@
-import {bendBetween} from './steps';
 import type {Step} from './steps';
 
 /** Over a longer step, a change of speed or direction is the horse's own. */
@@ -40,7 +39,7 @@ export const zigzagFactors = (): ((step: Step) => number) => {
     if (previous?.to === step.from && earlier?.to === previous.from) {
       // Neighbouring steps share a fix, and so its error.
       alongKmh = learnt(alongKmh, step.kmh - earlier.kmh);
-      acrossKmh = learnt(acrossKmh, step.kmh * bendBetween(previous, step));
+      acrossKmh = learnt(acrossKmh, step.kmh * step.bend);
     }
     earlier = previous;
     previous = step;
