@@ -174,6 +174,15 @@ test('a ride trimmed to begin in the last 6 s of a gallop keeps its speed', () =
   expectNear(figuresOf(kept).maxSpeedKmh, 45, 3);
 });
 
+test('a 16 s stretch around a slide has no false top speed either', () => {
+  const slid = changed(0, 600, (fix, second) =>
+    north(slidBy(second, 300, [13, 20, 0, 12]))(fix),
+  );
+  const {samples} = samplesOf({segments: [slid]});
+  const {maxSpeedKmh} = figuresOf(trimmed(samples, {fromT: 296, toT: 312}));
+  expectNear(maxSpeedKmh, 10, 12);
+});
+
 test('the top speed is no less than the average when the fast work had no signal', () => {
   const figures = measure(
     readingsOf([

@@ -12,7 +12,7 @@ const PATIENCE_SEC = 8;
 /** A fix this many times vaguer than the last, and worse than satellites give, is likely from Wi-Fi or a mast. */
 const VAGUER = {times: 2, overM: 10};
 /** A silence this long, and this many times the step before it, is a gap in the signal. */
-const GAP = {seconds: 20, times: 5};
+export const GAP = {seconds: 20, times: 5};
 
 export type TrustedFixes = {
   /** A line starts here, with no known way from the last fix. */

@@ -124,8 +124,12 @@ export const withoutSurge = (
   if (track[index].t - track[0].t < SETTLING.withinSec) {
     const reach = reachOf(SETTLING.heldSec);
     const moves = movesAround(track, index, reach);
-    if (seesaws(moves) || (index <= reach && boltsAtStart(track, moves, kmh))) {
-      return heldFor(SETTLING.heldSec, moves, kmh);
+    const held = heldFor(SETTLING.heldSec, moves, kmh);
+    if (
+      held < kmh &&
+      (seesaws(moves) || (index <= reach && boltsAtStart(track, moves, kmh)))
+    ) {
+      return held;
     }
   }
   if (isHeld(track, index, kmh)) {
