@@ -14,6 +14,22 @@ export const circleOf =
     return {x: radius * Math.sin(angle), y: radius * (1 - Math.cos(angle))};
   };
 
+/** Round the track of a 20 × 40 m arena, with each corner ridden as a quarter circle. */
+export const arenaOf = (cornerM: number): Path => {
+  const corner = circleOf(cornerM * 2);
+  const cornerLength = (cornerM * Math.PI) / 2;
+  const straights = [40, 20, 40, 20].map(side => side - cornerM * 2);
+  const lap = straights.reduce((sum, one) => sum + one + cornerLength, 0);
+  const from = (side: number, metres: number): Place => {
+    const straight = Math.min(metres, straights[side]);
+    const {x, y} = corner(Math.min(metres - straight, cornerLength));
+    const left = metres - straight - cornerLength;
+    const rest = left > 0 ? from((side + 1) % 4, left) : {x: 0, y: 0};
+    return {x: straight + x - rest.y, y: y + rest.x};
+  };
+  return metres => from(0, metres % lap);
+};
+
 const CORNERS = 2000;
 const WAVES = [2, 3, 4, 5, 7, 11, 17, 29, 43];
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {seededChance} from '../../../dev/routes/chance';
-import {circleOf} from '../../../dev/routes/paths';
+import {arenaOf, circleOf} from '../../../dev/routes/paths';
 import {samplesOf} from '../../../src/training/ride/samplesOf';
 import {METRES_PER_DEGREE} from '../../../src/training/ride/steps';
 import {
@@ -190,6 +190,11 @@ test.each([
 ])('a %i m circle at %i km/h keeps its length', (diameter, kmh) => {
   const readings = readingsOf([[kmh, 360]], {path: circleOf(diameter)});
   expectNear(measure(readings).distanceM, kmh * 100, 2.5);
+});
+
+test('a canter round an arena loses under 4% in its corners', () => {
+  const readings = readingsOf([[21, 360]], {path: arenaOf(4)});
+  expectNear(measure(readings).distanceM, 2100, 4);
 });
 
 test('a drive at over 70 km/h adds no distance', () => {
