@@ -1,4 +1,5 @@
 import {circleOf} from '../../../dev/routes/paths';
+import {paceRunsOf} from '../../../src/training/analysis/paces';
 import {figuresOf} from '../../../src/training/ride/figuresOf';
 import {samplesOf} from '../../../src/training/ride/samplesOf';
 import {shownSpeedAt} from '../../../src/training/ride/speed';
@@ -39,6 +40,11 @@ describe.each([
     );
     expectNear(peak, 10, 12);
     expectNear(figuresOf(samples).maxSpeedKmh, 10, 12);
+  });
+
+  test('nor a faster pace', () => {
+    const runs = paceRunsOf(samplesOf({segments: [slid]}).samples, [8, 17, 28]);
+    expect(runs.filter(({pace}) => /canter|gallop/.test(pace))).toEqual([]);
   });
 
   test('in its own distance', () => {

@@ -1,3 +1,4 @@
+import {withoutSurge} from '../ride/surges';
 import type {TrackPoint} from '../samples';
 import type {Leg} from './legs';
 
@@ -26,8 +27,14 @@ export const steadyBands = (
   const cheapestEntry = new Int32Array(steps);
   let cheapest = 0;
   for (let step = 0; step < steps; step++) {
-    const {t, speedKmh} = track[first + step + 1];
-    const weight = (t - track[first + step].t) / CLEARLY_OUTSIDE_KMH;
+    const index = first + step + 1;
+    const {t, speedKmh: stepKmh} = track[index];
+    // A surge matters only where it would lift the band.
+    const speedKmh =
+      stepKmh > edges[cheapest + 1]
+        ? withoutSurge(track, index, stepKmh)
+        : stepKmh;
+    const weight = (t - track[index - 1].t) / CLEARLY_OUTSIDE_KMH;
     const changeCost = costs[cheapest] + CHANGE_COST_SEC;
     cheapest = 0;
     for (let band = 0; band < bands; band++) {
