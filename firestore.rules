@@ -136,6 +136,12 @@ service cloud.firestore {
         return after == before
           || (after.size() > before.size() ? addsHorse(before, after) : removesHorse(before, after));
       }
+      // A batch of imported sessions names the one before it, so two phones cannot both be first.
+      function followsLastImport(turn) {
+        return turn.keys().hasOnly(['id', 'after'])
+          && isId(turn.id)
+          && turn.after == resource.data.get(['importTurn', 'id'], '');
+      }
 
       allow get: if isCaller(userId);
       allow create: if isCaller(userId)
@@ -149,7 +155,10 @@ service cloud.firestore {
         && isProfile(sent());
       allow update: if isCaller(userId)
         && resource.data.get('deleted', false) == false
-        && touched().hasOnly(['horseIds', 'units', 'zoneLimits', 'displayName', 'updatedAt', 'syncedAt'])
+        && touched().hasOnly([
+            'horseIds', 'units', 'zoneLimits', 'displayName', 'importTurn', 'updatedAt', 'syncedAt'
+          ])
+        && (!('importTurn' in touched()) || followsLastImport(sent().importTurn))
         && sent().updatedAt >= resource.data.updatedAt
         && isProfile(sent())
         && keepsCount(resource.data.horseIds, sent().horseIds);
@@ -325,7 +334,7 @@ service cloud.firestore {
       allow get: if isAbsent();
       allow read: if mayRead(resource.data);
       allow create, update: if isWriteUnderHorse()
-        && (isTombstone(['horseId'])
+        && ((isTombstone(['horseId', 'undone']) && sent().get('undone', true) == true)
           || (isLatestVersion() && isSession(sent()) && bringsItsSamples(sent().samplesRevision)));
 
       match /trackPoints/packed {

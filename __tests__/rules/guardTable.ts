@@ -108,6 +108,40 @@ const accountGuards = [
   ),
 ];
 
+const importGuards = [
+  guard(
+    "an account's first batch of imported sessions",
+    turn => ({account: {importTurn: {id: 'one', after: '', ...turn}}}),
+    {
+      'after one that never was': {after: 'other'},
+      'with no id': {id: ''},
+      'with more in it': {notes: 'Kept'},
+    },
+  ),
+  guard(
+    'a later batch of imported sessions',
+    ({importTurn = {id: 'three', after: 'two'}}) => ({
+      given: altered('users/rider', {importTurn: {id: 'two', after: 'one'}}),
+      account: {importTurn},
+    }),
+    {
+      'that missed the last': {importTurn: {id: 'three', after: 'one'}},
+      'that missed them all': {importTurn: {id: 'three', after: ''}},
+      'that removes the turn': {importTurn: deleteField()},
+    },
+  ),
+  guard(
+    'the tombstone of an undone import',
+    ({path = 'sessions/ride', undone = true}) => ({
+      write: sent(path, tombstone('storm'), {undone}),
+    }),
+    {
+      'with text for its mark': {undone: 'Kept'},
+      'for a goal': {path: 'goals/old'},
+    },
+  ),
+];
+
 const NO_PREMIUM = {'users/rider': aUser('rider')};
 
 const horseGuards = [
@@ -349,6 +383,7 @@ const sharingGuards = [
 
 export const GUARDS = [
   ...accountGuards,
+  ...importGuards,
   ...horseGuards,
   ...recordGuards,
   ...partGuards,

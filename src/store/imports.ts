@@ -1,11 +1,23 @@
-import {count, desc, eq, getTableColumns, isNotNull, sql} from 'drizzle-orm';
+import {
+  and,
+  count,
+  desc,
+  eq,
+  getTableColumns,
+  inArray,
+  isNotNull,
+  sql,
+} from 'drizzle-orm';
 import type {DayRange} from '../training/days';
+import {fingerprintIn} from '../training/fingerprints';
 import type {LoggedSession} from '../training/sameSession';
 import {importedSessions, imports} from './schema/imports';
 import {sessions} from './schema/records';
+import {outbox} from './schema/sync';
 import {deleteSessions, ofHorseIn} from './sessions';
 import {inSlices} from './sqlite/slices';
 import type {Db} from './Store';
+import {idsOf} from './sync/outbox';
 
 export type PastImport = typeof imports.$inferSelect & {sessionCount: number};
 
@@ -37,6 +49,21 @@ export const getKnownSessions = (
     .leftJoin(importedSessions, eq(importedSessions.sessionId, sessions.id))
     .where(ofHorseIn(horseId, range));
 
+export const addToImport = (
+  db: Db,
+  importId: string,
+  sessionIds: string[],
+): Promise<void> =>
+  inSlices(sessionIds, slice =>
+    db.insert(importedSessions).values(
+      slice.map(sessionId => ({
+        sessionId,
+        importId,
+        fingerprint: fingerprintIn(sessionId),
+      })),
+    ),
+  );
+
 /** Notes that one file of an import made these sessions. */
 export const noteImportedFile = async (
   db: Db,
@@ -57,10 +84,17 @@ export const noteImportedFile = async (
       target: imports.id,
       set: {fileCount: sql`${imports.fileCount} + 1`},
     });
-  await inSlices(sessionIds, slice =>
-    db
-      .insert(importedSessions)
-      .values(slice.map(sessionId => ({sessionId, importId}))),
+  await addToImport(db, importId, sessionIds);
+};
+
+/** Those of the ids that are of sessions imported on this phone. */
+export const getImportedAmong = async (
+  db: Db,
+  ids: string[],
+): Promise<Set<string>> => {
+  const id = importedSessions.sessionId;
+  return new Set(
+    idsOf(await db.select({id}).from(importedSessions).where(inArray(id, ids))),
   );
 };
 
@@ -82,5 +116,11 @@ export const undoImport = async (db: Db, importId: string): Promise<void> => {
     .innerJoin(sessions, eq(sessions.id, importedSessions.sessionId))
     .where(eq(importedSessions.importId, importId));
   await deleteSessions(db, added);
+  await inSlices(idsOf(added), ids =>
+    db
+      .update(outbox)
+      .set({undone: true})
+      .where(and(eq(outbox.type, 'session'), inArray(outbox.id, ids))),
+  );
   await db.delete(imports).where(eq(imports.id, importId));
 };

@@ -9,6 +9,7 @@ import type {Session} from '../training/records/session';
 import type {PackedSamples} from '../training/samples';
 import {deleteRecords, saveRecords} from './records';
 import {putPackedSamples} from './samples';
+import {spares} from './schema/imports';
 import {comments, plans, sessions} from './schema/records';
 import {outbox} from './schema/sync';
 import {inSlices} from './sqlite/slices';
@@ -42,11 +43,21 @@ export const findSessions = (
     .orderBy(desc(sessions.day), desc(sessions.startAt), desc(sessions.id))
     .limit(limit);
 
+/** A session that became a spare reads as its twin, so a screen or form that is open on it carries on. */
 export const getSession = async (
   db: Db,
   sessionId: string,
-): Promise<StoredSession | null> =>
-  (await findSessions(db, eq(sessions.id, sessionId)))[0] ?? null;
+): Promise<StoredSession | null> => {
+  const twinId = db
+    .select({id: spares.twinId})
+    .from(spares)
+    .where(eq(spares.id, sessionId));
+  return (
+    (await findSessions(db, eq(sessions.id, sessionId)))[0] ??
+    (await findSessions(db, inArray(sessions.id, twinId)))[0] ??
+    null
+  );
+};
 
 export const getLastSession = async (
   db: Db,

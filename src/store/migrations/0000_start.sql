@@ -1,11 +1,13 @@
 CREATE TABLE `importedSessions` (
 	`sessionId` text PRIMARY KEY NOT NULL,
 	`importId` text NOT NULL,
+	`fingerprint` text NOT NULL,
 	FOREIGN KEY (`sessionId`) REFERENCES `sessions`(`id`) ON UPDATE no action ON DELETE cascade,
 	FOREIGN KEY (`importId`) REFERENCES `imports`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
 CREATE INDEX `importedSessions_by_import` ON `importedSessions` (`importId`);--> statement-breakpoint
+CREATE INDEX `importedSessions_by_fingerprint` ON `importedSessions` (`fingerprint`);--> statement-breakpoint
 CREATE TABLE `imports` (
 	`id` text PRIMARY KEY NOT NULL,
 	`horseId` text NOT NULL,
@@ -15,6 +17,19 @@ CREATE TABLE `imports` (
 	FOREIGN KEY (`horseId`) REFERENCES `horses`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `spares` (
+	`id` text PRIMARY KEY NOT NULL,
+	`twinId` text NOT NULL,
+	`importId` text NOT NULL,
+	`session` text NOT NULL,
+	`track` blob,
+	`heart` blob,
+	FOREIGN KEY (`twinId`) REFERENCES `sessions`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`importId`) REFERENCES `imports`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `spares_twinId_unique` ON `spares` (`twinId`);--> statement-breakpoint
+CREATE INDEX `spares_by_import` ON `spares` (`importId`);--> statement-breakpoint
 CREATE TABLE `readMarks` (
 	`id` text PRIMARY KEY NOT NULL,
 	`readAt` integer NOT NULL
@@ -207,6 +222,7 @@ CREATE TABLE `outbox` (
 	`id` text NOT NULL,
 	`horseId` text,
 	`deleted` integer NOT NULL,
+	`undone` integer DEFAULT false NOT NULL,
 	`changedAt` integer,
 	`baseAt` integer DEFAULT 0 NOT NULL,
 	`fields` text,

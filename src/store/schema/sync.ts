@@ -25,6 +25,8 @@ export const outbox = sqliteTable(
     id: text().notNull(),
     horseId: text(),
     deleted: integer({mode: 'boolean'}).notNull(),
+    /** Whether a delete is that of an undone import. */
+    undone: integer({mode: 'boolean'}).notNull().default(false),
     /** When it was made, on the phone's clock. Null once the record is stamped in server time. */
     changedAt: integer(),
     /** The stamp of the last version that the server may have. 0 if it can have none. */

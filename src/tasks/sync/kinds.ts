@@ -110,10 +110,11 @@ export const uploadOfSave = async <T extends RecordType>(
 
 export const uploadOfDelete = (
   ownerId: string,
-  {type, id, horseId}: Change,
+  {type, id, horseId, undone}: Change,
 ): Upload => {
   const path = pathOf(type, {id});
+  const fields = {ownerId, deleted: true, ...(undone && {undone})};
   return type === 'horse'
-    ? {document: {path, fields: {ownerId, deleted: true}}, removesHorse: id}
-    : {document: {path, fields: {ownerId, horseId, deleted: true}}};
+    ? {document: {path, fields}, removesHorse: id}
+    : {document: {path, fields: {...fields, horseId}}};
 };

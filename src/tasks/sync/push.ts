@@ -9,6 +9,7 @@ import {
 import {PlainError} from '../../training/PlainError';
 import {measureClock} from './account';
 import {accountFeeds, profileFeed} from './feeds';
+import {createImportTurns} from './importTurns';
 import type {Link} from './Link';
 import type {Puller} from './puller';
 import {receive} from './receive';
@@ -19,9 +20,13 @@ import type {Parcel} from './waves';
 /** Uploads the next changes, and tells whether there were any. */
 type Push = () => Promise<boolean>;
 
+const holdsImports = (parcels: Parcel[]): boolean =>
+  parcels.some(({imported}) => imported);
+
 export const createPush = (link: Link, puller: Puller): Push => {
   const {store, server, report} = link;
   const refusedOnce = new Set<number>();
+  const turns = createImportTurns(link, puller);
 
   const nextWave = async (): Promise<Parcel[]> => {
     const stamped = await store.read(async db =>
@@ -68,33 +73,46 @@ export const createPush = (link: Link, puller: Puller): Push => {
     }
   };
 
-  /** Notes in `sent` what the server took. A refused batch is sent again one change at a time. */
-  const send = async (batch: Parcel[], sent: Change[]): Promise<void> => {
-    const taken = await server
+  /** Whether another phone's imports have just arrived, which may have taken these parcels' place. */
+  const isOvertaken = async (parcels: Parcel[]): Promise<boolean> =>
+    holdsImports(parcels) && turns.catchUp();
+
+  /**
+   * Notes in `sent` what the server took, and tells whether the wave can go on.
+   * A refused batch is sent again one change at a time.
+   */
+  const send = async (batch: Parcel[], sent: Change[]): Promise<boolean> => {
+    const taken = await (holdsImports(batch) ? turns : server)
       .commit(batch.map(({upload}) => upload))
       .then(() => true, unlessDenied);
     if (taken) {
       sent.push(...batch.map(({change}) => change));
+    } else if (await isOvertaken(batch)) {
+      return false;
     } else if (batch.length === 1) {
       await explain(batch[0]);
     } else {
       for (const parcel of batch) {
-        if (await store.read(db => isStillReady(db, parcel.change))) {
-          await send([parcel], sent);
+        const ready = await store.read(db => isStillReady(db, parcel.change));
+        if (ready && !(await send([parcel], sent))) {
+          return false;
         }
       }
     }
+    return true;
   };
 
   return async () => {
     const wave = await nextWave();
-    if (wave.length === 0) {
-      return false;
+    if (wave.length === 0 || (await isOvertaken(wave))) {
+      return wave.length > 0;
     }
     const sent: Change[] = [];
     try {
       for (const batch of inBatches(wave)) {
-        await send(batch, sent);
+        if (!(await send(batch, sent))) {
+          break;
+        }
       }
     } finally {
       await store.write(db => confirmChanges(db, sent));

@@ -1,6 +1,7 @@
 import type {ServerDocument} from '../../cloud/Server';
 import {getRecords, putRecords, RECORD_SCHEMAS} from '../../store/records';
 import type {RecordOf, RecordType} from '../../store/schema/records';
+import {restoreSpares, setCopiesAside} from '../../store/spares';
 import {inSlices} from '../../store/sqlite/slices';
 import type {Db, Query} from '../../store/Store';
 import {dropChanges, getChanges, idsOf} from '../../store/sync/outbox';
@@ -8,6 +9,7 @@ import {buryRecords, getDeleted} from '../../store/sync/removals';
 import {noteSkipped} from '../../store/sync/skipped';
 import {PlainError} from '../../training/PlainError';
 import {differingFields} from '../../training/records/differences';
+import type {Session} from '../../training/records/session';
 import type {Link} from './Link';
 import {survivingEdit} from './merge';
 
@@ -54,11 +56,12 @@ const withoutDeleted = async (
   return kept;
 };
 
+/** Gives those that this phone did not have. */
 const storeLive = async (
   db: Db,
   type: RecordType,
   records: AnyRecord[],
-): Promise<void> => {
+): Promise<AnyRecord[]> => {
   const stored = await getRecords(db, type, idsOf(records));
   const changes = await getChanges(db, type, [...stored.keys()]);
   const settledIds: string[] = [];
@@ -79,6 +82,7 @@ const storeLive = async (
   }
   await putRecords(db, type, news);
   await dropChanges(db, type, settledIds);
+  return news.filter(({id}) => !stored.has(id));
 };
 
 /** Tells whether an unsynced edit went with one of them. */
@@ -105,7 +109,12 @@ export const receive = async (
     await first?.(db);
     await inSlices(documents, async slice => {
       const {live, deletedIds, unreadable} = sortOut(type, slice);
-      await storeLive(db, type, live);
+      const arrivals = await storeLive(db, type, live);
+      if (type === 'session') {
+        const undone = slice.filter(({fields}) => fields.undone === true);
+        await restoreSpares(db, idsOf(undone));
+        await setCopiesAside(db, arrivals as Session[]);
+      }
       if (deletedIds.length > 0 && (await storeDeletes(db, type, deletedIds))) {
         problems.add(
           `A ${type} that you had changed here was deleted on another phone.`,

@@ -1,5 +1,6 @@
 import {pathOf} from '../../cloud/documents';
 import type {Upload} from '../../cloud/Server';
+import {getImportedAmong} from '../../store/imports';
 import {getRecords} from '../../store/records';
 import type {RecordType} from '../../store/schema/records';
 import type {Db} from '../../store/Store';
@@ -15,7 +16,13 @@ const LOOKUPS_PER_BATCH = 20;
 const LOOKUPS_PER_WAVE = 5 * LOOKUPS_PER_BATCH;
 
 /** A change as it was when read, with all that it writes. */
-export type Parcel = {change: Change; path: string; upload: Upload};
+export type Parcel = {
+  change: Change;
+  path: string;
+  upload: Upload;
+  /** Whether it is the first upload of an imported session. */
+  imported: boolean;
+};
 
 /** Deletes first, which may free the one place of a free account, and then the oldest horse. */
 const seniority = ({upload}: Parcel): number =>
@@ -40,6 +47,8 @@ export const readWave = async (db: Db): Promise<Parcel[]> => {
       continue;
     }
     const records = await getRecords(db, type, idsOf(changes));
+    const firsts = changes.filter(({fields}) => fields === null);
+    const importedIds = await getImportedAmong(db, idsOf(firsts));
     const wave: Parcel[] = [];
     let room = type === 'horse' ? Infinity : LOOKUPS_PER_WAVE;
     for (const change of changes) {
@@ -47,7 +56,12 @@ export const readWave = async (db: Db): Promise<Parcel[]> => {
       const upload = record
         ? await uploadOfSave(db, type, record, change)
         : uploadOfDelete(db.userId, change);
-      const parcel = {change, path: pathOf(type, record ?? change), upload};
+      const parcel = {
+        change,
+        path: pathOf(type, record ?? change),
+        upload,
+        imported: importedIds.has(change.id),
+      };
       wave.push(parcel);
       room -= lookupsOf(parcel);
       if (room <= 0) {

@@ -1,4 +1,3 @@
-import {v4 as uuid} from 'uuid';
 import {asNewcomer} from '../../formats/FoundSession';
 import type {FoundSession} from '../../formats/FoundSession';
 import type {Progress} from '../../formats/Progress';
@@ -11,6 +10,8 @@ import type {Db} from '../../store/Store';
 import {isOwnLogArriving} from '../../store/sync/arrivals';
 import {shiftDay} from '../../training/days';
 import type {Discipline} from '../../training/disciplines';
+import {fingerprintOf, newImportedId} from '../../training/fingerprints';
+import type {SessionContent} from '../../training/fingerprints';
 import {PlainError} from '../../training/PlainError';
 import type {Draft} from '../../training/records/fields';
 import {typedFigures} from '../../training/records/session';
@@ -65,16 +66,18 @@ export const tallyFound = async (
   return tallies;
 };
 
-const draftOf = (found: FoundSession, to: Destination): Draft<Session> => ({
-  id: uuid(),
-  horseId: to.horseId,
-  source: found.samples ? 'gps' : 'manual',
-  discipline: found.discipline ?? to.discipline,
-  samplesRevision: null,
-  ...found.start,
-  ...found.figures,
-  ...found.remarks,
-});
+const draftOf = (found: FoundSession, to: Destination): Draft<Session> => {
+  const content: SessionContent = {
+    horseId: to.horseId,
+    source: found.samples ? 'gps' : 'manual',
+    discipline: found.discipline ?? to.discipline,
+    samplesRevision: null,
+    ...found.start,
+    ...found.figures,
+    ...found.remarks,
+  };
+  return {...content, id: newImportedId(fingerprintOf(content))};
+};
 
 /** A row's distance stands where the ride has none, or where the rider corrected it before an export. */
 const typedDistance = (ride: Figures, row: Figures): Partial<Figures> => {
