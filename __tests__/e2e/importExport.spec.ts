@@ -6,6 +6,7 @@ import {gpxOf} from '../../dev/files/xmlFiles';
 import {steadyRoute} from '../../dev/routes/routes';
 import {samplesOf} from '../../src/training/ride/samplesOf';
 import {newRider} from '../support/riders';
+import {allOnServer} from '../support/server';
 import {expect, test} from './support/test';
 
 const ROUTE = steadyRoute();
@@ -72,6 +73,38 @@ test('a ride is imported, opened, exported, and not imported twice', async ({
   await choose(phone, {'again.gpx': gpx});
   await expect(page.getByText('Nothing new to import.')).toBeVisible();
   await expect(phone.group('again.gpx')).toContainText('20 min · 3.0 km');
+});
+
+test('a ride imported on two phones becomes one, and the notes being typed go with it', async ({
+  phone,
+  secondPhone,
+}) => {
+  const rider = await newRider();
+  const onServer = () => allOnServer('sessions', 'ownerId', rider.id);
+  for (const each of [phone, secondPhone]) {
+    await open(each, rider, 'Import');
+    await each.set({airplaneMode: true});
+    await choose(each, {'watch.fit': fitOf(ROUTE)});
+    await each.tap('Import 1 session');
+    await expect(each.page.getByText('1 session added.')).toBeVisible();
+    await each.group('watch.fit').getByRole('button').click();
+    await each.tap('Edit session');
+  }
+  await secondPhone.field('Notes').fill('Spooked at the gate');
+  await phone.slide('Effort', 4);
+  await phone.tap('Save');
+  await phone.set({airplaneMode: false});
+  await expect.poll(onServer).toMatchObject([{effort: 4}]);
+
+  await secondPhone.set({airplaneMode: false});
+  await expect(
+    secondPhone.page.getByRole('slider', {name: 'Effort'}),
+  ).toHaveAttribute('aria-valuenow', '4');
+  await secondPhone.tap('Save');
+  await expect(secondPhone.group('Distance: 3.0 km')).toBeVisible();
+  await expect
+    .poll(onServer)
+    .toMatchObject([{effort: 4, notes: 'Spooked at the gate'}]);
 });
 
 test('a spreadsheet is explained, imported to another horse, and undone after a restart', async ({
