@@ -73,6 +73,13 @@ const ALL_OF_DATE_FNS = {
   message: 'Metro bundles all that a module imports. Use date-fns/NAME.',
 };
 
+const BARE_TEXT = {
+  selector:
+    'JSXElement[openingElement.name.name!=/Text$/] > ' +
+    ':matches(JSXText[value=/\\S|^ +$/], JSXExpressionContainer[expression.type=/Literal$/])',
+  message: 'A browser draws text anywhere, but a phone only inside a Text.',
+};
+
 const forbid = (files, patterns) => ({
   files,
   rules: {
@@ -102,7 +109,13 @@ module.exports = {
     ]),
     forbid('src/cloud/**', [PHONE_ONLY, REACT]),
     forbid('src/device/native/**', [FIREBASE]),
-    {files: 'src/**', rules: {'import/no-nodejs-modules': 'error'}},
+    {
+      files: 'src/**',
+      rules: {
+        'import/no-nodejs-modules': 'error',
+        'no-restricted-syntax': ['error', BARE_TEXT],
+      },
+    },
     {
       files: '*.{ts,tsx,mts}',
       excludedFiles: '__tests__/**',

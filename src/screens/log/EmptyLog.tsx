@@ -31,7 +31,7 @@ const EmptyLog = ({horseIds, mayAdd, onClearFilters}: Props): ReactElement => (
           {mayAdd && <StartButtons />}
         </EmptyState>
       )}
-    </OnceDownloaded>{' '}
+    </OnceDownloaded>
   </ScrollView>
 );
 
