@@ -78,16 +78,26 @@ test('the watchers of one write get their results together, so that no screen sh
   expect([...drawn]).toEqual(['Storm,Storm', 'Breeze,Breeze']);
 });
 
-test('a watcher whose query fails is told so, and holds up no other', async () => {
-  const store = await storeWithHorse();
-  const [onError, onResult] = [jest.fn(), jest.fn()];
-  const failure = new Error('Unreadable');
-  store.watch(() => Promise.reject(failure), jest.fn(), onError);
-  store.watch(getStableRecords, onResult, jest.fn());
-  await store.write(db => saveHorse(db, aHorse({name: 'Gale'})));
-  expect(onError.mock.calls).toEqual([[failure]]);
-  expect(onResult.mock.lastCall[0].horses[0].name).toBe('Gale');
-});
+test.each(['query', 'handler'])(
+  'a watcher whose %s fails is told so, and holds up no other',
+  async part => {
+    const store = await storeWithHorse();
+    const [onError, onResult] = [jest.fn(), jest.fn()];
+    const failure = new Error('Unreadable');
+    const {query, handler} = {
+      query: async () => null,
+      handler: jest.fn(),
+      [part]: () => {
+        throw failure;
+      },
+    };
+    store.watch(query, handler, onError);
+    store.watch(getStableRecords, onResult, jest.fn());
+    await store.write(db => saveHorse(db, aHorse({name: 'Gale'})));
+    expect(onError.mock.calls).toEqual([[failure]]);
+    expect(onResult.mock.lastCall[0].horses[0].name).toBe('Gale');
+  },
+);
 
 describe('on disk', () => {
   let folder;

@@ -91,14 +91,10 @@ export const openStore = async (
     const tables = new Set<string>();
     const db = connect(noteTables(TABLE_READ, tables));
     const read = async (): Promise<() => void> => {
-      try {
-        const result = await query(db);
-        return () => onResult(result);
-      } catch (error) {
-        return () => onError(error);
-      }
+      const result = await query(db);
+      return () => onResult(result);
     };
-    return watchers.add({tables, read});
+    return watchers.add({tables, read, onError});
   };
 
   const reader = connect();

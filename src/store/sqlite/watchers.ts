@@ -3,8 +3,9 @@ import type {Limit} from 'p-limit';
 type Watcher = {
   /** Those that its query has read so far. */
   tables: Set<string>;
-  /** Runs the query, and gives the function that hands the outcome over. Never fails. */
+  /** Runs the query, and gives the function that hands its result over. */
   read: () => Promise<() => void>;
+  onError: (error: unknown) => void;
 };
 
 type Watchers = {
@@ -28,10 +29,20 @@ export const createWatchers = (queue: Limit): Watchers => {
     const outcomes = new Map<Watcher, () => void>();
     for (const watcher of due) {
       if (live.has(watcher)) {
-        outcomes.set(watcher, await watcher.read());
+        await watcher
+          .read()
+          .then(handOver => outcomes.set(watcher, handOver), watcher.onError);
       }
     }
-    outcomes.forEach((handOver, watcher) => live.has(watcher) && handOver());
+    for (const [watcher, handOver] of outcomes) {
+      try {
+        if (live.has(watcher)) {
+          handOver();
+        }
+      } catch (error) {
+        watcher.onError(error);
+      }
+    }
   };
 
   const reread = async (due: Watcher[]): Promise<void> => {
