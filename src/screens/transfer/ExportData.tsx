@@ -13,10 +13,9 @@ import {useAccount} from '../../contexts/AccountContext';
 import {useStable} from '../../contexts/StableContext';
 import {useSyncStatus} from '../../contexts/SyncContext';
 import {useToday} from '../../contexts/TodayContext';
-import {useLiveQuery} from '../../contexts/useLiveQuery';
 import type {LogStyle} from '../../formats/csv/writeLog';
 import type {ScreenProps} from '../../routes';
-import {isOwnLogArriving} from '../../store/sync/arrivals';
+import {isArriving} from '../../tasks/sync/status';
 import {exportAccount} from '../../tasks/transfer/exportAccount';
 import {exportLog} from '../../tasks/transfer/exportFiles';
 import ExportLogRow from './export/ExportLogRow';
@@ -37,8 +36,8 @@ const localMark = (): DecimalMark =>
 const ExportData = ({navigation}: ScreenProps<'ExportData'>): ReactElement => {
   const {horses, profile} = useStable();
   const email = useAccount().account?.email ?? '';
-  const {horsesKnown} = useSyncStatus();
-  const arriving = useLiveQuery(isOwnLogArriving);
+  const status = useSyncStatus();
+  const arriving = profile.horseIds.some(id => isArriving(status, id));
   const today = useToday();
   const {working, run, cancel} = useExport();
   const [decimalMark, setDecimalMark] = useState(localMark);
@@ -58,7 +57,7 @@ const ExportData = ({navigation}: ScreenProps<'ExportData'>): ReactElement => {
       title="Export"
       onBack={navigation.goBack}
       footer={working && <WorkFooter {...working} onCancel={cancel} />}>
-      {(arriving || !horsesKnown) && (
+      {(arriving || !status.horsesKnown) && (
         <Banner message="Your log has not finished downloading. An export holds only what is on this phone so far." />
       )}
       <Card title="Everything, to keep">

@@ -104,8 +104,11 @@ export const createPush = (link: Link, puller: Puller): Push => {
 
   return async () => {
     const wave = await nextWave();
-    if (wave.length === 0 || (await isOvertaken(wave))) {
-      return wave.length > 0;
+    if (wave.length === 0) {
+      return false;
+    }
+    if (await isOvertaken(wave)) {
+      return true;
     }
     const sent: Change[] = [];
     try {

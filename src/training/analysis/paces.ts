@@ -1,3 +1,4 @@
+import {isPlaced} from '../map/trail';
 import {HALT_BELOW_KMH} from '../records/horse';
 import type {PaceLimits} from '../records/horse';
 import type {Span} from '../ride/ridingTime';
@@ -21,7 +22,7 @@ type PaceTotals = Record<Pace, {seconds: number; distanceM: number}>;
  */
 export const paceRunsOf = (samples: Samples, limits: PaceLimits): PaceRun[] => {
   const {track} = samples;
-  if (!track.some(point => point.lat !== null)) {
+  if (!track.some(isPlaced)) {
     return [];
   }
   const edges = [0, HALT_BELOW_KMH, ...limits, Infinity];

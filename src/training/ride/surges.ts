@@ -1,6 +1,6 @@
+import {isPlaced} from '../map/trail';
 import type {TrackPoint} from '../samples';
 import {bendBetween, CANTER_KMH, stepBetween} from './steps';
-import type {TimedFix} from './steps';
 
 /** A speed is held when the steps around it keep this share of it for this long. */
 const HELD = {share: 0.83, seconds: 10};
@@ -16,9 +16,6 @@ const SHARPEST_SWERVE_KMH = 5;
 /** A step, with what it gained each second on the one before: along the way, and sideways. */
 type Move = {kmh: number; seconds: number; gain: number; swerve: number};
 
-const isPlaced = (point?: TrackPoint): point is TrackPoint & TimedFix =>
-  point !== undefined && point.lat !== null;
-
 const moveTo = (track: readonly TrackPoint[], index: number): Move => {
   const before: TrackPoint | undefined = track[index - 2];
   const from = track[index - 1];
@@ -26,7 +23,7 @@ const moveTo = (track: readonly TrackPoint[], index: number): Move => {
   const seconds = to.t - from.t;
   const apartSec = before ? (to.t - before.t) / 2 : seconds;
   const bend =
-    isPlaced(before) && isPlaced(from) && isPlaced(to)
+    before && isPlaced(before) && isPlaced(from) && isPlaced(to)
       ? bendBetween(stepBetween(before, from), stepBetween(from, to))
       : 0;
   return {
