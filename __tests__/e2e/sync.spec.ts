@@ -172,6 +172,7 @@ test('a log that has not arrived is never called empty or shown at 0, after a re
     await phone.openTab(tab);
     await phone.expectScreen(tab);
     await expect(phone.heading('Not downloaded yet')).toBeVisible();
+    await phone.inspect(`download-interrupted-${tab}`);
   }
 
   await page.unroute(counting);

@@ -98,8 +98,8 @@ describe('a log of 450 sessions', () => {
       failure: 'No signal.',
       horsesKnown: true,
     });
-    expect(await phone.read(getArrivals)).toMatchObject([
-      {done: 200, total: 450},
+    expect(await phone.read(getArrivals)).toEqual([
+      {own: true, horseIds: [rider.logs[0].horse.id], done: 200, total: 450},
     ]);
 
     await phone.restart();

@@ -6,6 +6,7 @@ import {saveHorse} from '../../../src/store/horses';
 import {getProfile} from '../../../src/store/profile';
 import {putRecords} from '../../../src/store/records';
 import {saveSession} from '../../../src/store/sessions';
+import {getArrivals} from '../../../src/store/sync/arrivals';
 import {putCursor} from '../../../src/store/sync/cursors';
 import {exportAccount} from '../../../src/tasks/transfer/exportAccount';
 import {exportLog, exportRide} from '../../../src/tasks/transfer/exportFiles';
@@ -17,7 +18,14 @@ import {
   sessionsIn,
   storedSessions,
 } from '../../support/files';
-import {aComment, aGoal, aHorse, aPlan, aSession} from '../../support/records';
+import {
+  aComment,
+  aGoal,
+  aHorse,
+  aPlan,
+  aSession,
+  aShare,
+} from '../../support/records';
 import {storeWithHorse} from '../../support/stores';
 
 const PACKED = packSamples(samplesOf(PAUSED_RIDE).samples);
@@ -206,7 +214,24 @@ describe('the account as a zip', () => {
     const notice = 'The part of your log that has not downloaded yet';
     expect((await zipOf()).text('missing.txt')).toContain(notice);
 
-    await store.write(db => putCursor(db, {feed: 'session', syncedAt: 1}));
+    const pulling = {
+      syncedAt: 1,
+      backfill: {after: null, done: 200, total: 230},
+    };
+    await store.write(db => putCursor(db, {...pulling, feed: 'session'}));
+    expect((await zipOf()).missing).toContain(notice);
+
+    // Another rider's log that is still arriving is no part of the zip.
+    await store.write(async db => {
+      const theirs = {ownerId: 'pupil', updatedAt: 1};
+      await putCursor(db, {...pulling, feed: 'session', backfill: null});
+      await putRecords(db, 'horse', [aHorse({...theirs, id: 'gale'})]);
+      await putRecords(db, 'share', [
+        aShare({...theirs, horseId: 'gale', viewerId: store.userId}),
+      ]);
+      await putCursor(db, {...pulling, feed: 'session/gale', horseId: 'gale'});
+    });
+    expect(await store.read(getArrivals)).toMatchObject([{own: false}]);
     expect((await zipOf()).missing).not.toContain(notice);
   });
 

@@ -46,12 +46,15 @@ test('10 s between readings is a line, and 11 s a gap', () => {
   ]);
 });
 
-test('a 24 h ride keeps a 14 s gallop and a 2 s peak in a few hundred dots', () => {
+test.each([
+  ['a sudden 14 s gallop', Array(7).fill(45)],
+  ['a 6 s gallop with its run-up', [23, 34, 45, 45, 45, 34, 23]],
+])('a 24 h ride keeps %s and a 2 s peak in a few hundred dots', (_, speeds) => {
   const halfDay = {kmh: 12, seconds: 43_196, bpm: 100};
   const {heart, speed} = whole(
     exactRide([
       halfDay,
-      {kmh: 45, seconds: 14, bpm: 100},
+      ...speeds.map(kmh => ({kmh, seconds: 2, bpm: 100})),
       {kmh: 12, seconds: 2, bpm: 205},
       halfDay,
     ]),
